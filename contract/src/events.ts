@@ -1,0 +1,38 @@
+export const TOPICS = [
+  'access',
+  'members',
+  'invitations',
+  'preferences',
+  'notifications',
+  'appointments',
+  'tasks',
+  'planChanges',
+  'away',
+  'supportNotes',
+  'handover',
+  'meals',
+  'activities',
+  'shifts',
+  'bookings',
+  'groups',
+  'news',
+  'gallery',
+  'archive',
+  'readMarkers',
+] as const;
+export type Topic = (typeof TOPICS)[number];
+
+/** Says that something changed and holds ids only. Phones read again under their own row rules. */
+export interface Changed {
+  topic: Topic;
+  /** Null for what belongs to a person and not to a service. */
+  serviceId: string | null;
+  ids: string[];
+  /** Whose days it touches. When given, a read about another `userId` is still fresh. */
+  userIds?: string[];
+}
+
+/** What the server sends over Socket.IO. */
+export interface ServerEvents {
+  changed: (event: Changed) => void;
+}
