@@ -1,0 +1,3 @@
+export const en = { controls: { close: 'Close' } };
+
+export const da: typeof en = { controls: { close: 'Luk' } };

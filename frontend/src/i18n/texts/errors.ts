@@ -1,0 +1,67 @@
+import { PROBLEMS, REFUSALS, type RefusalCode } from '@dagsro/contract';
+
+const refusalMessages = Object.fromEntries(
+  Object.entries(REFUSALS).map(([code, { message }]) => [code, message]),
+) as Record<RefusalCode, string>;
+
+export const en = {
+  refusal: { ...refusalMessages, NO_CONNECTION: 'No connection. Check your internet and try again' },
+  problem: PROBLEMS as Record<keyof typeof PROBLEMS, string>,
+};
+
+export const da: typeof en = {
+  refusal: {
+    NO_CONNECTION: 'Ingen forbindelse. Tjek dit internet, og prøv igen',
+    BAD_REQUEST: 'Forespørgslen kunne ikke læses',
+    WRONG_DETAILS: 'Forkerte oplysninger. Tjek din e-mail og adgangskode',
+    SIGNED_OUT: 'Log ind for at fortsætte',
+    PASSWORD_CHANGE_REQUIRED: 'Du skal skifte adgangskode',
+    FORBIDDEN: 'Du har ikke adgang til dette',
+    TOOL_OFF: 'Dette værktøj er slået fra',
+    NOT_FOUND: 'Dette findes ikke længere',
+    STALE: 'En anden har ændret dette, mens du redigerede',
+    CONFLICT: 'Dette støder sammen med en anden ændring. Prøv igen',
+    TASK_CLOSED: 'Opgaven er allerede afsluttet. Fortryd det først',
+    CLOSED: 'Tilmelding lukket',
+    FULL: 'Fuldt booket',
+    TAKEN: 'Tiden er optaget',
+    LIMIT: 'Du har nået grænsen for bookinger i denne uge',
+    TOO_LARGE: 'Dette er for stort',
+    INVALID: 'Tjek de markerede felter',
+    TOO_MANY_ATTEMPTS: 'For mange forsøg. Prøv igen om 15 minutter',
+    SERVER_ERROR: 'Noget gik galt. Prøv igen',
+    UNAVAILABLE: 'Serveren har travlt. Prøv igen om lidt',
+    STORAGE_FULL: 'Serveren har ikke plads til flere filer. Sig det til din administrator',
+  },
+  problem: {
+    required: 'Udfyld dette',
+    invalid: 'Dette er ikke gyldigt',
+    tooLong: 'Brug højst {{limit}} tegn',
+    tooShort: 'Brug mindst {{limit}} tegn',
+    tooMany: 'Vælg højst {{limit}}',
+    tooFew: 'Vælg mindst {{limit}}',
+    tooBig: 'Skriv {{limit}} eller mindre',
+    tooSmall: 'Skriv {{limit}} eller mere',
+    notWholeNumber: 'Skriv et helt tal',
+    badCharacters: 'Teksten har et tegn, der ikke kan gemmes',
+    noSuchDate: 'Den dato findes ikke',
+    noSuchTime: 'Skriv et klokkeslæt, fx 08:30',
+    badEmail: 'Skriv en e-mailadresse, fx navn@example.org',
+    beforeStart: 'Slutningen kan ikke ligge før starten',
+    neverOccurs: 'Ingen af de valgte dage ligger før slutdatoen',
+    rangeTooLong: 'En periode kan højst være {{limit}} dage',
+    tooFarAhead: 'Du kan højst planlægge {{limit}} år frem',
+    tooFarBack: 'Datoen kan højst ligge {{limit}} dage tilbage',
+    tooManyCopies: 'Det ville give over {{limit}} punkter. Vælg færre dage eller personer',
+    nothingToCopy: 'Der er intet at kopiere den dag',
+    notInService: 'Personen hører ikke til tilbuddet',
+    notStaff: 'Vælg en medarbejder fra tilbuddet',
+    notCitizen: 'Vælg en borger fra tilbuddet',
+    ownTask: 'En borgers egen opgave bliver hos den borger',
+    noSuchDepartment: 'Afdelingen findes ikke længere',
+    noSuchFile: 'Filen er ikke tilgængelig. Tilføj den igen',
+    wrongPassword: 'Det er ikke din nuværende adgangskode',
+    samePassword: 'Vælg en anden adgangskode end den nuværende',
+    passwordsDiffer: 'De to adgangskoder er ikke ens',
+  },
+};
