@@ -1,0 +1,105 @@
+import { isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../theme/colors';
+import { space } from '../theme/metrics';
+import { Aside } from './Aside';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Text is part of the row. An element stands beside the row's button, so it can be a control of its own. */
+  trailing?: ReactNode;
+  icon?: IconName;
+  tone?: Tone;
+  onPress?: () => void;
+  /** The name for screen readers, where the row's own text is not enough. */
+  label?: string;
+  danger?: boolean;
+  selected?: boolean;
+  disabled?: boolean;
+  /** Whether an arrow says that the row leads on. By default, it does on a plain row with `onPress`. */
+  chevron?: boolean;
+  /** Without side padding, for a parent that has its own. */
+  flush?: boolean;
+}
+
+/** Left to gather a name by itself, VoiceOver would take in the icons' glyphs. */
+function spokenText({ title, subtitle, trailing }: Props): string | undefined {
+  if (isValidElement(subtitle)) return undefined;
+  return [title, subtitle, trailing].filter((part) => part && typeof part === 'string').join(', ');
+}
+
+export function ListRow(props: Props) {
+  const {
+    title,
+    subtitle,
+    leading,
+    trailing,
+    icon,
+    tone,
+    onPress,
+    label,
+    danger,
+    selected,
+    disabled,
+    flush,
+  } = props;
+  const beside = isValidElement(trailing);
+  const chevron = props.chevron ?? (onPress && !beside && !danger && selected === undefined);
+  const content = (
+    <>
+      {leading}
+      {icon && <IconTile icon={icon} tone={danger ? 'error' : tone} size={40} />}
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <Text weight="semibold" color={danger ? 'error' : 'text'}>
+            {title}
+          </Text>
+          <Aside>{subtitle}</Aside>
+        </View>
+        {!beside && <Aside>{trailing}</Aside>}
+      </View>
+      {selected && <Icon name="check-circle" color="primary" />}
+      {chevron && <Icon name="chevron-right" color="hint" />}
+    </>
+  );
+  return (
+    <View style={[styles.row, !flush && styles.padded]}>
+      {onPress ? (
+        <Touchable
+          label={label ?? spokenText(props)}
+          selected={selected}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={styles.main}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {beside && <View style={styles.beside}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  padded: { paddingHorizontal: space.lg },
+  main: {
+    flex: 1,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 10,
+  },
+  line: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1 },
+  beside: { maxWidth: '55%' },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space, TARGET } from '../theme/metrics';
+import { Aside } from './Aside';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: ReactNode;
+  actions?: ReactNode;
+  onBack?: () => void;
+  /** A cross in place of the arrow, for a form. */
+  closeIcon?: boolean;
+}
+
+/** Has its own side padding. Keeping clear of the status bar is the layout's job. */
+export function ScreenHeader({ title, subtitle, actions, onBack, closeIcon }: Props) {
+  const { t } = useTranslation();
+  const inner = onBack !== undefined;
+  return (
+    <View style={[styles.header, inner ? styles.inner : styles.root]}>
+      {inner && (
+        <View style={styles.side}>
+          <IconButton
+            icon={closeIcon ? 'close' : 'arrow-left'}
+            label={t(closeIcon ? 'controls.close' : 'controls.back')}
+            onPress={onBack}
+          />
+        </View>
+      )}
+      <View style={styles.words}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={inner ? 'heading' : 'display'}
+          center={inner}
+          maxScale={1.5}
+        >
+          {title}
+        </Text>
+        <Aside center={inner}>{subtitle}</Aside>
+      </View>
+      <View style={[styles.side, styles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  root: { minHeight: TARGET + 2 * space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  inner: { padding: space.sm },
+  words: { flexShrink: 1 },
+  side: { flexGrow: 1, minWidth: TARGET, flexDirection: 'row', alignItems: 'center' },
+  actions: { justifyContent: 'flex-end', gap: space.sm },
+});

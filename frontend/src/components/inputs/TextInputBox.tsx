@@ -1,0 +1,117 @@
+import { useId, useLayoutEffect, useState, type ComponentProps, type ReactNode } from 'react';
+import { useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { makeStyles } from '../../theme/makeStyles';
+import { radius, space, systemScaleLimit, TARGET, typeScale } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Icon, type IconName } from '../Icon';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+type OwnedProps = 'value' | 'onChange' | 'onChangeText' | 'style' | `${string}Color`;
+
+export interface TextInputBoxProps extends FieldProps, Omit<TextInputProps, OwnedProps> {
+  value: string;
+  onChange: (value: string) => void;
+  disabled?: boolean;
+  icon?: IconName;
+  /** An icon button at the right end of the field. */
+  action?: ReactNode;
+  ref?: ComponentProps<typeof TextInput>['ref'];
+}
+
+/**
+ * In a sheet, the new value arrives one render after the keystroke. Showing the typed text meanwhile keeps
+ * React Native from putting the old text back, which would move the cursor.
+ */
+function useEcho() {
+  const [echo, setEcho] = useState<string | null>(null);
+  useLayoutEffect(() => setEcho(null), [echo]);
+  return [echo, setEcho] as const;
+}
+
+/** Paper's own height does not follow the text size. */
+function useHeightOfLines() {
+  const { textScale } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const line = typeScale.body.lineHeight * textScale * Math.min(fontScale, systemScaleLimit(textScale));
+  return (lines: number) => Math.max(TARGET, Math.round(lines * line) + 2 * PADDING);
+}
+
+const PADDING = 15;
+const MOST_LINES = 8;
+
+export function TextInputBox({
+  label,
+  error,
+  hint,
+  hideLabel,
+  style,
+  value,
+  onChange,
+  icon,
+  action,
+  multiline,
+  numberOfLines = 3,
+  ...input
+}: TextInputBoxProps) {
+  const styles = useStyles();
+  const { colors, textScale } = useTheme();
+  const noteId = useId();
+  const heightOf = useHeightOfLines();
+  const [echo, setEcho] = useEcho();
+  const note = error || hint;
+  return (
+    <FieldFrame label={label} error={error} hint={hint} hideLabel={hideLabel} style={style} noteId={noteId}>
+      <View>
+        <TextInput
+          mode="outlined"
+          dense
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={note ? noteId : undefined}
+          accessibilityHint={note}
+          value={echo ?? value}
+          onChangeText={(text) => {
+            setEcho(text);
+            onChange(text);
+          }}
+          error={Boolean(error)}
+          multiline={multiline}
+          maxFontSizeMultiplier={systemScaleLimit(textScale)}
+          placeholderTextColor={colors.hint}
+          style={[styles.input, !multiline && { height: heightOf(1) }]}
+          outlineStyle={styles.outline}
+          contentStyle={[
+            multiline && [
+              styles.lines,
+              {
+                minHeight: heightOf(numberOfLines),
+                maxHeight: heightOf(Math.max(numberOfLines, MOST_LINES)),
+              },
+            ],
+            icon && styles.afterIcon,
+            action ? styles.beforeAction : null,
+          ]}
+          {...input}
+        />
+        {icon && (
+          <View style={[styles.end, styles.icon]}>
+            <Icon name={icon} color="hint" />
+          </View>
+        )}
+        {action ? <View style={[styles.end, styles.action]}>{action}</View> : null}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = makeStyles(({ colors, dark, textScale }) => ({
+  input: { fontSize: typeScale.body.size * textScale, backgroundColor: dark ? colors.inset : colors.page },
+  outline: { borderRadius: radius.input },
+  lines: { paddingTop: PADDING, paddingBottom: PADDING },
+  afterIcon: { paddingLeft: TARGET - space.xs },
+  beforeAction: { paddingRight: TARGET },
+  end: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
+  icon: { left: space.md, pointerEvents: 'none' },
+  action: { right: 2 },
+}));

@@ -1,0 +1,58 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons';
+import { createContext, useContext, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { PaperProvider } from 'react-native-paper';
+import { OverlayHost } from '../components/overlay/OverlayHost';
+import { darkColors, lightColors, type Colors } from './colors';
+import { paperTheme } from './paperTheme';
+
+export interface Theme {
+  dark: boolean;
+  colors: Colors;
+  /** The person's own text size. The system's font scale comes on top of it. */
+  textScale: number;
+  /** A style to spread into a card's own. */
+  cardShadow: { boxShadow?: string };
+}
+
+function buildTheme(dark: boolean, textScale: number): Theme {
+  return {
+    dark,
+    textScale,
+    colors: dark ? darkColors : lightColors,
+    cardShadow: dark ? {} : { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.06)' },
+  };
+}
+
+const CurrentTheme = createContext(buildTheme(false, 1));
+
+export function useTheme(): Theme {
+  return useContext(CurrentTheme);
+}
+
+const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, size, color }) => (
+    <MaterialDesignIcons aria-hidden name={name as MaterialDesignIconsIconName} size={size} color={color} />
+  ),
+};
+
+interface Props {
+  dark: boolean;
+  textScale: number;
+  children: ReactNode;
+}
+
+/** Sheets and dialogs are drawn here, so the providers that their content needs belong above this one. */
+export function ThemeProvider({ dark, textScale, children }: Props) {
+  const theme = useMemo(() => buildTheme(dark, textScale), [dark, textScale]);
+  const paper = useMemo(() => paperTheme(dark, theme.colors), [dark, theme.colors]);
+  return (
+    <CurrentTheme value={theme}>
+      <PaperProvider theme={paper} settings={paperSettings}>
+        <OverlayHost>{children}</OverlayHost>
+      </PaperProvider>
+    </CurrentTheme>
+  );
+}
