@@ -1,5 +1,6 @@
 import { createTapRelay } from '../../../frontend/src/services/device/tapRelay';
 import type { Device } from '../../../frontend/src/services/device/types';
+import { calls } from './calls';
 import { HtmlView } from './HtmlView';
 import { PdfView } from './PdfView';
 import { permissions } from './permissions';
@@ -7,6 +8,7 @@ import { pickers } from './pickers';
 import { createPush } from './push';
 import { createReminders } from './reminders';
 import { speech } from './speech';
+import { StreamView } from './StreamView';
 import { tokens } from './tokens';
 import { VideoView } from './VideoView';
 
@@ -22,6 +24,7 @@ export function createBrowserDevice(serverUrl: string): Device {
     permissions,
     speech,
     haptics: { tick: () => void navigator.vibrate?.(10) },
-    views: { Video: VideoView, Pdf: PdfView, Html: HtmlView },
+    calls,
+    views: { Video: VideoView, Pdf: PdfView, Html: HtmlView, Stream: StreamView },
   };
 }

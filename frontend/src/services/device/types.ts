@@ -1,5 +1,6 @@
 import type { FileKind } from '@dagsro/contract';
 import type { ComponentType } from 'react';
+import type { Calls, CallStream } from './callTypes';
 
 /** Everything that the app needs from the thing it runs on. An entry builds one and hands it to App. */
 export interface Device {
@@ -13,6 +14,7 @@ export interface Device {
   permissions: Permissions;
   speech: Speech;
   haptics: Haptics;
+  calls: Calls;
   views: DeviceViews;
 }
 
@@ -108,4 +110,9 @@ export interface DeviceViews {
   Pdf: ComponentType<{ uri: string; label: string; onError(): void }>;
   /** Fills its parent with a whole document. It runs no script, loads nothing, and hands links out. */
   Html: ComponentType<{ html: string; label: string; onLink(url: string): void }>;
+  /**
+   * Fills its parent with one side of a call. One's `own` is mirrored, silent and drawn above the other's.
+   * Keep the other side's on screen even when it has no picture, since it may be what plays the sound.
+   */
+  Stream: ComponentType<{ stream: CallStream; label: string; own: boolean }>;
 }
