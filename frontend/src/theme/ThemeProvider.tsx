@@ -1,7 +1,7 @@
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
+} from '@react-native-vector-icons/material-design-icons/static';
 import { createContext, useContext, useMemo, type ComponentProps, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { OverlayHost } from '../components/overlay/OverlayHost';
