@@ -2,6 +2,7 @@ import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, type MediaStream, RTCPeerConnection } from 'react-native-webrtc';
 import type { Calls } from '../callTypes';
 import { openCallMedia, type WebRtc } from '../peer';
+import { setInCall } from './callAudio';
 
 /** Pauses and pulses in milliseconds. A pattern plays only once, so this one lasts a whole ring. */
 const RING_VIBRATION = [0, ...Array.from({ length: 15 }, () => [800, 2_200]).flat()];
@@ -10,16 +11,13 @@ const UNTIL_STOPPED = -1;
 const webRtc: WebRtc<MediaStream> = {
   Connection: RTCPeerConnection,
   async capture(constraints) {
-    // On iOS the end of a ringtone shuts the audio session, so it must come before the call's begins.
-    InCallManager.stopRingtone();
     const stream = await mediaDevices.getUserMedia(constraints);
-    // 'video' means loudspeaker and a screen that stays on, which a call without a camera needs too.
-    InCallManager.start({ media: 'video' });
+    setInCall(true);
     return stream;
   },
   release(stream) {
     stream.release();
-    InCallManager.stop();
+    setInCall(false);
   },
   setLoudspeaker: (on) => InCallManager.setForceSpeakerphoneOn(on),
 };

@@ -1,0 +1,40 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { type ImagePickerResponse, launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { DOCUMENT_TYPE, fileKindOf } from '../fileKind';
+import type { PickedFile, Pickers, PickResult } from '../types';
+import { permissions } from './permissions';
+
+function toPickedFile(part: { uri: string; name: string; type: string }, size?: number): PickedFile {
+  return { name: part.name, kind: fileKindOf(part.type), size: size ?? null, uri: part.uri, part };
+}
+
+function toResult({ assets = [], errorCode, errorMessage }: ImagePickerResponse): PickResult {
+  if (errorCode === 'others') throw new Error(errorMessage);
+  if (errorCode) return 'denied';
+  return assets.flatMap(({ uri, fileName = 'photo.jpg', type = 'image/jpeg', fileSize }) =>
+    uri ? toPickedFile({ uri, name: fileName, type }, fileSize) : [],
+  );
+}
+
+export const pickers: Pickers = {
+  // The system's own picker hands over only what is chosen, and so needs no permission.
+  fromLibrary: ({ videos, several }) =>
+    launchImageLibrary({
+      mediaType: videos ? 'mixed' : 'photo',
+      selectionLimit: several ? 0 : 1,
+      // An iPhone then gives H.264 in place of HEVC, which some Android phones cannot play.
+      assetRepresentationMode: 'compatible',
+    }).then(toResult),
+
+  async fromCamera() {
+    if (!(await permissions.request('camera'))) return 'denied';
+    return toResult(await launchCamera({ mediaType: 'photo', saveToPhotos: false }));
+  },
+
+  async document() {
+    const { assets } = await getDocumentAsync({ type: DOCUMENT_TYPE });
+    return (assets ?? []).map(({ uri, name, size }) =>
+      toPickedFile({ uri, name, type: DOCUMENT_TYPE }, size),
+    );
+  },
+};
