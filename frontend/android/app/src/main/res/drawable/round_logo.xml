@@ -1,0 +1,8 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+  <item>
+    <shape android:shape="oval">
+      <gradient android:angle="315" android:startColor="@color/gradient_start" android:endColor="@color/gradient_end" />
+    </shape>
+  </item>
+  <item android:drawable="@drawable/ic_launcher_foreground" />
+</layer-list>
