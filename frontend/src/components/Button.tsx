@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   small: { minHeight: 36, borderRadius: 18, gap: space.xs, paddingVertical: space.xs, paddingHorizontal: 14 },
   normal: { minHeight: 52, borderRadius: radius.button },
   large: { minHeight: 76, borderRadius: radius.card },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -14,7 +14,8 @@ interface Props {
   children: ReactNode;
 }
 
-export function Dialog({ message, children, ...overlay }: Props) {
+export function Dialog({ visible, message, children, ...overlay }: Props) {
+  if (!visible) return null;
   return (
     <Overlay {...overlay} kind="dialog">
       <ScrollView

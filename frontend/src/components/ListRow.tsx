@@ -1,5 +1,6 @@
 import { isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../hooks/useCramped';
 import type { Tone } from '../theme/colors';
 import { space } from '../theme/metrics';
 import { Aside } from './Aside';
@@ -49,39 +50,44 @@ export function ListRow(props: Props) {
     disabled,
     flush,
   } = props;
+  const cramped = useCramped();
   const beside = isValidElement(trailing);
   const chevron = props.chevron ?? (onPress && !beside && !danger && selected === undefined);
+  const main = [styles.main, cramped && styles.wide];
   const content = (
     <>
       {leading}
-      {icon && <IconTile icon={icon} tone={danger ? 'error' : tone} size={40} />}
-      <View style={styles.line}>
-        <View style={styles.words}>
-          <Text weight="semibold" color={danger ? 'error' : 'text'}>
-            {title}
-          </Text>
-          <Aside>{subtitle}</Aside>
-        </View>
-        {!beside && <Aside>{trailing}</Aside>}
+      {icon && !(cramped && beside) && <IconTile icon={icon} tone={danger ? 'error' : tone} size={40} />}
+      <View style={styles.words}>
+        <Text weight="semibold" color={danger ? 'error' : 'text'}>
+          {title}
+        </Text>
+        <Aside>{subtitle}</Aside>
+        {cramped && !beside && <Aside>{trailing}</Aside>}
       </View>
+      {trailing && !cramped && !beside ? (
+        <View style={styles.value}>
+          <Aside>{trailing}</Aside>
+        </View>
+      ) : null}
       {selected && <Icon name="check-circle" color="primary" />}
       {chevron && <Icon name="chevron-right" color="hint" />}
     </>
   );
   return (
-    <View style={[styles.row, !flush && styles.padded]}>
+    <View style={[styles.row, !flush && styles.padded, cramped && styles.wrapping]}>
       {onPress ? (
         <Touchable
           label={label ?? spokenText(props)}
           selected={selected}
           disabled={disabled}
           onPress={() => onPress()}
-          style={styles.main}
+          style={main}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {beside && <View style={styles.beside}>{trailing}</View>}
     </View>
@@ -89,7 +95,9 @@ export function ListRow(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', columnGap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  wide: { minWidth: '70%' },
   padded: { paddingHorizontal: space.lg },
   main: {
     flex: 1,
@@ -99,7 +107,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: 10,
   },
-  line: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1 },
-  beside: { maxWidth: '55%' },
+  words: { flex: 1 },
+  value: { maxWidth: '40%' },
+  beside: { maxWidth: '100%', paddingVertical: space.xs },
 });

@@ -6,6 +6,9 @@ import { Aside } from './Aside';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** The header does not scroll, so it must leave room for the screen under it. */
+const MAX_SCALE = 1.5;
+
 interface Props {
   title: string;
   subtitle?: ReactNode;
@@ -36,11 +39,13 @@ export function ScreenHeader({ title, subtitle, actions, onBack, closeIcon }: Pr
           aria-level={1}
           variant={inner ? 'heading' : 'display'}
           center={inner}
-          maxScale={1.5}
+          maxScale={MAX_SCALE}
         >
           {title}
         </Text>
-        <Aside center={inner}>{subtitle}</Aside>
+        <Aside center={inner} maxScale={MAX_SCALE}>
+          {subtitle}
+        </Aside>
       </View>
       <View style={[styles.side, styles.actions]}>{actions}</View>
     </View>

@@ -21,9 +21,10 @@ interface Props {
   footer?: ReactNode;
 }
 
-export function Sheet({ children, scroll = true, tall, padded = true, footer, ...overlay }: Props) {
+export function Sheet({ visible, children, scroll = true, tall, padded = true, footer, ...overlay }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  if (!visible) return null;
   const content = [styles.content, padded && styles.padded];
   return (
     <Overlay {...overlay} kind="sheet" style={[tall && styles.tall, { paddingBottom: insets.bottom }]}>

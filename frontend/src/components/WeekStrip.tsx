@@ -82,7 +82,7 @@ const useStyles = makeStyles(({ colors }) => ({
     height: space.sm,
     borderWidth: 1,
     borderRadius: radius.pill,
-    borderColor: colors.weekStripBorder,
+    borderColor: colors.swatchRim,
   },
   colourOnChosen: { borderColor: colors.white },
 }));

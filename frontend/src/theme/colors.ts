@@ -25,6 +25,8 @@ const light = {
   pictureTile: '#FFFFFF',
   weekStrip: '#FAF5FF',
   weekStripBorder: '#E9D5FF',
+  /** Keeps a white or dark weekday colour visible against its ground. */
+  swatchRim: 'rgba(0, 0, 0, 0.25)',
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 
@@ -69,6 +71,7 @@ export const darkColors: Colors = {
   outline: '#737373',
   weekStrip: '#1E1A26',
   weekStripBorder: '#3B2F55',
+  swatchRim: 'rgba(255, 255, 255, 0.25)',
   scrim: 'rgba(0, 0, 0, 0.7)',
   signInGradient: ['#1A1A1A', '#2D2D2D', '#1A1A1A'],
   tones: {

@@ -26,7 +26,9 @@ export function paperTheme(dark: boolean, colors: Colors): MD3Theme {
       surface: colors.card,
       onSurface: colors.text,
       surfaceVariant: colors.inset,
-      onSurfaceVariant: colors.secondary,
+      // The calendar fades its month, which in the secondary colour would be too faint.
+      onSurfaceVariant: colors.text,
+      onSurfaceDisabled: colors.hint,
       outline: colors.outline,
       outlineVariant: colors.divider,
       error: colors.tones.error.ink,

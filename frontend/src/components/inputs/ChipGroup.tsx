@@ -29,13 +29,14 @@ interface Props<Value> extends ChoicesProps<Value> {
 export function ChipGroup<Value>({ options, disabled, role, isChosen, onPress, ...frame }: Props<Value>) {
   const styles = useStyles();
   const noteId = useId();
+  const brief = options.every(({ label }) => label.length <= 3);
   return (
     <FieldFrame {...frame} noteId={noteId}>
       <View
         role={role === 'radio' ? 'radiogroup' : 'group'}
         aria-label={frame.label}
         aria-describedby={frame.error || frame.hint ? noteId : undefined}
-        style={styles.group}
+        style={[styles.group, brief && styles.briefGroup]}
       >
         {options.map((option) => {
           const on = isChosen(option.value);
@@ -50,7 +51,7 @@ export function ChipGroup<Value>({ options, disabled, role, isChosen, onPress, .
               accessibilityHint={frame.error}
               disabled={disabled}
               onPress={() => onPress(option.value)}
-              style={[styles.chip, on && styles.chosen]}
+              style={[styles.chip, brief && styles.briefChip, on && styles.chosen]}
             >
               {icon && <Icon name={icon} size={20} color={ink} />}
               <Text variant="small" weight="semibold" color={ink} style={styles.label}>
@@ -82,5 +83,8 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.primary, backgroundColor: colors.primary },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
+  // Just tight enough for a week to fit one line of an ordinary phone.
+  briefGroup: { columnGap: 3 },
+  briefChip: { paddingHorizontal: space.sm },
 }));

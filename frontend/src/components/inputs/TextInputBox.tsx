@@ -60,6 +60,7 @@ export function TextInputBox({
   const heightOf = useHeightOfLines();
   const [echo, setEcho] = useEcho();
   const note = error || hint;
+  const padding = multiline ? PADDING : 0;
   return (
     <FieldFrame label={label} error={error} hint={hint} hideLabel={hideLabel} style={style} noteId={noteId}>
       <View>
@@ -82,15 +83,12 @@ export function TextInputBox({
           style={[styles.input, !multiline && { height: heightOf(1) }]}
           outlineStyle={styles.outline}
           contentStyle={[
-            multiline && [
-              styles.lines,
-              {
-                minHeight: heightOf(numberOfLines),
-                maxHeight: heightOf(Math.max(numberOfLines, MOST_LINES)),
-              },
-            ],
-            icon && styles.afterIcon,
-            action ? styles.beforeAction : null,
+            multiline && {
+              minHeight: heightOf(numberOfLines),
+              maxHeight: heightOf(Math.max(numberOfLines, MOST_LINES)),
+            },
+            { paddingTop: padding, paddingBottom: padding },
+            { paddingLeft: icon ? TARGET : space.lg, paddingRight: action ? TARGET : space.lg },
           ]}
           {...input}
         />
@@ -108,9 +106,6 @@ export function TextInputBox({
 const useStyles = makeStyles(({ colors, dark, textScale }) => ({
   input: { fontSize: typeScale.body.size * textScale, backgroundColor: dark ? colors.inset : colors.page },
   outline: { borderRadius: radius.input },
-  lines: { paddingTop: PADDING, paddingBottom: PADDING },
-  afterIcon: { paddingLeft: TARGET - space.xs },
-  beforeAction: { paddingRight: TARGET },
   end: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   icon: { left: space.md, pointerEvents: 'none' },
   action: { right: 2 },

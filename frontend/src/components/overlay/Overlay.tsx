@@ -23,12 +23,12 @@ function useScreenInFront(): boolean {
  * The base of sheets and dialogs. It takes its screen's navigation, route, form and `useConfirm` along to the
  * overlay host, and steps aside while another screen is in front of its own.
  */
-export function Overlay({ visible, ...props }: OverlayPanelProps & { visible: boolean }) {
+export function Overlay(props: OverlayPanelProps) {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const confirm = useContext(ConfirmContext);
   const form = useFormContext();
-  const shown = useScreenInFront() && visible;
+  const shown = useScreenInFront();
 
   useLayoutEffect(() => {
     if (shown) Keyboard.dismiss();

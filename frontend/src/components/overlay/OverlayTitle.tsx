@@ -13,7 +13,7 @@ export function OverlayTitle({ title }: { title: string }) {
   }, []);
   return (
     <View ref={heading} tabIndex={-1} style={styles.heading}>
-      <Text role="heading" aria-level={2} variant="heading" maxScale={1.5}>
+      <Text role="heading" aria-level={2} variant="heading" maxScale={1.75}>
         {title}
       </Text>
     </View>

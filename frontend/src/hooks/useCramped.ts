@@ -1,0 +1,12 @@
+import { useWindowDimensions } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+
+/** The width, counted at normal text size, below which words break if they share a row. */
+const ROOMY_WIDTH = 240;
+
+/** True when the text is so large for this screen that the parts of a row should stack. */
+export function useCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const { textScale } = useTheme();
+  return width / (fontScale * textScale) < ROOMY_WIDTH;
+}
