@@ -10,6 +10,7 @@ export const PROBLEMS = {
   tooFew: 'Choose at least {{limit}}',
   tooBig: 'Use {{limit}} or less',
   tooSmall: 'Use {{limit}} or more',
+  tooManyMegabytes: 'It can be at most {{limit}} MB',
   notWholeNumber: 'Write a whole number',
   badCharacters: 'This holds a character that cannot be saved',
   noSuchDate: 'There is no such date',

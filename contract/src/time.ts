@@ -22,6 +22,16 @@ export function datesFrom(first: string, count: number): string[] {
   return Array.from({ length: count }, (_, index) => addDays(first, index));
 }
 
+type MaybeDate = string | null | undefined;
+
+export function earliest(first: string, ...others: MaybeDate[]): string {
+  return others.reduce<string>((best, date) => (date && date < best ? date : best), first);
+}
+
+export function latest(first: string, ...others: MaybeDate[]): string {
+  return others.reduce<string>((best, date) => (date && date > best ? date : best), first);
+}
+
 /** 0 for Monday, 6 for Sunday. */
 export function weekdayIndex(date: string): number {
   return (new Date(date).getUTCDay() + 6) % 7;

@@ -36,6 +36,7 @@ const details = {
   staffNote: orNull(note),
   companionUserId: orNull(id),
 };
+export type AppointmentFields = z.infer<z.ZodObject<typeof details>>;
 
 const appointment = z.object({
   id,

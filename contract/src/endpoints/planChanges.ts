@@ -48,6 +48,7 @@ export const planChange = z.object({
   createdAt: instant,
 });
 export type PlanChange = z.infer<typeof planChange>;
+export type ChangeReach = PlanChange['reach'];
 
 export const planChangesApi = {
   listUnseen: {

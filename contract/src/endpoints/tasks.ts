@@ -31,7 +31,6 @@ export type SkipReason = (typeof SKIP_REASONS)[number];
 export const MISSED_DAYS = 30;
 
 const step = z.object({ id, title, picture: picture.default('task') });
-export type PlannedStep = z.infer<typeof step>;
 
 const details = {
   title,
@@ -53,6 +52,7 @@ const details = {
     .refine((steps) => new Set(steps.map((each) => each.id)).size === steps.length)
     .default([]),
 };
+export type TaskFields = z.infer<z.ZodObject<typeof details>>;
 
 /** A task as lists show it. On a citizen's own task, `assigneeUserId` equals `citizenId`. */
 export const taskRow = z.object({
@@ -121,6 +121,7 @@ export const taskEvent = z.object({
   }),
 });
 export type TaskEvent = z.infer<typeof taskEvent>;
+export type TaskEventDetail = TaskEvent['detail'];
 
 /** `history` and `repeat` are there for staff only, who can also open a deleted task for its history. */
 const taskDetail = task.extend({

@@ -42,6 +42,7 @@ export const da: typeof en = {
     tooFew: 'Vælg mindst {{limit}}',
     tooBig: 'Skriv {{limit}} eller mindre',
     tooSmall: 'Skriv {{limit}} eller mere',
+    tooManyMegabytes: 'Den må højst fylde {{limit}} MB',
     notWholeNumber: 'Skriv et helt tal',
     badCharacters: 'Teksten har et tegn, der ikke kan gemmes',
     noSuchDate: 'Den dato findes ikke',

@@ -1,0 +1,12 @@
+export { appointments } from './appointments';
+export { auth } from './auth';
+export { away } from './away';
+export { handover } from './handover';
+export { myDay } from './myDay';
+export { notifications } from './notifications';
+export { overview } from './overview';
+export { planChanges } from './planChanges';
+export { preferences } from './preferences';
+export { profiles } from './profiles';
+export { supportNotes } from './supportNotes';
+export { tasks } from './tasks';

@@ -1,0 +1,32 @@
+import type { api } from '@dagsro/contract';
+import { Op } from 'sequelize';
+import { pageByOffset } from '../database/rows';
+import { now } from '../database/work';
+import { PlanChange } from '../models';
+import type { Controller } from '../routes/controller';
+import { idsOf } from '../services/days/scope';
+import { settleNotification } from '../services/notifications';
+import { findPeople } from '../services/people';
+import { announce } from '../sockets/announce';
+
+export const planChanges: Controller<typeof api.planChanges> = {
+  async listUnseen(paging, access) {
+    const where = { serviceId: idsOf(access.standings), seenAt: null, expiresAt: { [Op.gt]: now() } };
+    const page = await pageByOffset(paging, (range) =>
+      PlanChange.findAll({ where, order: ['sequence'], raw: true, ...range }),
+    );
+    return { ...page, people: await findPeople(page.items.map(({ citizenId }) => citizenId)) };
+  },
+
+  // A change that has been replaced meanwhile is passed over, and its replacement stays unseen.
+  async markSeen({ ids }, access) {
+    const { userId } = access.caller;
+    for (const change of await PlanChange.findAll({ where: { id: ids, seenAt: null }, order: ['id'] })) {
+      const { serviceId, citizenId, key } = change;
+      access.to(serviceId);
+      await change.update({ seenAt: now(), toldBy: userId === citizenId ? null : userId });
+      await settleNotification({ serviceId, userId: citizenId, key }, 'read');
+      announce('planChanges', [key], { serviceId, roles: ['staff'], userIds: [citizenId] });
+    }
+  },
+};

@@ -1,0 +1,111 @@
+import { DEPARTMENT_KEY, holdsFiles, is, ME, memberKey, rowRules } from './rules';
+
+const OFFERED = { read: is('member'), write: is('staff') };
+const STAFF_OR_OWN = `${is('member')} AND (${is('staff')} OR user_id = ${ME})`;
+
+/** date and last_date are the local dates that show it. */
+const SPAN = `
+  date date NOT NULL,
+  last_date date NOT NULL,
+  starts_at timestamptz NOT NULL,
+  ends_at timestamptz NOT NULL CHECK (ends_at > starts_at)`;
+
+const signups = (table: string, column: string, parent: string) => `
+CREATE TABLE ${table} (
+  ${column} uuid,
+  service_id uuid NOT NULL,
+  user_id uuid,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (${column}, user_id),
+  FOREIGN KEY (${column}, service_id) REFERENCES ${parent} (id, service_id) ON DELETE CASCADE,
+  ${memberKey('user_id')}
+);
+${rowRules(table, { read: STAFF_OR_OWN, insert: STAFF_OR_OWN, remove: STAFF_OR_OWN })}`;
+
+export const dayTools = `
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+
+CREATE TABLE meals (
+  id uuid PRIMARY KEY,
+  service_id uuid NOT NULL REFERENCES services,
+  name text NOT NULL,
+  picture text NOT NULL,
+  description text,
+  allergens text[] NOT NULL DEFAULT '{}',
+  date date NOT NULL,
+  served_at timestamptz NOT NULL,
+  signup_deadline timestamptz NOT NULL,
+  version integer NOT NULL DEFAULT 1,
+  UNIQUE (id, service_id)
+);
+CREATE INDEX ON meals (service_id, date);
+
+CREATE TABLE activities (
+  id uuid PRIMARY KEY,
+  service_id uuid NOT NULL REFERENCES services,
+  title text NOT NULL,
+  picture text NOT NULL,
+  description text,
+  place text,
+  ${SPAN},
+  capacity integer CHECK (capacity >= 0),
+  signup_deadline timestamptz,
+  version integer NOT NULL DEFAULT 1,
+  UNIQUE (id, service_id)
+);
+CREATE INDEX ON activities (service_id, date);
+
+${signups('meal_signups', 'meal_id', 'meals')};
+${signups('activity_signups', 'activity_id', 'activities')};
+
+CREATE TABLE shifts (
+  id uuid PRIMARY KEY,
+  service_id uuid NOT NULL,
+  department_id uuid,
+  staff_user_id uuid NOT NULL,
+  ${SPAN},
+  version integer NOT NULL DEFAULT 1,
+  ${DEPARTMENT_KEY},
+  ${memberKey('staff_user_id')}
+);
+CREATE INDEX ON shifts (service_id, date);
+
+CREATE TABLE resources (
+  id uuid PRIMARY KEY,
+  service_id uuid NOT NULL REFERENCES services,
+  name text NOT NULL,
+  picture text NOT NULL,
+  slot_minutes integer NOT NULL CHECK (slot_minutes > 0),
+  open_from text NOT NULL,
+  open_to text NOT NULL,
+  max_per_user_per_week integer NOT NULL CHECK (max_per_user_per_week > 0),
+  version integer NOT NULL DEFAULT 1,
+  deleted_at timestamptz,
+  UNIQUE (service_id, id)
+);
+
+CREATE TABLE bookings (
+  id uuid PRIMARY KEY,
+  service_id uuid NOT NULL,
+  resource_id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  ${SPAN},
+  status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'cancelled')),
+  FOREIGN KEY (service_id, resource_id) REFERENCES resources (service_id, id),
+  ${memberKey('user_id')},
+  -- Once a resource's slot length has changed, bookings can overlap without sharing a start.
+  EXCLUDE USING gist (resource_id WITH =, tstzrange(starts_at, ends_at) WITH &&) WHERE (status = 'active')
+);
+CREATE UNIQUE INDEX ON bookings (resource_id, starts_at) WHERE status = 'active';
+CREATE INDEX ON bookings (user_id, date);
+
+${rowRules('meals', OFFERED)};
+${rowRules('activities', OFFERED)};
+${rowRules('shifts', OFFERED)};
+${rowRules('resources', OFFERED)};
+${rowRules('bookings', { read: STAFF_OR_OWN, insert: STAFF_OR_OWN, update: STAFF_OR_OWN })};
+
+${holdsFiles('meals', 'picture')};
+${holdsFiles('activities', 'picture')};
+${holdsFiles('resources', 'picture')};
+`;

@@ -1,0 +1,27 @@
+import { PROBLEMS, readProblem, REFUSALS, type FieldProblems, type RefusalCode } from '@dagsro/contract';
+
+/** Thrown to say no. It rolls the transaction back and becomes the reply. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    readonly fields?: FieldProblems,
+  ) {
+    super(fields ? describe(fields) : REFUSALS[code].message);
+  }
+}
+
+export const invalid = (fields: FieldProblems) => new Refusal('INVALID', fields);
+
+/** The value, or the answer for a row that is gone or that the caller may not see. */
+export function found<Value>(value: Value | null | undefined): Value {
+  if (value === null || value === undefined) throw new Refusal('NOT_FOUND');
+  return value;
+}
+
+function describe(fields: FieldProblems): string {
+  const sentences = Object.entries(fields).map(([path, problem]) => {
+    const { name, limit } = readProblem(problem);
+    return `${path}: ${PROBLEMS[name].replace('{{limit}}', limit)}`;
+  });
+  return sentences.slice(0, 10).join('; ');
+}

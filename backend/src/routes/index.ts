@@ -1,0 +1,30 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { replyToErrors } from '../middleware/errors';
+import { Refusal } from '../refusal';
+import type { Runtime } from '../runtime';
+import { mountContract } from './contract';
+
+export function createRoutes(runtime: Runtime): Express {
+  const app = express();
+  app.set('trust proxy', runtime.settings.trustedProxies);
+  app.set('etag', false);
+  app.use(helmet(), compression(), express.json({ limit: '1mb' }), (_request, response, next) => {
+    // Replies are personal, and the app decides for itself what it saves.
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+
+  app.get('/health', async (_request, response) => {
+    await runtime.sequelize.query('SELECT 1');
+    response.json({ status: 'ok' });
+  });
+  mountContract(app, runtime);
+
+  app.use(() => {
+    throw new Refusal('NOT_FOUND');
+  });
+  app.use(replyToErrors(runtime.log));
+  return app;
+}

@@ -1,0 +1,56 @@
+import type { Changed, Role, Topic } from '@dagsro/contract';
+import { afterCommit, asSystem, now, select, work } from '../database/work';
+import { SignIn } from '../models';
+
+/** Members of one service: everyone with one of the roles, and these people. */
+export interface Audience {
+  serviceId: string;
+  roles?: readonly Role[];
+  userIds?: string[];
+}
+
+interface Listener {
+  signInId: string;
+  role: Role;
+}
+
+/** The sign-ins that open the service to the audience at this moment. */
+export function findListeners({ serviceId, roles = [], userIds = [] }: Audience): Promise<Listener[]> {
+  return asSystem(() =>
+    select<Listener>(
+      `SELECT sign_in_id AS "signInId", role FROM app.access_at($now) LEFT JOIN accounts USING (user_id)
+       WHERE service_id = $serviceId AND (role = ANY ($roles) OR user_id = ANY ($userIds))
+         AND must_change_password IS NOT TRUE`,
+      { now: now(), serviceId, roles, userIds },
+    ),
+  );
+}
+
+/** The sockets of these sign-ins, or undefined for none: to Socket.IO, no rooms would mean everyone. */
+export function socketsOf(signIns: { signInId: string }[]) {
+  return signIns.length > 0 ? work().runtime.io.to(signIns.map(({ signInId }) => signInId)) : undefined;
+}
+
+/** After the commit, tells open apps to read again. `userIds` also says whose days it touches. */
+export function announce(topic: Topic, ids: string[], audience: Audience): void {
+  const event: Changed = { topic, serviceId: audience.serviceId, ids };
+  afterCommit(async () => {
+    const listeners = await findListeners(audience);
+    const staff = listeners.filter(({ role }) => role === 'staff');
+    const others = listeners.filter(({ role }) => role !== 'staff');
+    socketsOf(staff)?.emit('changed', { ...event, userIds: audience.userIds });
+    socketsOf(others)?.emit('changed', event);
+  });
+}
+
+/** As `announce`, for what is a person's own whatever their services, such as which services they have. */
+export function announceToPeople(topic: Topic, userIds: string[]): void {
+  afterCommit(async () => {
+    const signIns = await asSystem(() => SignIn.findAll({ where: { userId: userIds }, attributes: ['id'] }));
+    socketsOf(signIns.map(({ id }) => ({ signInId: id })))?.emit('changed', {
+      topic,
+      serviceId: null,
+      ids: [],
+    });
+  });
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['contract/test/**/*.test.ts', 'backend/test/**/*.test.ts'],
+    globalSetup: 'backend/test/support/templateDatabase.ts',
+    // Each file runs a server with up to 16 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000 } },
+  },
+});
