@@ -1,25 +1,20 @@
-const reactNative = require('@react-native/metro-config');
-const expo = require('expo/metro-config');
+const { join } = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+// Not expo/metro-config: under React Native's own commands it saves a release's pictures where the app
+// does not look for them, and cannot make a debug bundle.
+const defaults = getDefaultConfig(__dirname);
 
-function checkServerUrl({ dev }) {
-  const { protocol, search, hash } = URL.parse(serverUrl) ?? {};
-  const allowed = dev ? ['https:', 'http:'] : ['https:'];
-  if (allowed.includes(protocol) && serverUrl.includes('://') && !search && !hash) return;
-  const start = allowed.map((name) => `${name}//`).join(' or ');
-  throw new Error(`Set EXPO_PUBLIC_SERVER_URL to the server's address, starting with ${start}`);
-}
-
-const expoConfig = expo.getDefaultConfig(__dirname);
-
-module.exports = reactNative.mergeConfig(reactNative.getDefaultConfig(__dirname), expoConfig, {
-  // The address is written into the code, so code cached for another address must not be used.
-  cacheVersion: serverUrl,
+module.exports = mergeConfig(defaults, {
+  watchFolders: [join(__dirname, '../contract'), join(__dirname, '../node_modules')],
+  // Babel writes the address into the code, so code cached for another address must not be used.
+  cacheVersion: process.env.DAGSRO_SERVER_URL ?? '',
+  serializer: {
+    // Expo's modules come with their own `fetch`, which counts on a ReadableStream that Hermes lacks.
+    getPolyfills: () => [...defaults.serializer.getPolyfills(), require.resolve('expo/virtual/streams.js')],
+  },
   transformer: {
-    getTransformOptions(entries, options, getDependencies) {
-      checkServerUrl(options);
-      return expoConfig.transformer.getTransformOptions(entries, options, getDependencies);
-    },
+    // Modules then load in the order that the tests and the preview exercise.
+    getTransformOptions: async () => ({ transform: { inlineRequires: false } }),
   },
 });

@@ -29,7 +29,7 @@ export interface DeviceInfo {
 export interface TokenStore {
   /** Null when there is none, or when a biometric check is cancelled or fails. */
   read(prompt: BiometricPrompt): Promise<string | null>;
-  /** With a prompt, the token is kept behind a biometric check. */
+  /** With a prompt, the token is kept behind a biometric check. Rejects if that is cancelled. */
   save(token: string, lock?: BiometricPrompt): Promise<void>;
   clear(): Promise<void>;
   canUseBiometrics(): Promise<boolean>;
@@ -44,7 +44,7 @@ export interface PushMessage {
   id: string;
   title: string;
   body: string;
-  /** The name under which the system's settings list this kind of notification. */
+  /** What the system's settings call these: one name for all messages, and one for all reminders. */
   channelName: string;
   /** Comes back with a tap. */
   data: Record<string, string>;
@@ -81,7 +81,7 @@ export interface PickedFile {
   part: Blob | { uri: string; name: string; type: string };
 }
 
-/** A cancelled picker gives no files. */
+/** A cancelled picker gives no files. One that cannot read the chosen file rejects. */
 export type PickResult = PickedFile[] | 'denied';
 
 export interface Pickers {
