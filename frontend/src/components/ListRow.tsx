@@ -97,7 +97,7 @@ export function ListRow(props: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', columnGap: space.sm },
   wrapping: { flexWrap: 'wrap' },
-  wide: { minWidth: '70%' },
+  wide: { minWidth: '78%' },
   padded: { paddingHorizontal: space.lg },
   main: {
     flex: 1,

@@ -11,7 +11,6 @@ export function TimeInput({ onBlur, ...field }: TextInputBoxProps) {
       placeholder={t('controls.timeExample')}
       autoCorrect={false}
       autoComplete="off"
-      selectTextOnFocus
       {...field}
       onBlur={(event) => {
         const tidy = tidyClockTime(field.value);
