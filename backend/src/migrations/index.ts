@@ -7,6 +7,10 @@ import { plans } from './006-plans';
 import { staffNotes } from './007-staff-notes';
 import { awayAndBusy } from './008-away-and-busy';
 import { dayTools } from './009-day-tools';
+import { invitations } from './010-invitations';
+import { newsAndMedia } from './011-news-and-media';
+import { groups } from './012-groups';
+import { calls } from './013-calls';
 
 /** In the order in which they run. A released migration is never edited or renamed. */
 export const migrations = {
@@ -19,4 +23,8 @@ export const migrations = {
   '007-staff-notes': staffNotes,
   '008-away-and-busy': awayAndBusy,
   '009-day-tools': dayTools,
+  '010-invitations': invitations,
+  '011-news-and-media': newsAndMedia,
+  '012-groups': groups,
+  '013-calls': calls,
 };

@@ -1,3 +1,25 @@
 // Each subject's texts, with English and Danish side by side.
+export * as activities from './texts/activities';
+export * as admin from './texts/admin';
+export * as archive from './texts/archive';
+export * as auth from './texts/auth';
+export * as booking from './texts/booking';
+export * as calls from './texts/calls';
+export * as common from './texts/common';
 export * as controls from './texts/controls';
 export * as errors from './texts/errors';
+export * as files from './texts/files';
+export * as gallery from './texts/gallery';
+export * as groups from './texts/groups';
+export * as handover from './texts/handover';
+export * as home from './texts/home';
+export * as invitations from './texts/invitations';
+export * as meals from './texts/meals';
+export * as myDay from './texts/myDay';
+export * as news from './texts/news';
+export * as notifications from './texts/notifications';
+export * as overview from './texts/overview';
+export * as planning from './texts/planning';
+export * as profiles from './texts/profiles';
+export * as roster from './texts/roster';
+export * as settings from './texts/settings';

@@ -1,0 +1,3 @@
+import type { Endpoints } from '../endpoint';
+
+export const activitiesApi = {} as const satisfies Endpoints;

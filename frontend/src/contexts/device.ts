@@ -1,0 +1,4 @@
+import type { Device } from '../services/device/types';
+import { createRequiredContext } from './createRequiredContext';
+
+export const [DeviceContext, useDevice] = createRequiredContext<Device>('device');

@@ -1,0 +1,50 @@
+import { api, toolsFor, type Me } from '@dagsro/contract';
+import { useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { parseQueryKey } from '../services/api/queryKeys';
+
+function listMemberships(me: Me | null): string[] {
+  return (me?.memberships ?? []).map(({ serviceId, role }) => `${serviceId} ${role}`);
+}
+
+function listPermissions(me: Me | null): string[] {
+  return (me?.memberships ?? []).flatMap((membership) => {
+    const { serviceId, role, isAdmin, linkedCitizenIds } = membership;
+    const permissions = [role, ...toolsFor(membership), ...linkedCitizenIds];
+    if (isAdmin) permissions.push('admin');
+    return permissions.map((permission) => `${serviceId} ${permission}`);
+  });
+}
+
+const countRemoved = (previous: string[], current: string[]) =>
+  previous.filter((entry) => !current.includes(entry)).length;
+
+function clearCachedData(queryClient: QueryClient): void {
+  const predicate = ({ queryKey }: Query) => parseQueryKey(queryKey).endpoint !== api.auth.me;
+  queryClient.removeQueries({ predicate, type: 'inactive' });
+  // resetQueries would revert a persisted query to its restored data.
+  for (const query of queryClient.getQueryCache().findAll({ predicate })) {
+    query.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' });
+  }
+  void queryClient.invalidateQueries({ predicate });
+}
+
+/** Clears cached and persisted data when `me` loses a permission. Returns the count of revoked memberships. */
+export function useAccessRevocation(me: Me | null): number {
+  const queryClient = useQueryClient();
+  const [revoked, setRevoked] = useState({ previousMe: me, membershipCount: 0, permissionCount: 0 });
+  const { previousMe, membershipCount, permissionCount } = revoked;
+  if (previousMe !== me) {
+    setRevoked({
+      previousMe: me,
+      membershipCount: membershipCount + countRemoved(listMemberships(previousMe), listMemberships(me)),
+      permissionCount: permissionCount + countRemoved(listPermissions(previousMe), listPermissions(me)),
+    });
+  }
+
+  useEffect(() => {
+    if (permissionCount > 0) clearCachedData(queryClient);
+  }, [permissionCount, queryClient]);
+
+  return membershipCount;
+}

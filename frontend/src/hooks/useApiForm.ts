@@ -1,0 +1,67 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { get, useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '../services/api/ApiError';
+import { getErrorText } from '../utils/errorText';
+import { useSendRequest, type SendRequest } from './useApiMutation';
+
+interface Options<Values> {
+  /** For an edit, derive these from a live query and include its `version`. */
+  defaults: Values;
+  /** Submits `values`. Resolve to false to keep the form open, for example after a dismissed dialog. */
+  save(values: Values, sendRequest: SendRequest): Promise<unknown>;
+}
+
+export type ApiForm<Values extends FieldValues> = ReturnType<typeof useApiForm<Values>>;
+
+/**
+ * A form validated by the contract's schemas. Name its values after the endpoint's input fields, so that
+ * client and server validation errors map to them. A failed submit never clears the draft.
+ */
+export function useApiForm<Values extends FieldValues>({ defaults, save }: Options<Values>) {
+  const { t } = useTranslation();
+  const sendRequest = useSendRequest();
+  const form = useForm<Values>({ defaultValues: defaults as DefaultValues<Values> });
+  const [submitError, setSubmitError] = useState<{ text: string; isStale: boolean } | null>(null);
+  const [status, setStatus] = useState<'editing' | 'saving' | 'saved'>('editing');
+  const isSubmitting = useRef(false);
+  // formState is a proxy: reading dirtyFields enables the tracking that keepDirtyValues needs.
+  const isDirty = Object.keys(form.formState.dirtyFields).length > 0 && form.formState.isDirty;
+
+  // After a version conflict, untouched fields and `version` take the latest server values.
+  const mergeLatestDefaults = useEffectEvent(() => form.reset(defaults, { keepDirtyValues: true }));
+  const latestDefaultsJson = submitError?.isStale ? JSON.stringify(defaults) : null;
+  useEffect(() => {
+    if (latestDefaultsJson) mergeLatestDefaults();
+  }, [latestDefaultsJson]);
+
+  function showSubmitError(error: unknown): void {
+    const problems = Object.entries(error instanceof ApiError ? error.fields : {});
+    const fieldErrors = problems.filter(([path]) => get(form.getValues(), path) !== undefined);
+    fieldErrors.forEach(([path, message], index) =>
+      form.setError(path as FieldPath<Values>, { message }, { shouldFocus: index === 0 }),
+    );
+    const isStale = error instanceof ApiError && error.code === 'STALE';
+    if (isStale) setSubmitError({ isStale, text: t('common.staleDraft') });
+    else
+      setSubmitError({ isStale, text: fieldErrors.length > 0 ? t('refusal.INVALID') : getErrorText(error) });
+  }
+
+  async function submitForm(): Promise<void> {
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
+    form.clearErrors();
+    setSubmitError(null);
+    setStatus('saving');
+    try {
+      const result = await save(form.getValues(), sendRequest);
+      setStatus(result === false ? 'editing' : 'saved');
+    } catch (error) {
+      setStatus('editing');
+      showSubmitError(error);
+    }
+    isSubmitting.current = false;
+  }
+
+  return { ...form, status, isDirty, errorText: submitError?.text, submit: () => void submitForm() };
+}

@@ -1,0 +1,33 @@
+import { dateIn, MINUTE_MS } from '@dagsro/contract';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+/** Timers are suspended in the background, so an AppState change also calls `listener`. */
+function subscribeToMinuteChange(listener: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function scheduleNextMinute(): void {
+    timer = setTimeout(
+      () => {
+        scheduleNextMinute();
+        listener();
+      },
+      MINUTE_MS - (Date.now() % MINUTE_MS),
+    );
+  }
+  scheduleNextMinute();
+  const appStateSubscription = AppState.addEventListener('change', listener);
+  return () => {
+    clearTimeout(timer);
+    appStateSubscription.remove();
+  };
+}
+
+/** The start of the current minute, in epoch milliseconds. */
+export function useNow(): number {
+  return useSyncExternalStore(subscribeToMinuteChange, () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
+}
+
+/** The current date in `timeZone`. It updates at midnight, also offline. */
+export function useToday(timeZone: string): string {
+  return useSyncExternalStore(subscribeToMinuteChange, () => dateIn(Date.now(), timeZone));
+}

@@ -1,0 +1,70 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useConfirm } from '../components/ConfirmProvider';
+import { SubmitButton } from '../components/form/SubmitButton';
+import type { ApiForm } from '../hooks/useApiForm';
+import { useOffline } from '../hooks/useOffline';
+import { space } from '../theme/metrics';
+import { Screen, type ScreenProps } from './Screen';
+import { useScrollProps } from './useScrollProps';
+
+interface Props<Values extends FieldValues> extends ScreenProps {
+  form: ApiForm<Values>;
+  saveLabel?: string;
+  /** Disables Save, for example during an upload. */
+  saveDisabled?: boolean;
+  children: ReactNode;
+}
+
+/** A form with its Save button. It navigates back after saving, and confirms before discarding a draft. */
+export function FormScreen<Values extends FieldValues>({
+  form,
+  saveLabel,
+  saveDisabled,
+  children,
+  ...screen
+}: Props<Values>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const offline = useOffline();
+  const { bottom } = useSafeAreaInsets();
+  const saved = form.status === 'saved';
+
+  usePreventRemove(form.isDirty && !saved, async ({ data }) => {
+    const discard = await confirm({
+      title: t('common.discardTitle'),
+      choices: [{ value: true, label: t('common.discard'), danger: true }],
+      dismissLabel: t('common.keepEditing'),
+    });
+    if (discard) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
+  return (
+    <Screen closeIcon {...screen}>
+      <ScrollView {...useScrollProps(undefined, false)}>
+        <View style={styles.fields}>{children}</View>
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
+        <SubmitButton
+          form={form}
+          label={saveLabel ?? t('common.save')}
+          disabled={offline || saveDisabled || saved}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
+});

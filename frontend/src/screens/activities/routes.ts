@@ -1,0 +1,4 @@
+export type ActivitiesRoutes = {
+  Activities: { serviceId: string };
+  Activity: { id: string };
+};

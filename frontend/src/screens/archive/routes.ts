@@ -1,0 +1,3 @@
+export type ArchiveRoutes = {
+  Archive: { serviceId: string };
+};

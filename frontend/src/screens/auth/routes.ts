@@ -1,0 +1,5 @@
+export type AuthRoutes = {
+  SignIn: undefined;
+  RequiredPassword: undefined;
+  Startup: undefined;
+};

@@ -1,0 +1,3 @@
+export type BookingRoutes = {
+  Booking: { serviceId: string };
+};

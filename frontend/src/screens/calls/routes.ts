@@ -1,0 +1,3 @@
+export type CallsRoutes = {
+  Calls: { serviceId: string };
+};

@@ -1,0 +1,3 @@
+export type GalleryRoutes = {
+  Gallery: { serviceId: string };
+};

@@ -1,0 +1,5 @@
+export type GroupsRoutes = {
+  Groups: { serviceId: string };
+  RelativesGroups: { serviceId: string };
+  Chat: { groupId: string };
+};

@@ -1,0 +1,6 @@
+export type HandoverRoutes = {
+  Handover: undefined;
+  UnseenChanges: undefined;
+  Away: { serviceId: string; citizenId: string };
+  SupportNote: { serviceId: string; citizenId: string };
+};

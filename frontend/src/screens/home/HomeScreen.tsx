@@ -1,0 +1,13 @@
+import { useMeQuery } from '../../hooks/useMeQuery';
+import { ScrollScreen } from '../../layouts/ScrollScreen';
+import { PersonalCard } from './PersonalCard';
+import { ToolGrid } from './ToolGrid';
+
+export function HomeScreen() {
+  return (
+    <ScrollScreen title={null} query={useMeQuery()}>
+      <PersonalCard />
+      <ToolGrid />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,20 @@
+// The screens behind the sign-in, by tool.
+export { activities } from './activities';
+export { admin } from './admin';
+export { archive } from './archive';
+export { booking } from './booking';
+export { calls } from './calls';
+export { gallery } from './gallery';
+export { groups } from './groups';
+export { handover } from './handover';
+export { home } from './home';
+export { invitations } from './invitations';
+export { meals } from './meals';
+export { myDay } from './myDay';
+export { news } from './news';
+export { notifications } from './notifications';
+export { overview } from './overview';
+export { planning } from './planning';
+export { profiles } from './profiles';
+export { roster } from './roster';
+export { settings } from './settings';

@@ -1,0 +1,4 @@
+export type InvitationsRoutes = {
+  Invitations: { serviceId: string };
+  Devices: { serviceId: string; citizenId: string };
+};

@@ -1,0 +1,3 @@
+export type MealsRoutes = {
+  MealPlan: { serviceId: string; date?: string };
+};

@@ -1,0 +1,6 @@
+export type MyDayRoutes = {
+  MyDay: { date?: string } | undefined;
+  CitizenDay: { userId: string; date?: string };
+  DayItem: { userId: string; date: string; id: string };
+  DayPreferences: { userId: string };
+};

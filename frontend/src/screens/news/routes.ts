@@ -1,0 +1,3 @@
+export type NewsRoutes = {
+  News: { serviceId: string };
+};

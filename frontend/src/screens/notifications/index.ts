@@ -1,0 +1,3 @@
+import type { ToolScreens } from '../../navigation/routes';
+
+export const notifications: ToolScreens = {};

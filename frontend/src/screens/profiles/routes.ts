@@ -1,0 +1,4 @@
+export type ProfilesRoutes = {
+  Profiles: { serviceId: string };
+  Profile: { serviceId: string; userId: string };
+};

@@ -1,0 +1,3 @@
+export type RosterRoutes = {
+  Roster: { serviceId: string };
+};

@@ -1,0 +1,31 @@
+import { api } from '@dagsro/contract';
+import { useTranslation } from 'react-i18next';
+import { PasswordField } from '../../components/form/fields';
+import { showToast } from '../../components/Toasts';
+import { useApiForm } from '../../hooks/useApiForm';
+import { FormScreen } from '../../layouts/FormScreen';
+import { NewPasswordFields, EMPTY_NEW_PASSWORD, assertPasswordsMatch } from '../auth/NewPasswordFields';
+
+export function ChangePasswordScreen() {
+  const { t } = useTranslation();
+  const form = useApiForm({
+    defaults: { currentPassword: '', ...EMPTY_NEW_PASSWORD },
+    async save({ currentPassword, ...values }, sendRequest) {
+      assertPasswordsMatch(values);
+      await sendRequest(api.auth.changePassword, { currentPassword, newPassword: values.newPassword });
+      showToast({ tone: 'success', text: t('auth.passwordChanged') });
+    },
+  });
+
+  return (
+    <FormScreen title={t('auth.changePassword')} form={form}>
+      <PasswordField
+        form={form}
+        name="currentPassword"
+        label={t('auth.currentPassword')}
+        autoComplete="current-password"
+      />
+      <NewPasswordFields form={form} />
+    </FormScreen>
+  );
+}

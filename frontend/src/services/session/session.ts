@@ -1,0 +1,66 @@
+import type { RefusalCode } from '@dagsro/contract';
+import { QueryClient } from '@tanstack/react-query';
+import type { AppStore } from '../../store';
+import { reachabilityChanged } from '../../store/connection';
+import { createId } from '../../utils/createId';
+import { createClient } from '../api/client';
+import { createInvalidator } from '../realtime/invalidator';
+import { createSocket } from '../realtime/socket';
+
+const HEALTH_CHECK_INTERVAL_MS = 2_000;
+const HEALTH_CHECK_TIMEOUT_MS = 4_000;
+
+export type Session = ReturnType<typeof openSession>;
+
+/** Creates the HTTP client, query cache and socket for one token. `close` disposes all three. */
+export function openSession(
+  serverUrl: string,
+  token: string | null,
+  store: AppStore,
+  onRefusal: (code: RefusalCode) => void,
+) {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const isOffline = () => store.getState().connection.offline;
+
+  // Offline state is derived from the server's responses, so the device's network status is ignored.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: 60_000 },
+      mutations: { networkMode: 'always', retry: false },
+    },
+  });
+  const invalidateQueries = createInvalidator(queryClient);
+
+  const client = createClient(serverUrl, token, signal, {
+    onRefusal,
+    onReachability(reachable) {
+      const wasReachable = !isOffline();
+      if (reachable === wasReachable) return;
+      store.dispatch(reachabilityChanged(reachable));
+      if (reachable) invalidateQueries('all');
+    },
+  });
+
+  /** The result arrives through `onReachability`. */
+  function checkHealth(): void {
+    client.request({ url: '/health', timeout: HEALTH_CHECK_TIMEOUT_MS }).catch(() => undefined);
+  }
+  const healthCheckTimer = setInterval(() => {
+    if (isOffline()) checkHealth();
+  }, HEALTH_CHECK_INTERVAL_MS);
+
+  const socket = createSocket(serverUrl, token, signal, () => invalidateQueries({ topic: 'access' }));
+  socket.on('changed', invalidateQueries);
+  // Socket.IO delivers at most once, so events may have been lost while disconnected.
+  socket.on('connect', () => invalidateQueries('all'));
+  socket.on('disconnect', checkHealth);
+
+  function close(): void {
+    abortController.abort();
+    clearInterval(healthCheckTimer);
+    queryClient.clear();
+  }
+
+  return { id: createId(), token, client, queryClient, socket, invalidateQueries, signal, close };
+}

@@ -1,0 +1,101 @@
+import { api, type RefusalCode, type ReplyOf } from '@dagsro/contract';
+import { Image } from 'expo-image';
+import { i18n } from '../../i18n';
+import type { AppStore } from '../../store';
+import { corruptionFlagChanged, phaseChanged, signedOut } from '../../store/auth';
+import { clearPersistedQueries, persistQueries } from '../api/queryPersistence';
+import type { Device } from '../device/types';
+import { openSession } from './session';
+
+/** After this timeout the app signs out locally without the server's confirmation. */
+const SIGN_OUT_TIMEOUT_MS = 2_000;
+
+type SignInReply = ReplyOf<typeof api.auth.signIn>;
+export type SessionManager = ReturnType<typeof createSessionManager>;
+
+/** Owns the current session and replaces it on sign-in and sign-out, so no data crosses between users. */
+export function createSessionManager(device: Device, store: AppStore) {
+  const listeners = new Set<() => void>();
+  let session = openSession(device.serverUrl, null, store, handleRefusal);
+
+  function replaceSession(token: string | null): void {
+    session.close();
+    session = openSession(device.serverUrl, token, store, handleRefusal);
+    listeners.forEach((listener) => listener());
+  }
+
+  function handleRefusal(code: RefusalCode): void {
+    if (code === 'SIGNED_OUT') void endSession({ byServer: true });
+    if (code === 'PASSWORD_CHANGE_REQUIRED') store.dispatch(phaseChanged('mustChangePassword'));
+  }
+
+  function completeSignIn(): void {
+    store.dispatch(phaseChanged('signedIn'));
+    session.socket.connect();
+  }
+
+  async function activateSession({ token, mustChangePassword }: SignInReply): Promise<void> {
+    store.dispatch(phaseChanged('starting'));
+    replaceSession(token);
+    await persistQueries(session.queryClient, session.signal, () =>
+      store.dispatch(corruptionFlagChanged(true)),
+    );
+    if (mustChangePassword) store.dispatch(phaseChanged('mustChangePassword'));
+    else completeSignIn();
+  }
+
+  /** Uses allSettled so that one failure does not leave the other data on the device. */
+  async function clearUserData(): Promise<void> {
+    await Promise.allSettled([
+      device.tokens.clear(),
+      clearPersistedQueries(),
+      device.reminders.replaceAll([]),
+      device.push.unregister(),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+    ]);
+  }
+
+  async function endSession({ byServer }: { byServer: boolean }): Promise<void> {
+    store.dispatch(signedOut({ byServer }));
+    replaceSession(null);
+    device.speech.stop();
+    await clearUserData();
+  }
+
+  return {
+    getSession: () => session,
+    subscribe(listener: () => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+
+    /** Resumes the session of the keychain's token, if there is one and any biometric check passes. */
+    async restoreSession(): Promise<void> {
+      const token = await device.tokens.read({
+        title: i18n.t('auth.unlock'),
+        cancel: i18n.t('auth.usePassword'),
+      });
+      if (token) await activateSession({ token, mustChangePassword: false });
+      else store.dispatch(phaseChanged('signedOut'));
+    },
+
+    /** Clears the previous user's data and starts a session with the token in `reply`. */
+    async startSession(reply: SignInReply): Promise<void> {
+      store.dispatch(signedOut({ byServer: false }));
+      await clearUserData();
+      await device.tokens.save(reply.token);
+      await activateSession(reply);
+    },
+
+    completeSignIn,
+
+    async signOut(): Promise<void> {
+      const { method, path } = api.auth.signOut;
+      await session.client
+        .request({ method, url: path, timeout: SIGN_OUT_TIMEOUT_MS })
+        .catch(() => undefined);
+      await endSession({ byServer: false });
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export const getFirstName = (displayName: string) => displayName.split(/\s+/)[0] ?? displayName;
