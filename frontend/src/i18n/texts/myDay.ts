@@ -1,3 +1,3 @@
-export const en = {};
+export const en = { myDay: { emptyToday: 'Nothing planned today' } };
 
-export const da: typeof en = {};
+export const da: typeof en = { myDay: { emptyToday: 'Intet planlagt i dag' } };
