@@ -16,6 +16,11 @@ export const REFUSALS = {
   FULL: { status: 409, message: 'Full' },
   TAKEN: { status: 409, message: 'That time is taken' },
   LIMIT: { status: 409, message: 'You have reached the limit of bookings for this week' },
+  LAST_ADMIN: {
+    status: 409,
+    message: 'The service needs an administrator with no end date. Make someone else one first',
+  },
+  OTHER_ROLE: { status: 409, message: 'This person already has another role in the service' },
   TOO_LARGE: { status: 413, message: 'This is too large' },
   INVALID: { status: 422, message: 'Check the marked fields' },
   TOO_MANY_ATTEMPTS: { status: 429, message: 'Too many attempts. Try again in 15 minutes' },

@@ -1,3 +1,4 @@
 // Jobs by the names that they are stored under.
+export { endExpiredMembership, endExpiredMemberships } from './endExpiredMemberships';
 export { forgetExpired } from './forgetExpired';
 export { topUpService, topUpServices } from './topUpSeries';

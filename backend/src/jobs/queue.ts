@@ -2,6 +2,7 @@ import { select } from '../database/work';
 
 /** Each job that a request can add, with what it needs to know. */
 export interface Payloads {
+  endExpiredMembership: { serviceId: string; userId: string };
   topUpService: { serviceId: string };
 }
 

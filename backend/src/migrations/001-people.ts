@@ -32,7 +32,8 @@ CREATE TABLE users (
   id uuid PRIMARY KEY,
   display_name text NOT NULL,
   photo_path text,
-  about text
+  about text,
+  version integer NOT NULL DEFAULT 1
 );
 
 -- An ended membership stays, since the service's history points at it.
@@ -44,9 +45,13 @@ CREATE TABLE memberships (
   is_admin boolean NOT NULL DEFAULT false CHECK (role = 'staff' OR NOT is_admin),
   job_title text,
   ends_at timestamptz,
+  -- True once the consequences of ends_at have been applied to tasks, sign-ups and links.
+  is_offboarded boolean NOT NULL DEFAULT false,
+  version integer NOT NULL DEFAULT 1,
   UNIQUE (service_id, user_id)
 );
 CREATE INDEX ON memberships (user_id);
+CREATE INDEX ON memberships (ends_at) WHERE ends_at IS NOT NULL AND NOT is_offboarded;
 
 CREATE TABLE member_departments (
   service_id uuid,

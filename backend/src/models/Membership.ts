@@ -1,6 +1,6 @@
 import type { Role } from '@dagsro/contract';
 import type { CreationOptional } from 'sequelize';
-import { BOOLEAN, INSTANT, primaryId, Table, TEXT, UUID } from './Table';
+import { BOOLEAN, INSTANT, INTEGER, primaryId, Table, TEXT, UUID } from './Table';
 
 export class Membership extends Table<Membership> {
   declare id: CreationOptional<string>;
@@ -10,6 +10,8 @@ export class Membership extends Table<Membership> {
   declare isAdmin: CreationOptional<boolean>;
   declare jobTitle: string | null;
   declare endsAt: Date | null;
+  declare isOffboarded: CreationOptional<boolean>;
+  declare version: CreationOptional<number>;
 
   static override table = 'memberships';
   static override columns = {
@@ -20,5 +22,7 @@ export class Membership extends Table<Membership> {
     isAdmin: BOOLEAN,
     jobTitle: TEXT,
     endsAt: INSTANT,
+    isOffboarded: BOOLEAN,
+    version: INTEGER,
   };
 }
