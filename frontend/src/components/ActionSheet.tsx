@@ -9,6 +9,8 @@ export interface SheetAction {
   danger?: boolean;
   disabled?: boolean;
   selected?: boolean;
+  /** Skips `onClose`, for an action that continues in another dialog of the same component. */
+  keepOpen?: boolean;
   onPress: () => void;
 }
 
@@ -23,7 +25,7 @@ interface Props {
 export function ActionSheet({ actions, ...sheet }: Props) {
   return (
     <Sheet {...sheet} padded={false}>
-      {actions.map(({ label, hint, onPress, ...row }, index) => (
+      {actions.map(({ label, hint, keepOpen, onPress, ...row }, index) => (
         <ListRow
           key={index}
           {...row}
@@ -31,7 +33,7 @@ export function ActionSheet({ actions, ...sheet }: Props) {
           subtitle={hint}
           chevron={false}
           onPress={() => {
-            sheet.onClose();
+            if (!keepOpen) sheet.onClose();
             onPress();
           }}
         />

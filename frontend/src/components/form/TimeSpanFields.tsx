@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import type { ApiForm } from '../../hooks/useApiForm';
+import { addClockMinutes, measureTimeSpan, type TimeSpan } from '../../utils/timeSpan';
+import { useConfirm } from '../ConfirmProvider';
+import { TimeInput } from '../inputs/TimeInput';
+import { FieldRow } from './FieldRow';
+import { DateField } from './fields';
+import { useField, type FieldBinding } from './useField';
+import { useSuggestedValue } from './useSuggestedValue';
+
+const MAX_UNCONFIRMED_HOURS = 12;
+
+interface Props<Values extends TimeSpan> {
+  form: ApiForm<Values>;
+  /** If set, `endTime` follows `startTime` at this distance until the user enters another one. */
+  durationMinutes?: number;
+}
+
+/** The form's `date`, `startTime` and `endTime`. Call `useConfirmLongTimeSpan`'s function before saving. */
+export function TimeSpanFields<Values extends TimeSpan & { date: string }>({
+  form,
+  durationMinutes,
+}: Props<Values>) {
+  // TypeScript cannot resolve the field paths of a generic `Values`.
+  type Name = FieldBinding<Values, string>['name'];
+  const { t } = useTranslation();
+  const { input: start, ref: startRef } = useField<Values, string>({ form, name: 'startTime' as Name });
+  const { input: end, ref: endRef } = useField<Values, string>({ form, name: 'endTime' as Name });
+  const endsNextDay = measureTimeSpan({ startTime: start.value, endTime: end.value })?.endsNextDay;
+  const suggestedEndTime = durationMinutes ? addClockMinutes(start.value, durationMinutes) : null;
+  useSuggestedValue(end.value, suggestedEndTime, end.onChange);
+  return (
+    <>
+      <DateField form={form} name={'date' as Name} label={t('timeSpan.date')} />
+      <FieldRow>
+        <TimeInput {...start} ref={startRef} label={t('timeSpan.start')} />
+        <TimeInput
+          {...end}
+          ref={endRef}
+          selectTextOnFocus
+          label={t('timeSpan.end')}
+          hint={endsNextDay ? t('timeSpan.nextDay') : undefined}
+        />
+      </FieldRow>
+    </>
+  );
+}
+
+/** Returns a function that resolves to false if the span is over 12 hours and the user does not confirm it. */
+export function useConfirmLongTimeSpan(): (timeSpan: TimeSpan) => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return async (timeSpan) => {
+    const durationMinutes = measureTimeSpan(timeSpan)?.durationMinutes ?? 0;
+    if (durationMinutes <= MAX_UNCONFIRMED_HOURS * 60) return true;
+    const duration = { hours: Math.floor(durationMinutes / 60), minutes: durationMinutes % 60 };
+    const isConfirmed = await confirm({
+      title: t(duration.minutes === 0 ? 'timeSpan.longHours' : 'timeSpan.longHoursAndMinutes', duration),
+      message: t('timeSpan.longMessage'),
+      choices: [{ value: true, label: t('timeSpan.saveAnyway') }],
+      dismissLabel: t('common.keepEditing'),
+    });
+    return isConfirmed === true;
+  };
+}
