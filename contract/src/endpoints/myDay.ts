@@ -41,6 +41,8 @@ export type DayShift = z.infer<typeof dayShift>;
 const myDay = z.object({
   date: z.string(),
   userId: id,
+  /** The services that the day covers: for staff, those that they share with the citizen. */
+  serviceIds: z.array(id),
   /** By start. */
   timeline: z.array(timelineItem),
   /** For staff in a citizen's day: the times of appointments made by other services of the municipality. */

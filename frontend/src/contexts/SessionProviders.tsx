@@ -7,11 +7,10 @@ import { useMeQuery } from '../hooks/useMeQuery';
 import { useAccessRevocation } from '../hooks/useAccessRevocation';
 import type { SessionManager } from '../services/session/sessionManager';
 import { useAppSelector } from '../store';
+import { TEXT_SCALES } from '../theme/metrics';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { MeContext } from './me';
 import { SessionContext, SessionManagerContext } from './session';
-
-const TEXT_SCALES = { normal: 1, large: 1.25, largest: 1.5 };
 
 function UserProviders({ children }: { children: ReactNode }) {
   const me = useMeQuery().data ?? null;

@@ -5,8 +5,8 @@ import { useTheme } from '../theme/ThemeProvider';
 const ROOMY_WIDTH = 240;
 
 /** True when the text is so large for this screen that the parts of a row should stack. */
-export function useCramped(): boolean {
+export function useCramped(minWidth = ROOMY_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
   const { textScale } = useTheme();
-  return width / (fontScale * textScale) < ROOMY_WIDTH;
+  return width / (fontScale * textScale) < minWidth;
 }

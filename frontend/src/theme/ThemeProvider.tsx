@@ -32,6 +32,13 @@ export function useTheme(): Theme {
   return useContext(CurrentTheme);
 }
 
+/** Overrides `textScale` for `children`, to render content in another user's text size. */
+export function TextScaleProvider({ textScale, children }: Omit<Props, 'dark'>) {
+  const { dark } = useTheme();
+  const theme = useMemo(() => buildTheme(dark, textScale), [dark, textScale]);
+  return <CurrentTheme value={theme}>{children}</CurrentTheme>;
+}
+
 const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, size, color }) => (
     <MaterialDesignIcons aria-hidden name={name as MaterialDesignIconsIconName} size={size} color={color} />

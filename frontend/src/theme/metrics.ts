@@ -22,6 +22,9 @@ export const typeScale = {
   caption: { size: 13, lineHeight: 18, weight: 'regular' },
 } as const;
 
+/** The `textScale` of each `textSize` preference. */
+export const TEXT_SCALES = { normal: 1, large: 1.25, largest: 1.5 } as const;
+
 const LARGEST_TEXT_SCALE = 2.5;
 
 /** How far the system may enlarge text on top of the person's own size before words stop fitting a line. */

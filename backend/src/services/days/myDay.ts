@@ -47,7 +47,7 @@ const read = preparedRead(
         WHERE service_id = ANY (${roster}) AND ${showsOn(date)} AND (
           staff_user_id = ${user} OR coalesce(department_id = ANY (nullif(ARRAY(${departments}), '{}')), true))
       )
-      SELECT ${date} AS date, ${user} AS "userId",
+      SELECT ${date} AS date, ${user} AS "userId", ${services} AS "serviceIds",
         ${jsonRows('SELECT * FROM timeline ORDER BY "startsAt", id')} AS timeline,
         ${jsonRows(`SELECT ${SPAN} FROM app.busy_times(${user}, ${date}, ${date}) WHERE ${user} <> app.me()`)} AS busy,
         ${jsonRows(`${tasksOn(taskColumns, `assignee_user_id = ${user} AND service_id = ANY (${services})`, date, todayIn)}

@@ -5,8 +5,8 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { CreateButton } from '../../components/CreateButton';
 import { useOffline } from '../../hooks/useOffline';
 
-/** The floating button that creates a task or an appointment on `date`. */
-export function AddButton({ date }: { date: string }) {
+/** The floating button that creates a task or an appointment on `date`, for `citizenId` if given. */
+export function AddButton({ date, citizenId }: { date: string; citizenId?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const offline = useOffline();
@@ -22,12 +22,12 @@ export function AddButton({ date }: { date: string }) {
           {
             label: t('overview.addTask'),
             icon: 'checkbox-marked-outline',
-            onPress: () => navigation.navigate('TaskForm', { date }),
+            onPress: () => navigation.navigate('TaskForm', { date, citizenId }),
           },
           {
             label: t('overview.addAppointment'),
             icon: 'calendar-clock',
-            onPress: () => navigation.navigate('AppointmentForm', { date }),
+            onPress: () => navigation.navigate('AppointmentForm', { date, ownerUserId: citizenId }),
           },
         ]}
       />
