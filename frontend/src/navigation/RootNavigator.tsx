@@ -7,6 +7,7 @@ import { useSelectedServices } from '../hooks/useServices';
 import { signedOutScreens } from '../screens/auth';
 import { RequiredPasswordScreen } from '../screens/auth/RequiredPasswordScreen';
 import { StartupScreen } from '../screens/auth/StartupScreen';
+import { UnlockScreen } from '../screens/auth/UnlockScreen';
 import { ServicePickerScreen } from '../screens/home/ServicePickerScreen';
 import { useAppDispatch, useAppSelector } from '../store';
 import { serviceSelected } from '../store/service';
@@ -45,6 +46,7 @@ function PhaseNavigator() {
   const phase = useAppSelector((state) => state.auth.phase);
   const me = useContext(MeContext);
   if (phase === 'signedOut') return <Stack screens={signedOutScreens} />;
+  if (phase === 'locked') return <Stack screens={{ Unlock: UnlockScreen }} />;
   if (phase === 'mustChangePassword') return <Stack screens={{ RequiredPassword: RequiredPasswordScreen }} />;
   if (phase === 'starting' || !me?.memberships.length) return <Stack screens={{ Startup: StartupScreen }} />;
   return <SignedInNavigator />;

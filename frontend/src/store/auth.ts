@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-type Phase = 'starting' | 'signedOut' | 'mustChangePassword' | 'signedIn';
+type Phase = 'starting' | 'signedOut' | 'locked' | 'mustChangePassword' | 'signedIn';
 
 export const auth = createSlice({
   name: 'auth',

@@ -2,4 +2,5 @@ export type AuthRoutes = {
   SignIn: undefined;
   RequiredPassword: undefined;
   Startup: undefined;
+  Unlock: undefined;
 };

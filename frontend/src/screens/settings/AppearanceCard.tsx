@@ -1,17 +1,23 @@
-import { LANGUAGES } from '@dagsro/contract';
+import { LANGUAGES, TEXT_SIZES } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChoiceChips } from '../../components/inputs/ChoiceChips';
+import { useMe } from '../../contexts/me';
+import { useOffline } from '../../hooks/useOffline';
 import { languageOf } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { appearanceChanged, THEMES } from '../../store/appearance';
 import { space } from '../../theme/metrics';
+import { useUpdateOwnPreferences } from './useUpdateOwnPreferences';
 
 export function AppearanceCard() {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const theme = useAppSelector((state) => state.appearance.theme);
+  const { preferences } = useMe();
+  const offline = useOffline();
+  const updatePreferences = useUpdateOwnPreferences();
   return (
     <Card style={styles.card}>
       <ChoiceChips
@@ -25,6 +31,13 @@ export function AppearanceCard() {
         options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
         value={theme}
         onChange={(chosen) => dispatch(appearanceChanged({ theme: chosen }))}
+      />
+      <ChoiceChips
+        label={t('settings.textSize')}
+        options={TEXT_SIZES.map((value) => ({ value, label: t(`settings.textSizes.${value}`) }))}
+        value={preferences.textSize}
+        disabled={offline}
+        onChange={(textSize) => updatePreferences({ textSize })}
       />
     </Card>
   );

@@ -1,33 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../components/ConfirmProvider';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useMe } from '../../contexts/me';
-import { useSessionManager } from '../../contexts/session';
 import { ScrollScreen } from '../../layouts/ScrollScreen';
+import { useConfirmSignOut } from '../auth/useConfirmSignOut';
 import { AppearanceCard } from './AppearanceCard';
+import { BiometricUnlockRow } from './BiometricUnlockRow';
+import { NotificationSwitches } from './NotificationSwitches';
+import { OwnProfileCard } from './OwnProfileCard';
+import { ServiceRows } from './ServiceRows';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const { user } = useMe();
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const sessionManager = useSessionManager();
-
-  async function signOut(): Promise<void> {
-    const sure = await confirm({
-      title: t('auth.signOutTitle'),
-      message: [t('auth.signOutMessage'), !user.email && t('auth.signOutPaired')].filter(Boolean).join(' '),
-      choices: [{ value: true, label: t('auth.signOut'), danger: true }],
-    });
-    if (sure) await sessionManager.signOut();
-  }
+  const confirmSignOut = useConfirmSignOut({ isPairedDevice: !user.email });
 
   return (
     <ScrollScreen title={t('tabs.settings')} subtitle={user.email ?? user.displayName}>
+      <OwnProfileCard />
+      <ServiceRows />
       <AppearanceCard />
+      <NotificationSwitches />
       <RowGroup title={t('settings.account')}>
+        {user.email && <BiometricUnlockRow email={user.email} />}
         {user.email && (
           <ListRow
             icon="lock-outline"
@@ -36,7 +33,15 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('ChangePassword')}
           />
         )}
-        <ListRow danger icon="logout" title={t('auth.signOut')} onPress={signOut} />
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          icon="information-outline"
+          tone="amber"
+          title={t('credits.title')}
+          onPress={() => navigation.navigate('Credits')}
+        />
+        <ListRow danger icon="logout" title={t('auth.signOut')} onPress={confirmSignOut} />
       </RowGroup>
     </ScrollScreen>
   );

@@ -1,8 +1,9 @@
 import type { ToolScreens } from '../../navigation/routes';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { CreditsScreen } from './CreditsScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export const settings: ToolScreens = {
-  pages: { Settings: SettingsScreen },
+  pages: { Settings: SettingsScreen, Credits: CreditsScreen },
   forms: { ChangePassword: ChangePasswordScreen },
 };

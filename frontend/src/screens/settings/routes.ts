@@ -1,4 +1,5 @@
 export type SettingsRoutes = {
   Settings: undefined;
+  Credits: undefined;
   ChangePassword: undefined;
 };

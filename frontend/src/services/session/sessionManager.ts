@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { i18n } from '../../i18n';
 import type { AppStore } from '../../store';
 import { corruptionFlagChanged, phaseChanged, signedOut } from '../../store/auth';
+import { biometricUnlockDisabled, biometricUnlockEnabled } from '../../store/biometricUnlock';
 import { clearPersistedQueries, persistQueries } from '../api/queryPersistence';
 import type { Device } from '../device/types';
 import { openSession } from './session';
@@ -63,6 +64,19 @@ export function createSessionManager(device: Device, store: AppStore) {
     await clearUserData();
   }
 
+  function requireToken(): string {
+    if (session.token === null) throw new Error('The current session has no token');
+    return session.token;
+  }
+
+  /** Android runs a biometric check to encrypt `token`, and rejects if it is cancelled. */
+  function saveLockedToken(token: string): Promise<void> {
+    return device.tokens.save(token, {
+      title: i18n.t('biometrics.title'),
+      cancel: i18n.t('controls.cancel'),
+    });
+  }
+
   return {
     getSession: () => session,
     subscribe(listener: () => void) {
@@ -77,7 +91,24 @@ export function createSessionManager(device: Device, store: AppStore) {
         cancel: i18n.t('auth.usePassword'),
       });
       if (token) await activateSession({ token, mustChangePassword: false });
-      else store.dispatch(phaseChanged('signedOut'));
+      else store.dispatch(phaseChanged(store.getState().biometricUnlock.email ? 'locked' : 'signedOut'));
+    },
+
+    /** Resumes the locked user's session, with their saved data, after they have signed in by password. */
+    async unlockSession(reply: SignInReply): Promise<void> {
+      // If the keychain rejects the token it stays in memory only, so the next start is locked too.
+      await saveLockedToken(reply.token).catch(() => undefined);
+      await activateSession(reply);
+    },
+
+    async enableBiometricUnlock(email: string): Promise<void> {
+      await saveLockedToken(requireToken());
+      store.dispatch(biometricUnlockEnabled(email));
+    },
+
+    async disableBiometricUnlock(): Promise<void> {
+      await device.tokens.save(requireToken());
+      store.dispatch(biometricUnlockDisabled());
     },
 
     /** Clears the previous user's data and starts a session with the token in `reply`. */
