@@ -3,12 +3,20 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../../frontend/App';
 import { i18n } from '../../frontend/src/i18n';
+import type { Device } from '../../frontend/src/services/device/types';
 import { createBrowserDevice } from './device/browserDevice';
+
+declare global {
+  interface Window {
+    /** Set by a browser test's init script to replace device services with test doubles. */
+    deviceOverrides?: Partial<Device>;
+  }
+}
 
 // Enabled by default on phones. It hides inactive tabs from the accessibility tree.
 enableScreens();
 i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
 
-createRoot(document.getElementById('root')!).render(
-  <App device={createBrowserDevice(`${location.origin}/api`)} />,
-);
+const device = { ...createBrowserDevice(`${location.origin}/api`), ...window.deviceOverrides };
+
+createRoot(document.getElementById('root')!).render(<App device={device} />);

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useDayRole } from '../hooks/useServices';
+import { NotificationSync } from '../screens/notifications/NotificationSync';
 import type { TabRoutes } from './routes';
 import { PAGES, Stack } from './stacks';
 import { TabBar } from './TabBar';
@@ -14,13 +15,14 @@ function TabStack({ route }: { route: { name: keyof TabRoutes } }) {
 export function MainTabs() {
   const hasMyDay = useDayRole() !== null;
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} badges={{}} />}
-    >
-      <Tabs.Screen name="HomeTab" component={TabStack} />
-      {hasMyDay && <Tabs.Screen name="MyDayTab" component={TabStack} />}
-      <Tabs.Screen name="SettingsTab" component={TabStack} />
-    </Tabs.Navigator>
+    <>
+      <NotificationSync />
+      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        <Tabs.Screen name="HomeTab" component={TabStack} />
+        {hasMyDay && <Tabs.Screen name="MyDayTab" component={TabStack} />}
+        <Tabs.Screen name="NotificationsTab" component={TabStack} />
+        <Tabs.Screen name="SettingsTab" component={TabStack} />
+      </Tabs.Navigator>
+    </>
   );
 }

@@ -5,19 +5,17 @@ import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useNotificationsQuery } from '../screens/notifications/useNotificationsQuery';
 import { makeStyles } from '../theme/makeStyles';
 import { space, TARGET } from '../theme/metrics';
 import type { TabRoutes } from './routes';
 import { TABS } from './tabs';
 
-interface Props extends BottomTabBarProps {
-  badges: Partial<Record<keyof TabRoutes, number>>;
-}
-
 /** Each tab is sized to its label, so that none is truncated on a small phone. */
-export function TabBar({ state, navigation, insets, badges }: Props) {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { unreadCount } = useNotificationsQuery();
   return (
     <View
       role="tablist"
@@ -30,7 +28,7 @@ export function TabBar({ state, navigation, insets, badges }: Props) {
         const tab = route.name as keyof TabRoutes;
         const { icon, labelKey } = TABS[tab];
         const name = t(`tabs.${labelKey}`);
-        const count = badges[tab] ?? 0;
+        const count = tab === 'NotificationsTab' ? unreadCount : 0;
         const active = index === state.index;
         const color = active ? 'primary' : 'hint';
         function handlePress(): void {

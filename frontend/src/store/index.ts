@@ -4,16 +4,18 @@ import type { z } from 'zod';
 import { appearance, appearanceSchema } from './appearance';
 import { biometricUnlock, biometricUnlockSchema } from './biometricUnlock';
 import { connection } from './connection';
+import { push, pushSchema } from './push';
 import { serviceSelectionSchema, service } from './service';
 import { auth, signedOut } from './auth';
 
-const slices = combineSlices(appearance, auth, biometricUnlock, connection, service);
+const slices = combineSlices(appearance, auth, biometricUnlock, connection, push, service);
 export type AppState = ReturnType<typeof slices>;
 
 /** The slices persisted in AsyncStorage, each with the schema that validates it on restore. */
 export const PERSISTED_SLICES: { [Name in keyof AppState]?: z.ZodType<AppState[Name]> } = {
   appearance: appearanceSchema,
   biometricUnlock: biometricUnlockSchema,
+  push: pushSchema,
   service: serviceSelectionSchema,
 };
 

@@ -1,3 +1,71 @@
-export const en = {};
+export const en = {
+  notifications: {
+    empty: 'No notifications',
+    emptyHint: 'Changes, messages and missed calls show here.',
+    markAllRead: 'Mark all as read',
+    unread: 'New',
+    unreadCount_one: '{{count}} new',
+    unreadCount_other: '{{count}} new',
+    channel: 'Messages and changes',
+    andMore: '{{title}} and {{count}} more',
+    planChanged: {
+      added: 'New in your plan',
+      removed: 'Taken off your plan',
+      cancelled: 'Cancelled',
+      restored: 'Back on your plan',
+      moved: 'New time',
+      companion: 'Who goes with you has changed',
+      changed: 'Changed in your plan',
+    },
+    taskAssigned_one: '{{name}} gave you a task',
+    taskAssigned_other: '{{name}} gave you {{count}} tasks',
+    activityDeleted: 'Activity cancelled',
+    bookingCancelled: 'Booking cancelled',
+    message: 'New message',
+    missedCall: 'Missed call',
+    devicePaired: 'Device paired',
+    devicePairedBody: '{{byName}} paired a device for {{citizenName}}',
+    deviceSignedOut: 'Device signed out',
+    deviceSignedOutBody: '{{byName}} has left, so {{citizenName}} needs their device paired again',
+  },
+  reminders: {
+    channel: 'Reminders',
+    startsAt: 'At {{time}}',
+  },
+};
 
-export const da: typeof en = {};
+export const da: typeof en = {
+  notifications: {
+    empty: 'Ingen notifikationer',
+    emptyHint: 'Her vises ændringer, beskeder og ubesvarede opkald.',
+    markAllRead: 'Markér alle som læst',
+    unread: 'Ny',
+    unreadCount_one: '{{count}} ny',
+    unreadCount_other: '{{count}} nye',
+    channel: 'Beskeder og ændringer',
+    andMore: '{{title}} og {{count}} mere',
+    planChanged: {
+      added: 'Nyt i din plan',
+      removed: 'Fjernet fra din plan',
+      cancelled: 'Aflyst',
+      restored: 'Tilbage i din plan',
+      moved: 'Nyt tidspunkt',
+      companion: 'Det er ændret, hvem der tager med',
+      changed: 'Ændret i din plan',
+    },
+    taskAssigned_one: '{{name}} har givet dig en opgave',
+    taskAssigned_other: '{{name}} har givet dig {{count}} opgaver',
+    activityDeleted: 'Aktivitet aflyst',
+    bookingCancelled: 'Booking aflyst',
+    message: 'Ny besked',
+    missedCall: 'Ubesvaret opkald',
+    devicePaired: 'Enhed tilknyttet',
+    devicePairedBody: '{{byName}} har tilknyttet en enhed til {{citizenName}}',
+    deviceSignedOut: 'Enhed logget ud',
+    deviceSignedOutBody: '{{byName}} er stoppet, så {{citizenName}} skal have sin enhed tilknyttet igen',
+  },
+  reminders: {
+    channel: 'Påmindelser',
+    startsAt: 'Kl. {{time}}',
+  },
+};

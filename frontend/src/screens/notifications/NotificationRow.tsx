@@ -1,0 +1,67 @@
+import { clockTimeIn, dateIn, type AppNotification, type NotificationKind } from '@dagsro/contract';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import type { IconName } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useToday } from '../../hooks/useNow';
+import { useTimeZoneLookup } from '../../hooks/useServices';
+import type { Tone } from '../../theme/colors';
+import { capitalised, dateText } from '../../utils/dateText';
+import { formatNotification } from './formatNotification';
+
+const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
+  planChanged: { icon: 'calendar-sync', tone: 'amber' },
+  taskAssigned: { icon: 'clipboard-check-outline', tone: 'lilac' },
+  activityDeleted: { icon: 'calendar-remove', tone: 'amber' },
+  bookingCancelled: { icon: 'calendar-remove', tone: 'amber' },
+  message: { icon: 'forum', tone: 'pink' },
+  missedCall: { icon: 'phone-missed', tone: 'error' },
+  devicePaired: { icon: 'cellphone-link', tone: 'sky' },
+  deviceSignedOut: { icon: 'cellphone-link-off', tone: 'sky' },
+};
+
+export function NotificationRow({
+  notification,
+  onPress,
+}: {
+  notification: AppNotification;
+  onPress: () => void;
+}) {
+  const { t, i18n } = useTranslation();
+  const { kind, serviceId, createdAt, readAt } = notification;
+  const timeZone = useTimeZoneLookup()(serviceId);
+  const today = useToday(timeZone);
+  const { title, body } = formatNotification(notification);
+  const isUnread = readAt === null;
+  const createdDate = dateIn(createdAt, timeZone);
+  const dayText =
+    createdDate === today ? t('common.today') : capitalised(dateText(createdDate, 'short', i18n.language));
+  const timestamp = `${dayText} ${clockTimeIn(createdAt, timeZone)}`;
+  const caption = isUnread ? `${t('notifications.unread')} · ${timestamp}` : timestamp;
+
+  return (
+    <Card padded={false} highlighted={isUnread}>
+      <ListRow
+        {...KIND_ICONS[kind]}
+        title={title}
+        label={`${title}, ${body}, ${caption}`}
+        onPress={onPress}
+        subtitle={
+          <>
+            <Text variant="small" color="secondary">
+              {body}
+            </Text>
+            <Text
+              variant="caption"
+              color={isUnread ? 'primary' : 'hint'}
+              weight={isUnread ? 'bold' : undefined}
+            >
+              {caption}
+            </Text>
+          </>
+        }
+      />
+    </Card>
+  );
+}

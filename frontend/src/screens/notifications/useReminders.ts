@@ -1,0 +1,26 @@
+import { toolsFor } from '@dagsro/contract';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../contexts/device';
+import { useMe } from '../../contexts/me';
+import { useOwnWeekQuery } from '../../hooks/useOwnWeekQuery';
+import { useTimeZoneLookup } from '../../hooks/useServices';
+import { buildReminders } from './buildReminders';
+
+/** Reschedules the device's reminders after each fetch of the user's week. */
+export function useReminders(): void {
+  const { language } = useTranslation().i18n;
+  const { reminders } = useDevice();
+  const { memberships, preferences } = useMe();
+  const getTimeZone = useTimeZoneLookup();
+  const { data: week, updatedAt } = useOwnWeekQuery();
+  const hasMyDay = memberships.some((membership) => toolsFor(membership).includes('myDay'));
+  const leadMinutes = hasMyDay ? preferences.reminderLeadMinutes : null;
+
+  // `updatedAt` is a dependency because the device holds a limited number, which each fetch refills.
+  useEffect(() => {
+    if (leadMinutes === null) void reminders.replaceAll([]);
+    // Without data, as when offline past midnight, the scheduled reminders stay.
+    else if (week) void reminders.replaceAll(buildReminders(week.days, leadMinutes, getTimeZone));
+  }, [getTimeZone, language, leadMinutes, reminders, updatedAt, week]);
+}
