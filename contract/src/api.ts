@@ -22,6 +22,7 @@ export { passwordResetsApi as passwordResets } from './endpoints/passwordResets'
 export { planChangesApi as planChanges } from './endpoints/planChanges';
 export { preferencesApi as preferences } from './endpoints/preferences';
 export { profilesApi as profiles } from './endpoints/profiles';
+export { resourcesApi as resources } from './endpoints/resources';
 export { servicesApi as services } from './endpoints/services';
 export { shiftsApi as shifts } from './endpoints/shifts';
 export { supportNotesApi as supportNotes } from './endpoints/supportNotes';

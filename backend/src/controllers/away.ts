@@ -18,6 +18,8 @@ async function beginChange(
   // Companions and assignees are touched too, so staff get no list of whose days.
   announce('away', [id], { serviceId, roles: ['staff'] });
   announce('away', [id], { serviceId, userIds: [citizenId] });
+  // Meal sign-up counts exclude citizens who are away.
+  announce('meals', [], { serviceId, roles: ['citizen', 'staff'] });
 }
 
 export const away: Controller<typeof api.away> = {

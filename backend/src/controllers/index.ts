@@ -21,6 +21,7 @@ export { passwordResets } from './passwordResets';
 export { planChanges } from './planChanges';
 export { preferences } from './preferences';
 export { profiles } from './profiles';
+export { resources } from './resources';
 export { services } from './services';
 export { shifts } from './shifts';
 export { supportNotes } from './supportNotes';

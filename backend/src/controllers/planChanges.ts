@@ -5,9 +5,8 @@ import { now } from '../database/work';
 import { PlanChange } from '../models';
 import type { Controller } from '../routes/controller';
 import { idsOf } from '../services/days/scope';
-import { settleNotification } from '../services/notifications';
 import { findPeople } from '../services/people';
-import { announce } from '../sockets/announce';
+import { markChangeSeen } from '../services/toldChanges';
 
 export const planChanges: Controller<typeof api.planChanges> = {
   async listUnseen(paging, access) {
@@ -22,11 +21,8 @@ export const planChanges: Controller<typeof api.planChanges> = {
   async markSeen({ ids }, access) {
     const { userId } = access.caller;
     for (const change of await PlanChange.findAll({ where: { id: ids, seenAt: null }, order: ['id'] })) {
-      const { serviceId, citizenId, key } = change;
-      access.to(serviceId);
-      await change.update({ seenAt: now(), toldBy: userId === citizenId ? null : userId });
-      await settleNotification({ serviceId, userId: citizenId, key }, 'read');
-      announce('planChanges', [key], { serviceId, roles: ['staff'], userIds: [citizenId] });
+      access.to(change.serviceId);
+      await markChangeSeen(change, userId);
     }
   },
 };

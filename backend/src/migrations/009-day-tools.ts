@@ -2,6 +2,7 @@ import { DEPARTMENT_KEY, holdsFiles, is, ME, memberKey, rowRules } from './rules
 
 const OFFERED = { read: is('member'), write: is('staff') };
 const STAFF_OR_OWN = `${is('member')} AND (${is('staff')} OR user_id = ${ME})`;
+const DEFINER_FUNCTION = 'LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS';
 
 /** date and last_date are the local dates that show it. */
 const SPAN = `
@@ -104,6 +105,28 @@ ${rowRules('activities', OFFERED)};
 ${rowRules('shifts', OFFERED)};
 ${rowRules('resources', OFFERED)};
 ${rowRules('bookings', { read: STAFF_OR_OWN, insert: STAFF_OR_OWN, update: STAFF_OR_OWN })};
+
+-- Row rules hide other users' sign-ups and bookings from a citizen. These functions return only counts and
+-- times, and only to citizens and staff of the service.
+CREATE FUNCTION app.count_meal_signups(meal uuid, meal_date date) RETURNS integer ${DEFINER_FUNCTION} $$ BEGIN
+  RETURN (
+    SELECT count(*) FROM meal_signups s
+    WHERE meal_id = meal AND ${is('member')} AND NOT EXISTS (
+      SELECT FROM away_periods a
+      WHERE (a.service_id, a.citizen_id) = (s.service_id, s.user_id) AND meal_date BETWEEN from_date AND to_date));
+END $$;
+
+CREATE FUNCTION app.count_activity_signups(activity uuid) RETURNS integer ${DEFINER_FUNCTION} $$ BEGIN
+  RETURN (SELECT count(*) FROM activity_signups WHERE activity_id = activity AND ${is('member')});
+END $$;
+
+CREATE FUNCTION app.list_booked_times(resource uuid, time_range tstzrange)
+RETURNS TABLE (starts_at timestamptz, ends_at timestamptz) ROWS 10 ${DEFINER_FUNCTION} $$ BEGIN
+  RETURN QUERY
+  SELECT b.starts_at, b.ends_at FROM bookings b
+  WHERE resource_id = resource AND tstzrange(b.starts_at, b.ends_at) && time_range
+    AND status = 'active' AND ${is('member')};
+END $$;
 
 ${holdsFiles('meals', 'picture')};
 ${holdsFiles('activities', 'picture')};

@@ -1,3 +1,4 @@
+import type { Allergen } from '@dagsro/contract';
 import type { CreationOptional } from 'sequelize';
 import { DATEONLY, INSTANT, INTEGER, primaryId, Table, TEXT, TEXTS, UUID } from './Table';
 
@@ -7,7 +8,7 @@ export class Meal extends Table<Meal> {
   declare name: string;
   declare picture: string;
   declare description: string | null;
-  declare allergens: CreationOptional<string[]>;
+  declare allergens: CreationOptional<Allergen[]>;
   declare date: string;
   declare servedAt: Date;
   declare signupDeadline: Date;

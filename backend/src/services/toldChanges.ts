@@ -113,3 +113,11 @@ export async function tellChanges(
     await tell(place, userId, subject, changes);
   }
 }
+
+/** Marks `change` and its notification as seen. `userId` is the citizen, or the staff member who told them. */
+export async function markChangeSeen(change: PlanChange, userId: string): Promise<void> {
+  const { serviceId, citizenId, key } = change;
+  await change.update({ seenAt: now(), toldBy: userId === citizenId ? null : userId });
+  await settleNotification({ serviceId, userId: citizenId, key }, 'read');
+  announce('planChanges', [key], { serviceId, roles: ['staff'], userIds: [citizenId] });
+}

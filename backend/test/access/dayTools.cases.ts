@@ -1,61 +1,88 @@
-import { Activity, ActivitySignup, Booking, Meal, MealSignup, Resource } from '../../src/models';
-import { spanOf } from '../../src/services/localTime';
+import { api } from '@dagsro/contract';
+import * as factories from '../support/dayTools';
 import { TODAY } from '../support/testServer';
 import { MEMBERS, STAFF } from './cast';
 
-const span = spanOf({ date: TODAY, startTime: '10:00', endTime: '11:00' }, 'Europe/Copenhagen');
-const meal = (serviceId) =>
-  Meal.create({
-    serviceId,
-    name: 'Soup',
-    picture: 'meal',
-    date: TODAY,
-    servedAt: span.startsAt,
-    signupDeadline: span.startsAt,
-  });
-const activity = (serviceId) => Activity.create({ serviceId, title: 'Walk', picture: 'walk', ...span });
-const resource = (serviceId) =>
-  Resource.create({
-    serviceId,
-    name: 'Laundry',
-    picture: 'laundry',
-    slotMinutes: 60,
-    openFrom: '08:00',
-    openTo: '20:00',
-    maxPerUserPerWeek: 2,
-  });
+const CITIZEN_AND_STAFF = ['citizen', ...STAFF];
 
-const offered = (make) => ({
-  row: async ({ server, service }) => ({ id: (await server.system(() => make(service.id))).id }),
+async function createMealWithSignup(cast) {
+  return factories.signUp(cast.citizen, api.meals, await factories.createMeal(cast));
+}
+
+async function createActivityWithSignup(cast) {
+  return factories.signUp(cast.citizen, api.activities, await factories.createActivity(cast));
+}
+
+async function createBooking(cast) {
+  return factories.bookSlot(cast.citizen, await factories.createResource(cast), '10:00');
+}
+
+const buildServiceTableCase = (createRow) => ({
+  row: async (cast) => ({ id: (await createRow(cast)).id }),
   read: MEMBERS,
   write: STAFF,
 });
 
-const personal = (make) => ({
-  async row({ server, service, citizen }) {
-    await server.system(() => make({ serviceId: service.id, userId: citizen.id }));
-    return { user_id: citizen.id };
+const buildUserTableCase = (createRow) => ({
+  async row(cast) {
+    await createRow(cast);
+    return { user_id: cast.citizen.id };
   },
-  read: ['citizen', ...STAFF],
-  write: ['citizen', ...STAFF],
+  read: CITIZEN_AND_STAFF,
+  write: CITIZEN_AND_STAFF,
 });
 
 export const tables = {
-  meals: offered(meal),
-  activities: offered(activity),
-  resources: offered(resource),
-  shifts: {
-    row: async (cast) => ({ id: (await cast.addShift(cast.staff, TODAY, '07:00', '15:00')).id }),
-    read: MEMBERS,
-    write: STAFF,
+  meals: buildServiceTableCase(factories.createMeal),
+  activities: buildServiceTableCase(factories.createActivity),
+  resources: buildServiceTableCase(factories.createResource),
+  shifts: buildServiceTableCase(factories.createShift),
+  meal_signups: buildUserTableCase(createMealWithSignup),
+  activity_signups: buildUserTableCase(createActivityWithSignup),
+  bookings: buildUserTableCase(createBooking),
+};
+
+function buildCrudCases(subject, buildInput) {
+  async function createRow(cast) {
+    const input = buildInput(cast);
+    const { version } = await cast.staff.call(api[subject].create, input);
+    return { ...input, version };
+  }
+  return {
+    [`${subject}.list`]: { input: createRow, allow: MEMBERS },
+    [`${subject}.get`]: { input: createRow, allow: MEMBERS },
+    [`${subject}.create`]: { input: (cast) => buildInput(cast), allow: STAFF },
+    [`${subject}.update`]: { input: createRow, allow: STAFF },
+    [`${subject}.remove`]: { input: createRow, allow: STAFF },
+  };
+}
+
+function buildSignupCases(subject, createItem) {
+  return {
+    [`${subject}.setSignup`]: {
+      input: async (cast) => ({ id: (await createItem(cast)).id, userId: cast.citizen.id, signedUp: false }),
+      allow: CITIZEN_AND_STAFF,
+    },
+    [`${subject}.listSignups`]: { input: createItem, allow: STAFF },
+  };
+}
+
+export const endpoints = {
+  ...buildCrudCases('meals', factories.buildMealInput),
+  ...buildCrudCases('activities', factories.buildActivityInput),
+  ...buildCrudCases('shifts', factories.buildShiftInput),
+  ...buildCrudCases('resources', factories.buildResourceInput),
+  ...buildSignupCases('meals', createMealWithSignup),
+  ...buildSignupCases('activities', createActivityWithSignup),
+  'resources.listSlots': {
+    input: async (cast) => ({ id: (await createBooking(cast)).resourceId, date: TODAY }),
+    allow: MEMBERS,
   },
-  meal_signups: personal(async (who) =>
-    MealSignup.create({ ...who, mealId: (await meal(who.serviceId)).id }),
-  ),
-  activity_signups: personal(async (who) =>
-    ActivitySignup.create({ ...who, activityId: (await activity(who.serviceId)).id }),
-  ),
-  bookings: personal(async (who) =>
-    Booking.create({ ...who, ...span, resourceId: (await resource(who.serviceId)).id }),
-  ),
+  'bookings.listOwn': { input: createBooking, allow: ['citizen'], hides: (_cast, booking) => [booking.id] },
+  'bookings.create': {
+    input: async (cast) =>
+      factories.buildBookingInput(await factories.createResource(cast), factories.toInstant('10:00')),
+    allow: MEMBERS,
+  },
+  'bookings.cancel': { input: createBooking, allow: CITIZEN_AND_STAFF },
 };
