@@ -15,6 +15,7 @@ export const TOPICS = [
   'shifts',
   'bookings',
   'groups',
+  'messages',
   'news',
   'gallery',
   'archive',
@@ -32,7 +33,16 @@ export interface Changed {
   userIds?: string[];
 }
 
+/** Holds ids only, like `Changed`. The app fetches the group's changes under its own row rules. */
+export interface MessageChanged {
+  id: string;
+  groupId: string;
+  serviceId: string;
+}
+
 /** What the server sends over Socket.IO. */
 export interface ServerEvents {
   changed: (event: Changed) => void;
+  'message:new': (event: MessageChanged) => void;
+  'message:deleted': (event: MessageChanged) => void;
 }

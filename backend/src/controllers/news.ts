@@ -1,4 +1,61 @@
-import type { api } from '@dagsro/contract';
+import type { api, Role } from '@dagsro/contract';
+import { Op } from 'sequelize';
+import { createOnce, nextVersion, toPage } from '../database/rows';
+import { NewsPost } from '../models';
 import type { Controller } from '../routes/controller';
+import { sanitizeNewsBody } from '../services/newsHtml';
+import { announce } from '../sockets/announce';
 
-export const news: Controller<typeof api.news> = {};
+/** Relatives get the event only for a post that is or was shared with them. */
+function announcePost({ id, serviceId, visibility }: NewsPost, previousVisibility = visibility): void {
+  const roles: Role[] = ['citizen', 'staff'];
+  if (visibility === 'relatives' || previousVisibility === 'relatives') roles.push('relative');
+  announce('news', [id], { serviceId, roles });
+}
+
+export const news: Controller<typeof api.news> = {
+  async list({ serviceId, cursor, limit }) {
+    const posts = await NewsPost.findAll({
+      where: { serviceId, ...(cursor !== undefined && { sequence: { [Op.lt]: cursor } }) },
+      order: [['sequence', 'DESC']],
+      limit: limit + 1,
+    });
+    return toPage(posts, limit, (last) => last.sequence);
+  },
+
+  async get({ id }, access) {
+    const [post] = await access.load(NewsPost, id);
+    return post;
+  },
+
+  create(input, { caller }) {
+    return createOnce(NewsPost, input.id, async () => {
+      const post = await NewsPost.create({
+        ...input,
+        bodyHtml: sanitizeNewsBody(input.bodyHtml),
+        authorId: caller.userId,
+        authorName: caller.displayName,
+      });
+      announcePost(post);
+      return post;
+    });
+  },
+
+  async update({ id, version, bodyHtml, ...fields }, access) {
+    const [post] = await access.lock(NewsPost, id);
+    const previousVisibility = post.visibility;
+    await post.update({
+      ...fields,
+      bodyHtml: sanitizeNewsBody(bodyHtml),
+      version: nextVersion(post, version),
+    });
+    announcePost(post, previousVisibility);
+    return post;
+  },
+
+  async remove({ id }, access) {
+    const [post] = await access.lock(NewsPost, id);
+    await post.destroy();
+    announcePost(post);
+  },
+};

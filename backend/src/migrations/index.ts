@@ -11,6 +11,8 @@ import { invitations } from './010-invitations';
 import { newsAndMedia } from './011-news-and-media';
 import { groups } from './012-groups';
 import { calls } from './013-calls';
+import { news } from './014-news';
+import { readMarkers } from './015-read-markers';
 
 /** In the order in which they run. A released migration is never edited or renamed. */
 export const migrations = {
@@ -27,4 +29,6 @@ export const migrations = {
   '011-news-and-media': newsAndMedia,
   '012-groups': groups,
   '013-calls': calls,
+  '014-news': news,
+  '015-read-markers': readMarkers,
 };
