@@ -5,7 +5,7 @@ import { readSettings, SettingError } from './config/settings';
 try {
   const settings = readSettings(process.env);
   const parts = productionParts(settings);
-  const server = await startServer(parts, { port: settings.port });
+  const server = await startServer(parts, { host: settings.host, port: settings.port });
   parts.log.info('Dagsro is listening', { port: server.port });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => void server.stop().then(() => process.exit()));

@@ -19,6 +19,7 @@ const environment = z.object({
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/ })
     .describe('an address such as postgres://user:password@host/dagsro'),
+  HOST: z.union([z.ipv4(), z.ipv6()]).optional().describe('the IP address to listen on'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000).describe('a port number'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).describe('an address such as smtps://user:password@host'),
   MAIL_FROM: z.string().includes('@').describe('the address that mail is sent from'),
@@ -51,6 +52,7 @@ export function readSettings(variables: NodeJS.ProcessEnv) {
   }
   return {
     databaseUrl: data.DATABASE_URL,
+    host: data.HOST,
     port: data.PORT,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,

@@ -1,0 +1,55 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+const SERVER_BUNDLE = fileURLToPath(new URL('../../backend/dist/server.js', import.meta.url));
+
+const DEFAULT_SETTINGS = {
+  HOST: '127.0.0.1',
+  PORT: '0',
+  MAIL_FROM: 'server@process.example',
+  SIGNING_SECRET: 'a signing secret for loopback processes only',
+};
+
+type RequiredSettings = Record<'DATABASE_URL' | 'MEDIA_DIR' | 'SMTP_URL', string>;
+
+export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
+
+/** Runs the production build as a child process on loopback. Resolves once it is listening. */
+export async function startServerProcess(
+  settings: RequiredSettings & NodeJS.ProcessEnv,
+  execArgv: string[] = [],
+) {
+  const child = fork(SERVER_BUNDLE, {
+    env: { ...DEFAULT_SETTINGS, ...settings },
+    execArgv,
+    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+  });
+  const exited = once(child, 'exit');
+  const logLines: string[] = [];
+
+  const port = await new Promise<number>((resolve, reject) => {
+    createInterface(child.stdout!).on('line', (line) => {
+      logLines.push(line);
+      const entry = JSON.parse(line) as { port?: number };
+      if (entry.port) resolve(entry.port);
+    });
+    child.once('exit', (exitCode) =>
+      reject(new Error(`The server exited with code ${exitCode} before listening`)),
+    );
+  });
+
+  return {
+    child,
+    port,
+    url: `http://127.0.0.1:${port}`,
+    logLines,
+    /** Resolves to the exit code, which is null if `signal` killed the process. */
+    async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+      child.kill(signal);
+      const [exitCode] = await exited;
+      return exitCode;
+    },
+  };
+}
