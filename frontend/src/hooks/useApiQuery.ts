@@ -56,9 +56,9 @@ interface Page {
 type PagedEndpoint = Endpoint & { reply: { parse(data: unknown): Page } };
 type ItemsOf<E extends PagedEndpoint> = ReturnType<E['reply']['parse']>['items'];
 
-function useFetchPage<E extends PagedEndpoint>(endpoint: E, input: InputOf<E>) {
+function useFetchPage<E extends PagedEndpoint>(endpoint: E) {
   const { client } = useSession();
-  return (paging: { cursor?: number; limit?: number }) =>
+  return (input: InputOf<E>, paging: { cursor?: number; limit?: number }) =>
     client.callEndpoint(endpoint, { ...input, ...paging }) as Promise<ReplyOf<E> & Page>;
 }
 
@@ -68,10 +68,10 @@ export function usePagedQuery<E extends PagedEndpoint>(
   input: InputOf<E>,
   options: QueryOptions = {},
 ) {
-  const fetchPage = useFetchPage(endpoint, input);
+  const fetchPage = useFetchPage(endpoint);
   const query = useInfiniteQuery({
     queryKey: buildQueryKey(endpoint, input, 'paged'),
-    queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam ?? undefined }),
+    queryFn: ({ pageParam }) => fetchPage(input, { cursor: pageParam ?? undefined }),
     initialPageParam: null as number | null,
     getNextPageParam: (page) => page.next,
     enabled: options.enabled,
@@ -85,21 +85,26 @@ export function usePagedQuery<E extends PagedEndpoint>(
   return { ...toQueryResult(query, items), pages, loadMore };
 }
 
+/** Returns a function from `input` to the options of a query that fetches every page of `endpoint`. */
+export function useAllPagesQueryOptions<E extends PagedEndpoint>(endpoint: E) {
+  const fetchPage = useFetchPage(endpoint);
+  async function fetchRemainingItems(input: InputOf<E>, cursor?: number): Promise<ItemsOf<E>> {
+    const { items, next } = await fetchPage(input, { cursor, limit: LIMITS.pageSize });
+    return next === null ? items : [...items, ...(await fetchRemainingItems(input, next))];
+  }
+  return (input: InputOf<E>) => ({
+    queryKey: buildQueryKey(endpoint, input, 'allPages'),
+    queryFn: () => fetchRemainingItems(input),
+  });
+}
+
 /** Fetches every page of `endpoint`, for a picker that must list all items. */
 export function useAllPagesQuery<E extends PagedEndpoint>(
   endpoint: E,
   input: InputOf<E>,
   { enabled }: QueryOptions = {},
 ): QueryResult<ItemsOf<E>> {
-  const fetchPage = useFetchPage(endpoint, input);
-  async function fetchRemainingItems(cursor?: number): Promise<unknown[]> {
-    const { items, next } = await fetchPage({ cursor, limit: LIMITS.pageSize });
-    return next === null ? items : [...items, ...(await fetchRemainingItems(next))];
-  }
-  const query = useQuery({
-    queryKey: buildQueryKey(endpoint, input, 'allPages'),
-    queryFn: () => fetchRemainingItems(),
-    enabled,
-  });
+  const getQueryOptions = useAllPagesQueryOptions(endpoint);
+  const query = useQuery<unknown[]>({ ...getQueryOptions(input), enabled });
   return toQueryResult(query, query.data);
 }

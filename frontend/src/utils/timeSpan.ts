@@ -22,10 +22,14 @@ export function measureTimeSpan({ startTime, endTime }: TimeSpan) {
   return { endsNextDay, durationMinutes: endMinute - startMinute + (endsNextDay ? MINUTES_PER_DAY : 0) };
 }
 
-/** Returns `HH:mm`, wrapping at midnight, or null if `clockTime` is invalid. */
+/** Formats minutes since midnight as `HH:mm`, wrapping at 24 hours. */
+export function formatClockTime(minutes: number): string {
+  const parts = [Math.floor(minutes / 60) % 24, minutes % 60];
+  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** Returns null if `clockTime` is invalid. */
 export function addClockMinutes(clockTime: string, minutes: number): string | null {
   const startMinute = parseMinuteOfDay(clockTime);
-  if (startMinute === null) return null;
-  const endMinute = (startMinute + minutes) % MINUTES_PER_DAY;
-  return [Math.floor(endMinute / 60), endMinute % 60].map((part) => String(part).padStart(2, '0')).join(':');
+  return startMinute === null ? null : formatClockTime(startMinute + minutes);
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiForm } from '../../hooks/useApiForm';
 import { addClockMinutes, measureTimeSpan, type TimeSpan } from '../../utils/timeSpan';
@@ -6,7 +7,6 @@ import { TimeInput } from '../inputs/TimeInput';
 import { FieldRow } from './FieldRow';
 import { DateField } from './fields';
 import { useField, type FieldBinding } from './useField';
-import { useSuggestedValue } from './useSuggestedValue';
 
 const MAX_UNCONFIRMED_HOURS = 12;
 
@@ -27,19 +27,30 @@ export function TimeSpanFields<Values extends TimeSpan & { date: string }>({
   const { input: start, ref: startRef } = useField<Values, string>({ form, name: 'startTime' as Name });
   const { input: end, ref: endRef } = useField<Values, string>({ form, name: 'endTime' as Name });
   const endsNextDay = measureTimeSpan({ startTime: start.value, endTime: end.value })?.endsNextDay;
-  const suggestedEndTime = durationMinutes ? addClockMinutes(start.value, durationMinutes) : null;
-  useSuggestedValue(end.value, suggestedEndTime, end.onChange);
+  const [isEndEdited, setIsEndEdited] = useState(false);
+
+  function changeStartTime(startTime: string): void {
+    start.onChange(startTime);
+    if (isEndEdited || durationMinutes === undefined) return;
+    end.onChange(addClockMinutes(startTime, durationMinutes) ?? end.value);
+  }
+
+  function changeEndTime(endTime: string): void {
+    setIsEndEdited(true);
+    end.onChange(endTime);
+  }
+
   return (
     <>
       <DateField form={form} name={'date' as Name} label={t('timeSpan.date')} />
       <FieldRow>
-        <TimeInput {...start} ref={startRef} label={t('timeSpan.start')} />
+        <TimeInput {...start} ref={startRef} label={t('timeSpan.start')} onChange={changeStartTime} />
         <TimeInput
           {...end}
           ref={endRef}
-          selectTextOnFocus
           label={t('timeSpan.end')}
           hint={endsNextDay ? t('timeSpan.nextDay') : undefined}
+          onChange={changeEndTime}
         />
       </FieldRow>
     </>
