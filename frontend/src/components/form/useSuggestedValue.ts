@@ -2,19 +2,19 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 /**
  * Calls `onChange` with each new `suggestion` while `value` still equals the previous one, so a value that
- * the user entered is never overwritten. A null `suggestion` changes nothing.
+ * the user entered is never overwritten. An undefined `suggestion` changes nothing.
  */
-export function useSuggestedValue<Suggestion extends string>(
-  value: string,
-  suggestion: Suggestion | null,
-  onChange: (suggestion: Suggestion) => void,
+export function useSuggestedValue<Value extends string | null>(
+  value: Value,
+  suggestion: Value | undefined,
+  onChange: (value: Value) => void,
 ): void {
-  const previousSuggestion = useRef<string>(suggestion ?? '');
-  const applySuggestion = useEffectEvent((nextSuggestion: Suggestion) => {
+  const previousSuggestion = useRef(suggestion);
+  const applySuggestion = useEffectEvent((nextSuggestion: Value) => {
     if (value === previousSuggestion.current && value !== nextSuggestion) onChange(nextSuggestion);
     previousSuggestion.current = nextSuggestion;
   });
   useEffect(() => {
-    if (suggestion !== null) applySuggestion(suggestion);
+    if (suggestion !== undefined) applySuggestion(suggestion);
   }, [suggestion]);
 }
