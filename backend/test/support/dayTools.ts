@@ -66,3 +66,21 @@ export const bookSlot = (person, resource, time, date = TODAY) =>
 /** `subjectApi` is `api.meals` or `api.activities`. */
 export const signUp = (person, subjectApi, { id }) =>
   person.call(subjectApi.setSignup, { id, signedUp: true });
+
+export async function listNotificationKinds(person) {
+  const { items } = await person.call(api.notifications.list);
+  return items.map(({ kind }) => kind);
+}
+
+/** Counts responses by refusal code. A success counts as `OK`. */
+export function countResultCodes(responses) {
+  const counts = {};
+  for (const { body } of responses) {
+    const code = body.code ?? 'OK';
+    counts[code] = (counts[code] ?? 0) + 1;
+  }
+  return counts;
+}
+
+export const addCitizens = ({ service }, count) =>
+  Promise.all(Array.from({ length: count }, () => service.add('citizen')));

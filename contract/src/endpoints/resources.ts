@@ -25,6 +25,7 @@ const getMinuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(
 
 const slotFitsOpeningHours = z.superRefine<{ slotMinutes: number; openFrom: string; openTo: string }>(
   ({ slotMinutes, openFrom, openTo }, context) => {
+    if (context.issues.length > 0) return;
     const closingMinute = getMinuteOfDay(openTo) + (openTo <= openFrom ? MINUTES_PER_DAY : 0);
     if (getMinuteOfDay(openFrom) + slotMinutes > closingMinute)
       context.addIssue({ code: 'custom', path: ['slotMinutes'], message: problem('slotTooLong') });

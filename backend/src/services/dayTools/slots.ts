@@ -40,15 +40,16 @@ export function requireSlot(resource: SlotRules, startsAt: Date, timeZone: strin
   requirePlannable({ startsAt: date }, timeZone);
 
   // Opening hours that pass midnight begin on the previous date.
-  const openingHours = [date, addDays(date, -1)]
-    .map((openingDate) => getOpeningHours(resource, openingDate, timeZone))
-    .find((hours) => hours.startsAt <= startsAt && startsAt < hours.endsAt);
-  if (!openingHours) throw invalid({ startsAt: 'outsideOpeningHours' });
+  const openingHours = [date, addDays(date, -1)].map((openingDate) =>
+    getOpeningHours(resource, openingDate, timeZone),
+  );
+  const slot = openingHours
+    .flatMap((hours) => generateSlots(hours, resource.slotMinutes))
+    .find((candidate) => candidate.startsAt.getTime() === startsAt.getTime());
+  if (slot) return slot;
 
-  const slots = generateSlots(openingHours, resource.slotMinutes);
-  const slot = slots.find((candidate) => candidate.startsAt.getTime() === startsAt.getTime());
-  if (!slot) throw invalid({ startsAt: 'noSuchSlot' });
-  return slot;
+  const isOpen = openingHours.some((hours) => hours.startsAt <= startsAt && startsAt < hours.endsAt);
+  throw invalid({ startsAt: isOpen ? 'noSuchSlot' : 'outsideOpeningHours' });
 }
 
 /** The caller's bookings come first, so that a slot that overlaps two bookings shows the caller's. */
