@@ -1,4 +1,5 @@
-import type { ServerEvents } from '@dagsro/contract';
+import type { FileVariant, ServerEvents } from '@dagsro/contract';
+import type { Readable } from 'node:stream';
 import type { Pool } from 'pg';
 import type { Sequelize } from 'sequelize';
 import type { Server } from 'socket.io';
@@ -18,9 +19,22 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+/** A temporary directory for one upload, until it is committed or discarded. */
+export interface StagingArea {
+  getLocalPath(variant: FileVariant): string;
+  write(variant: FileVariant, content: Readable): Promise<void>;
+  /** Atomically stores the written variants as the file `path`. */
+  commit(path: string): Promise<void>;
+  /** Does nothing after `commit`. */
+  discard(): Promise<void>;
+}
+
 export interface FileStore {
-  /** The folder that holds the files. */
-  root: string;
+  createStagingArea(): Promise<StagingArea>;
+  removeStagingAreas(minAgeMs: number): Promise<void>;
+  /** The directory of the file `path`, with one entry for each variant. */
+  getDirectory(path: string): string;
+  removeFile(path: string): Promise<void>;
 }
 
 /** Takes no token, code, signed URL or personal text. */

@@ -1,5 +1,16 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { api, hasBody, refusalReply, REFUSALS, type Endpoint, type Endpoints } from '@dagsro/contract';
+import {
+  api,
+  downloadQuery,
+  field,
+  hasBody,
+  refusalReply,
+  REFUSALS,
+  uploadedFile,
+  uploadFields,
+  type Endpoint,
+  type Endpoints,
+} from '@dagsro/contract';
 import { z } from 'zod';
 
 const toJsonContent = (schema: z.ZodType) => ({ content: { 'application/json': { schema } } });
@@ -11,12 +22,50 @@ const CALLER_DESCRIPTIONS = {
   signedIn: 'anyone who is signed in',
 };
 
+const UPLOAD_ROUTE: RouteConfig = {
+  method: 'post',
+  path: '/media',
+  operationId: 'media.upload',
+  tags: ['media'],
+  summary: 'Upload an image, an MP4 or QuickTime video, or a PDF',
+  description: 'For citizen, staff, relative.',
+  security: [{ token: [] }],
+  request: {
+    body: {
+      content: {
+        'multipart/form-data': {
+          schema: uploadFields.extend({ file: z.string().meta({ format: 'binary' }) }),
+        },
+      },
+    },
+  },
+  responses: {
+    200: { description: 'OK', ...toJsonContent(uploadedFile) },
+    default: { description: 'A refusal, such as 413 TOO_LARGE, 422 INVALID, 507 STORAGE_FULL', ...refusal },
+  },
+};
+
+const DOWNLOAD_ROUTE: RouteConfig = {
+  method: 'get',
+  path: '/media/{kind}/{id}',
+  operationId: 'media.download',
+  tags: ['media'],
+  summary: 'Download a file through a URL from media.signUrls',
+  request: { params: z.object({ kind: z.enum(field.FILE_KINDS), id: field.id }), query: downloadQuery },
+  responses: {
+    200: { description: 'The content' },
+    206: { description: 'The requested range' },
+    416: { description: 'The range starts after the end of the file' },
+    default: { description: 'A refusal, such as 403 FORBIDDEN for an expired or altered URL', ...refusal },
+  },
+};
+
 function buildRouteConfig(subject: string, name: string, endpoint: Endpoint): RouteConfig {
   const { path, summary, who, tool, input, reply, refusals = [] } = endpoint;
   const pickFields = (inPath: boolean) =>
     z.object(
       Object.fromEntries(
-        Object.entries(input.shape).filter(([field]) => path.split('/').includes(`:${field}`) === inPath),
+        Object.entries(input.shape).filter(([key]) => path.split('/').includes(`:${key}`) === inPath),
       ),
     );
   const refusalList = refusals.map((code) => `${REFUSALS[code].status} ${code}`).join(', ');
@@ -49,6 +98,8 @@ export function buildOpenApiDocument() {
     summary: 'Answers after one database query',
     responses: { 200: { description: 'OK' } },
   });
+  registry.registerPath(UPLOAD_ROUTE);
+  registry.registerPath(DOWNLOAD_ROUTE);
   // Module loaders differ in the order in which they list exports.
   for (const [subject, endpoints] of Object.entries<Endpoints>(api).sort(([a], [b]) =>
     a.localeCompare(b, 'en'),

@@ -26,7 +26,6 @@ CREATE INDEX ON attachments (path);
 ${rowRules('attachments')};
 ${rowRules('files', {
   read: `uploader_id = ${ME} AND NOT attached OR (SELECT true FROM attachments WHERE path = files.path LIMIT 1)`,
-  insert: `uploader_id = ${ME}`,
 })};
 
 -- The files that a row names. A bundled picture's key has no slash, and a deleted row holds nothing.

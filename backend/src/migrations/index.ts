@@ -8,7 +8,7 @@ import { staffNotes } from './007-staff-notes';
 import { awayAndBusy } from './008-away-and-busy';
 import { dayTools } from './009-day-tools';
 import { invitations } from './010-invitations';
-import { newsAndMedia } from './011-news-and-media';
+import { media } from './011-media';
 import { groups } from './012-groups';
 import { calls } from './013-calls';
 import { news } from './014-news';
@@ -26,7 +26,7 @@ export const migrations = {
   '008-away-and-busy': awayAndBusy,
   '009-day-tools': dayTools,
   '010-invitations': invitations,
-  '011-news-and-media': newsAndMedia,
+  '011-media': media,
   '012-groups': groups,
   '013-calls': calls,
   '014-news': news,

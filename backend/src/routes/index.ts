@@ -5,6 +5,8 @@ import { replyToErrors } from '../middleware/errors';
 import { Refusal } from '../refusal';
 import type { Runtime } from '../runtime';
 import { mountContract } from './contract';
+import { createDownloadHandler } from './download';
+import { createUploadHandler } from './upload';
 
 export function createRoutes(runtime: Runtime): Express {
   const app = express();
@@ -20,6 +22,8 @@ export function createRoutes(runtime: Runtime): Express {
     await runtime.sequelize.query('SELECT 1');
     response.json({ status: 'ok' });
   });
+  app.post('/media', createUploadHandler(runtime));
+  app.get('/media/:kind/:id', createDownloadHandler(runtime));
   mountContract(app, runtime);
 
   app.use(() => {

@@ -1,21 +1,22 @@
 import { api } from '@dagsro/contract';
-import { randomUUID } from 'node:crypto';
-import { select } from '../../src/database/work';
+import { uploadFile } from '../../../dev/support/uploadFile';
 import { STAFF } from './cast';
 
-async function appointmentPhoto({ server, staff, appointmentInput }) {
-  const path = `image/${randomUUID()}`;
-  await server.system(() =>
-    select(
-      `INSERT INTO files (path, uploader_id, name, content_type, size, created_at) VALUES ($path, $id, 'a.jpg', 'image/jpeg', 1, now())`,
-      { path, id: staff.id },
-    ),
-  );
+async function attachAppointmentPhoto({ server, staff, appointmentInput }) {
+  const path = await uploadFile(server, staff);
   await staff.call(api.appointments.create, appointmentInput({ picture: path }));
   return { path };
 }
 
 export const tables = {
-  files: { row: appointmentPhoto, read: ['citizen', ...STAFF], write: ['staff'] },
-  attachments: { row: appointmentPhoto, read: ['citizen', ...STAFF], write: [] },
+  files: { row: attachAppointmentPhoto, read: ['citizen', ...STAFF], write: [] },
+  attachments: { row: attachAppointmentPhoto, read: ['citizen', ...STAFF], write: [] },
+};
+
+export const endpoints = {
+  'media.signUrls': {
+    input: async (cast) => ({ paths: [(await attachAppointmentPhoto(cast)).path] }),
+    hides: (_cast, { paths }) => paths,
+    allow: ['citizen', ...STAFF],
+  },
 };

@@ -1,7 +1,10 @@
 import type { Person } from '@dagsro/contract';
-import { TARGET } from '../theme/metrics';
+import { roundedSquare, TARGET } from '../theme/metrics';
 import { Initials } from './Initials';
+import { RemoteImage } from './RemoteImage';
 
 export function Avatar({ person, size = TARGET }: { person: Omit<Person, 'id'>; size?: number }) {
-  return <Initials name={person.displayName} size={size} />;
+  const initials = <Initials name={person.displayName} size={size} />;
+  if (!person.photoPath) return initials;
+  return <RemoteImage path={person.photoPath} fallback={initials} style={roundedSquare(size)} />;
 }

@@ -1,10 +1,11 @@
 import type { PictureKey } from '@dagsro/contract';
 import { Image } from 'expo-image';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PICTURE_IMAGES } from '../assets/pictures/images';
 import { makeStyles } from '../theme/makeStyles';
 import { radius } from '../theme/metrics';
+import { RemoteImage } from './RemoteImage';
 
 const isBundled = (picture: string): picture is PictureKey => picture in PICTURE_IMAGES;
 
@@ -13,12 +14,16 @@ export const Picture = memo(function Picture({ picture, size = 64 }: { picture: 
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size }]}>
-      <Image
-        source={PICTURE_IMAGES[isBundled(picture) ? picture : 'appointment']}
-        alt=""
-        contentFit="contain"
-        style={styles.image}
-      />
+      {picture.startsWith('image/') ? (
+        <RemoteImage path={picture} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Image
+          source={PICTURE_IMAGES[isBundled(picture) ? picture : 'appointment']}
+          alt=""
+          contentFit="contain"
+          style={styles.image}
+        />
+      )}
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { get, useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../services/api/ApiError';
@@ -25,6 +25,13 @@ export function useApiForm<Values extends FieldValues>({ defaults, save }: Optio
   const [submitError, setSubmitError] = useState<{ text: string; isStale: boolean } | null>(null);
   const [status, setStatus] = useState<'editing' | 'saving' | 'saved'>('editing');
   const isSubmitting = useRef(false);
+  const [blockerCount, setBlockerCount] = useState(0);
+  const isBlocked = blockerCount > 0;
+  /** Disables submit, for example during an upload, until the returned function is called. */
+  const blockSubmit = useCallback(() => {
+    setBlockerCount((count) => count + 1);
+    return () => setBlockerCount((count) => count - 1);
+  }, []);
   // formState is a proxy: reading dirtyFields enables the tracking that keepDirtyValues needs.
   const isDirty = Object.keys(form.formState.dirtyFields).length > 0 && form.formState.isDirty;
 
@@ -48,7 +55,7 @@ export function useApiForm<Values extends FieldValues>({ defaults, save }: Optio
   }
 
   async function submitForm(): Promise<void> {
-    if (isSubmitting.current) return;
+    if (isSubmitting.current || isBlocked) return;
     isSubmitting.current = true;
     form.clearErrors();
     setSubmitError(null);
@@ -63,5 +70,13 @@ export function useApiForm<Values extends FieldValues>({ defaults, save }: Optio
     isSubmitting.current = false;
   }
 
-  return { ...form, status, isDirty, errorText: submitError?.text, submit: () => void submitForm() };
+  return {
+    ...form,
+    status,
+    isDirty: isDirty || isBlocked,
+    isBlocked,
+    blockSubmit,
+    errorText: submitError?.text,
+    submit: () => void submitForm(),
+  };
 }

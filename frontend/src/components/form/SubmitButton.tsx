@@ -10,11 +10,16 @@ interface Props<Values extends FieldValues> {
 }
 
 /** Submits `form`, and renders its submit error above the button. */
-export function SubmitButton<Values extends FieldValues>({ form, ...button }: Props<Values>) {
+export function SubmitButton<Values extends FieldValues>({ form, disabled, ...button }: Props<Values>) {
   return (
     <>
       {form.errorText && <Notice tone="error" icon="alert-circle-outline" text={form.errorText} />}
-      <Button {...button} busy={form.status === 'saving'} onPress={form.submit} />
+      <Button
+        {...button}
+        disabled={disabled || form.isBlocked}
+        busy={form.status === 'saving'}
+        onPress={form.submit}
+      />
     </>
   );
 }

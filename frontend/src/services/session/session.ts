@@ -4,6 +4,7 @@ import type { AppStore } from '../../store';
 import { reachabilityChanged } from '../../store/connection';
 import { createId } from '../../utils/createId';
 import { createClient } from '../api/client';
+import { createSignedUrlLoader } from '../api/signedUrlLoader';
 import { createInvalidator } from '../realtime/invalidator';
 import { createSocket } from '../realtime/socket';
 
@@ -42,6 +43,8 @@ export function openSession(
     },
   });
 
+  const loadSignedUrls = createSignedUrlLoader(client);
+
   /** The result arrives through `onReachability`. */
   function checkHealth(): void {
     client.request({ url: '/health', timeout: HEALTH_CHECK_TIMEOUT_MS }).catch(() => undefined);
@@ -62,5 +65,15 @@ export function openSession(
     queryClient.clear();
   }
 
-  return { id: createId(), token, client, queryClient, socket, invalidateQueries, signal, close };
+  return {
+    id: createId(),
+    token,
+    client,
+    queryClient,
+    socket,
+    invalidateQueries,
+    loadSignedUrls,
+    signal,
+    close,
+  };
 }
