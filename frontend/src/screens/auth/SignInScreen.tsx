@@ -1,5 +1,8 @@
 import { api } from '@dagsro/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
 import { EmailField, PasswordField } from '../../components/form/fields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { Notice } from '../../components/Notice';
@@ -10,6 +13,7 @@ import { useAppSelector } from '../../store';
 
 export function SignInScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const sessionManager = useSessionManager();
   const endedByServer = useAppSelector((state) => state.auth.endedByServer);
   const form = useApiForm({
@@ -40,6 +44,15 @@ export function SignInScreen() {
         onSubmitEditing={form.submit}
       />
       <SubmitButton form={form} label={t('auth.signIn')} />
+      <View>
+        <Button kind="text" label={t('auth.acceptInvitation')} onPress={() => navigation.navigate('AcceptInvitation')} />
+        <Button kind="text" label={t('auth.signInWithCode')} onPress={() => navigation.navigate('CodeSignIn')} />
+        <Button
+          kind="text"
+          label={t('auth.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+      </View>
     </AuthScreen>
   );
 }
