@@ -45,7 +45,11 @@ export const devices: Controller<typeof api.devices> = {
     mustChangePassword: false,
   })),
 
-  addService: ownTransactions(({ code }, { caller }) => addDeviceServices(code, caller)),
+  addService: ownTransactions(async ({ code }, { caller }) => {
+    const signIn = await asSystem(() => SignIn.findByPk(caller.signInId));
+    if (!signIn?.paired) throw new Refusal('FORBIDDEN');
+    await addDeviceServices(code, caller);
+  }),
 
   async remove({ id, serviceId }, access) {
     const signIn = await asSystem(async () => {
