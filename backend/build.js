@@ -6,7 +6,7 @@ const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 rmSync('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/server.ts', 'src/services/files/heicWorker.js'],
+  entryPoints: ['src/server.ts', 'src/admin.ts', 'src/services/files/heicWorker.js'],
   // The server loads the worker from its own directory.
   entryNames: '[name]',
   outdir: 'dist',

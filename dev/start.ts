@@ -1,5 +1,4 @@
 // `npm run dev`: the server with sample data and a mailer that prints, and the app's browser preview.
-import { randomBytes } from 'node:crypto';
 import { createServer } from 'vite';
 import { createDiskFileStore } from '../backend/src/adapters/diskFileStore';
 import { startServer } from '../backend/src/app';
@@ -21,7 +20,8 @@ async function startDevServers(): Promise<void> {
   const parts: Parts = {
     settings: {
       databaseUrl: DATABASE_URL || (await ensureDatabase('dagsro_dev')),
-      signingSecret: randomBytes(32).toString('hex'),
+      // Constant, so that mailed codes stay valid across restarts.
+      signingSecret: 'the signing secret of the dev server',
       iceServers: [],
       trustedProxies: 0,
     },

@@ -27,9 +27,12 @@ beforeEach(async () => {
 
 const pairIn = (service) => pairDevice(server, service.staff, service, citizen);
 const requestCodeIn = (service) => requestSignInCode(server, service.staff, service, citizen);
-const getPairingProblem = async (code) => (await server.nobody.attempt(api.devices.pair, { code })).body.fields?.code;
-const getServiceNames = async (device) => (await device.call(api.auth.me)).memberships.map(({ serviceName }) => serviceName);
-const listDevices = async (service) => (await service.staff.call(api.devices.list, { serviceId: service.id, citizenId: citizen.id })).items;
+const getPairingProblem = async (code) =>
+  (await server.nobody.attempt(api.devices.pair, { code })).body.fields?.code;
+const getServiceNames = async (device) =>
+  (await device.call(api.auth.me)).memberships.map(({ serviceName }) => serviceName);
+const listDevices = async (service) =>
+  (await service.staff.call(api.devices.list, { serviceId: service.id, citizenId: citizen.id })).items;
 const listNotifications = async (person) => (await person.call(api.notifications.list)).items;
 const removeMember = (service, person) => server.system(() => endMembership(service.id, person.id));
 
@@ -49,7 +52,11 @@ describe('pairing', () => {
   test("notifies only that service's admins", async () => {
     await pairIn(home);
     expect(await listNotifications(home.admin)).toMatchObject([
-      { kind: 'devicePaired', targetId: citizen.id, params: { citizenName: 'Erik Dam', byName: 'Home staff' } },
+      {
+        kind: 'devicePaired',
+        targetId: citizen.id,
+        params: { citizenName: 'Erik Dam', byName: 'Home staff' },
+      },
     ]);
     expect(await listNotifications(workshop.admin)).toEqual([]);
   });
@@ -121,8 +128,15 @@ describe('scopes', () => {
 
   test("another citizen's code adds nothing", async () => {
     const device = await pairIn(workshop);
-    const code = await requestSignInCode(server, home.admin, home, await home.add('citizen', { email: null }));
-    expect((await device.attempt(api.devices.addService, { code })).body.fields).toEqual({ code: 'otherPersonsCode' });
+    const code = await requestSignInCode(
+      server,
+      home.admin,
+      home,
+      await home.add('citizen', { email: null }),
+    );
+    expect((await device.attempt(api.devices.addService, { code })).body.fields).toEqual({
+      code: 'otherPersonsCode',
+    });
     expect(await getServiceNames(device)).toEqual(['Workshop']);
   });
 });
@@ -150,11 +164,14 @@ describe('ending access', () => {
     expect(newest).toMatchObject({ kind: 'deviceSignedOut', params: { byName: 'Home staff' } });
   });
 
-  test.for(['staff', 'citizen'])('a device keeps its other service when the %s member leaves one', async (role) => {
-    const device = await pairInBothServices();
-    await removeMember(home, { staff: home.staff, citizen }[role]);
-    expect(await getServiceNames(device)).toEqual(['Workshop']);
-  });
+  test.for(['staff', 'citizen'])(
+    'a device keeps its other service when the %s member leaves one',
+    async (role) => {
+      const device = await pairInBothServices();
+      await removeMember(home, { staff: home.staff, citizen }[role]);
+      expect(await getServiceNames(device)).toEqual(['Workshop']);
+    },
+  );
 
   test('an unused code is revoked when its issuer leaves', async () => {
     const code = await requestCodeIn(home);
@@ -168,10 +185,15 @@ describe('joining a second service', () => {
   beforeEach(async () => {
     resident = await home.add('citizen', { name: 'Åse Friis', email: null });
     const { email } = workshop.admin;
-    await home.admin.call(api.invitations.sendJoinCode, { serviceId: home.id, citizenId: resident.id, email });
+    await home.admin.call(api.invitations.sendJoinCode, {
+      serviceId: home.id,
+      citizenId: resident.id,
+      email,
+    });
     code = await waitForCode(server, email);
   });
-  const acceptJoinCode = (admin) => admin.attempt(api.invitations.acceptJoinCode, { serviceId: workshop.id, code });
+  const acceptJoinCode = (admin) =>
+    admin.attempt(api.invitations.acceptJoinCode, { serviceId: workshop.id, code });
 
   test('makes the same user a citizen of both', async () => {
     expect((await acceptJoinCode(workshop.admin)).body).toEqual({ citizenName: 'Åse Friis' });

@@ -4,7 +4,14 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { apiClient } from '../../dev/support/apiClient';
 import { Membership, SignIn, StaffAssignment, User } from '../src/models';
 import { endMembership } from '../src/services/memberships/endMembership';
-import { acceptInvitation, createEmail, NEW_PASSWORD, resetAttemptLimits, sendInvitation, waitForCode } from './support/accounts';
+import {
+  acceptInvitation,
+  createEmail,
+  NEW_PASSWORD,
+  resetAttemptLimits,
+  sendInvitation,
+  waitForCode,
+} from './support/accounts';
 import { addHome } from './support/home';
 import { useServer } from './support/useServer';
 
@@ -16,12 +23,20 @@ beforeEach(async () => {
   await resetAttemptLimits(server);
 });
 
-const inviteRelative = (input = {}, sender = staff) => sendInvitation(server, sender, service, { citizenId: citizen.id, ...input });
+const inviteRelative = (input = {}, sender = staff) =>
+  sendInvitation(server, sender, service, { citizenId: citizen.id, ...input });
 const attemptInvitation = (sender, input) =>
-  sender.attempt(api.invitations.create, { id: randomUUID(), serviceId: service.id, email: createEmail(), ...input });
+  sender.attempt(api.invitations.create, {
+    id: randomUUID(),
+    serviceId: service.id,
+    email: createEmail(),
+    ...input,
+  });
 const getMe = ({ token }) => apiClient(server.url, token).call(api.auth.me);
-const listInvitations = async (person) => (await person.call(api.invitations.list, { serviceId: service.id })).items;
-const countRows = () => server.system(async () => [await User.count(), await Membership.count(), await SignIn.count()]);
+const listInvitations = async (person) =>
+  (await person.call(api.invitations.list, { serviceId: service.id })).items;
+const countRows = () =>
+  server.system(async () => [await User.count(), await Membership.count(), await SignIn.count()]);
 
 async function expectRefusal(code, expectedFields, input) {
   const expectedRowCounts = await countRows();
@@ -61,9 +76,15 @@ describe('accepting', () => {
     const second = await sendInvitation(server, other.staff, other.service, input);
     await acceptInvitation(server, second.code);
 
-    const reply = await server.nobody.call(api.auth.signIn, { email: ' relative.one@example.org', password: NEW_PASSWORD });
+    const reply = await server.nobody.call(api.auth.signIn, {
+      email: ' relative.one@example.org',
+      password: NEW_PASSWORD,
+    });
     const { memberships } = await getMe(reply);
-    expect(memberships.map(({ linkedCitizenIds }) => linkedCitizenIds)).toEqual([[citizen.id], [other.citizen.id]]);
+    expect(memberships.map(({ linkedCitizenIds }) => linkedCitizenIds)).toEqual([
+      [citizen.id],
+      [other.citizen.id],
+    ]);
   });
 
   test("adds a second citizen to a relative's membership and keeps their name", async () => {
@@ -103,7 +124,11 @@ describe('a refusal names its cause and creates nothing', () => {
   test('code of the wrong length', () => expectRefusal('AAAA', { code: 'codeLength:8' }));
 
   test('short password', async () => {
-    await expectRefusal((await inviteRelative()).code, { password: 'tooShort:12' }, { password: 'too short' });
+    await expectRefusal(
+      (await inviteRelative()).code,
+      { password: 'tooShort:12' },
+      { password: 'too short' },
+    );
   });
 
   test('used code', async () => {
@@ -151,7 +176,9 @@ describe('after 20 wrong codes from a network address', () => {
 
 describe('inviting', () => {
   const findAssignedIds = async () =>
-    (await server.system(() => StaffAssignment.findAll({ where: { citizenId: citizen.id } }))).map(({ staffId }) => staffId);
+    (await server.system(() => StaffAssignment.findAll({ where: { citizenId: citizen.id } }))).map(
+      ({ staffId }) => staffId,
+    );
 
   test.for(['staff', 'citizen'])('a %s member needs an admin', async (role) => {
     expect((await attemptInvitation(staff, { role })).status).toBe(403);
@@ -217,13 +244,19 @@ describe('managing', () => {
     const input = { serviceId: service.id, limit: 1 };
     const firstPage = await admin.call(api.invitations.list, input);
     const secondPage = await admin.call(api.invitations.list, { ...input, cursor: firstPage.next });
-    expect([firstPage, secondPage]).toMatchObject([{ items: [{ id: newer.id }] }, { items: [{ id: older.id }], next: null }]);
+    expect([firstPage, secondPage]).toMatchObject([
+      { items: [{ id: newer.id }] },
+      { items: [{ id: older.id }], next: null },
+    ]);
   });
 
-  test.for(['sender', 'citizen', 'recipient'])('an invitation is revoked when its %s leaves', async (leaver) => {
-    const recipient = await service.add('relative', { citizens: [await service.add('citizen')] });
-    await inviteRelative({ email: recipient.email });
-    await server.system(() => endMembership(service.id, { sender: staff, citizen, recipient }[leaver].id));
-    expect(await listInvitations(admin)).toMatchObject([{ status: 'revoked' }]);
-  });
+  test.for(['sender', 'citizen', 'recipient'])(
+    'an invitation is revoked when its %s leaves',
+    async (leaver) => {
+      const recipient = await service.add('relative', { citizens: [await service.add('citizen')] });
+      await inviteRelative({ email: recipient.email });
+      await server.system(() => endMembership(service.id, { sender: staff, citizen, recipient }[leaver].id));
+      expect(await listInvitations(admin)).toMatchObject([{ status: 'revoked' }]);
+    },
+  );
 });

@@ -20,7 +20,8 @@ beforeEach(() => {
 });
 
 const selectRows = async (sql) => (await server.runtime.libraryPool.query(sql)).rows;
-const listMailJobs = () => selectRows(`SELECT last_error FROM graphile_worker.jobs WHERE task_identifier = 'sendMail'`);
+const listMailJobs = () =>
+  selectRows(`SELECT last_error FROM graphile_worker.jobs WHERE task_identifier = 'sendMail'`);
 
 /** Requests a sign-in code, and returns the recipient's address. */
 async function requestMail({ language = 'en', citizenName = 'Åse Friis' } = {}) {

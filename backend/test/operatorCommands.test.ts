@@ -27,14 +27,24 @@ function runCommand(args) {
     MEDIA_DIR: server.mediaDir,
   };
   return new Promise((resolve) => {
-    execFile('node', ['--import', 'tsx', 'backend/src/admin.ts', ...args], { env }, (error, _stdout, stderr) =>
-      resolve({ exitCode: error?.code ?? 0, errorLines: stderr.split('\n').filter(Boolean) }),
+    execFile(
+      'node',
+      ['--import', 'tsx', 'backend/src/admin.ts', ...args],
+      { env },
+      (error, _stdout, stderr) =>
+        resolve({ exitCode: error?.code ?? 0, errorLines: stderr.split('\n').filter(Boolean) }),
     );
   });
 }
 
 async function createService(overrides = {}) {
-  const options = { name: randomUUID(), municipality: 'Nordby', 'time-zone': 'Europe/Copenhagen', 'admin-email': createEmail(), ...overrides };
+  const options = {
+    name: randomUUID(),
+    municipality: 'Nordby',
+    'time-zone': 'Europe/Copenhagen',
+    'admin-email': createEmail(),
+    ...overrides,
+  };
   const args = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
   const result = await runCommand(['create-service', ...args]);
   return { ...result, name: options.name, code: takeMailedCode(smtp.mails, options['admin-email']) };
@@ -96,7 +106,10 @@ describe('require-password-change', () => {
     const { staff, citizen } = await addHome(server);
     const { socket } = await listen(server, staff);
     await runCommand(['require-password-change', '--email', staff.email.toUpperCase()]);
-    expect([await getRefusalCode(staff), await getRefusalCode(citizen)]).toEqual(['PASSWORD_CHANGE_REQUIRED', undefined]);
+    expect([await getRefusalCode(staff), await getRefusalCode(citizen)]).toEqual([
+      'PASSWORD_CHANGE_REQUIRED',
+      undefined,
+    ]);
     await expect.poll(() => socket.connected).toBe(false);
   });
 
@@ -104,7 +117,10 @@ describe('require-password-change', () => {
     const { service, staff } = await addHome(server);
     const citizen = await service.add('citizen', { email: null });
     await runCommand(['require-password-change', '--all']);
-    expect([await getRefusalCode(staff), await getRefusalCode(citizen)]).toEqual(['PASSWORD_CHANGE_REQUIRED', undefined]);
+    expect([await getRefusalCode(staff), await getRefusalCode(citizen)]).toEqual([
+      'PASSWORD_CHANGE_REQUIRED',
+      undefined,
+    ]);
   });
 
   test('refuses to run without --email or --all', async () => {

@@ -12,13 +12,21 @@ beforeEach(async () => {
 });
 
 const completeReset = (input = {}) =>
-  server.nobody.attempt(api.passwordResets.complete, { email: staff.email, code, newPassword: NEW_PASSWORD, ...input });
-const getSignInStatus = async (password) => (await server.nobody.attempt(api.auth.signIn, { email: staff.email, password })).status;
-const guessWrongCodes = (count) => Promise.all(Array.from({ length: count }, () => completeReset({ code: 'AAAAAAAA' })));
+  server.nobody.attempt(api.passwordResets.complete, {
+    email: staff.email,
+    code,
+    newPassword: NEW_PASSWORD,
+    ...input,
+  });
+const getSignInStatus = async (password) =>
+  (await server.nobody.attempt(api.auth.signIn, { email: staff.email, password })).status;
+const guessWrongCodes = (count) =>
+  Promise.all(Array.from({ length: count }, () => completeReset({ code: 'AAAAAAAA' })));
 
 async function requestSixCodes(email) {
   const replies = [];
-  for (let index = 0; index < 6; index += 1) replies.push(await server.nobody.attempt(api.passwordResets.request, { email }));
+  for (let index = 0; index < 6; index += 1)
+    replies.push(await server.nobody.attempt(api.passwordResets.request, { email }));
   return replies;
 }
 

@@ -2,6 +2,7 @@ export const TOPICS = [
   'access',
   'members',
   'invitations',
+  'devices',
   'preferences',
   'notifications',
   'appointments',

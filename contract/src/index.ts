@@ -5,6 +5,7 @@ export * from './access';
 export * from './endpoint';
 export * from './events';
 export * from './limits';
+export * from './oneTimeCodes';
 export * from './pictures';
 export * from './problems';
 export * from './refusals';

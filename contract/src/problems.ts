@@ -45,6 +45,18 @@ export const PROBLEMS = {
   noSuchFile: 'This file is not available. Add it again',
   wrongPassword: 'That is not your current password',
   samePassword: 'Choose a password that differs from the current one',
+  existingAccount: 'You already have an account. Type its password, or reset it from Sign in',
+  codeLength: 'The code has {{limit}} letters and digits',
+  wrongCode: 'That code is not right. Check it against the email',
+  usedCode: 'That code has already been used',
+  revokedCode: 'That code has been revoked or replaced. Use the newest email, or ask for a new code',
+  expiredCode: 'That code has expired. Ask for a new one',
+  lockedCode: 'There have been too many tries. Ask for a new code',
+  otherKindOfCode: 'That code is for something else. The email says where to type it',
+  otherPersonsCode: 'That code was made for someone else',
+  serviceAlreadyAdded: 'This device already has that service',
+  alreadyMember: 'This person already belongs to the service',
+  alreadyRelative: "This person is already that citizen's relative",
   passwordsDiffer: 'The two passwords are not the same',
 } as const;
 export type ProblemName = keyof typeof PROBLEMS;

@@ -11,6 +11,8 @@ export const REFUSALS = {
   NOT_FOUND: { status: 404, message: 'This is no longer here' },
   STALE: { status: 409, message: 'Someone else changed this while you were editing' },
   CONFLICT: { status: 409, message: 'This clashes with another change. Try again' },
+  INVITATION_CLOSED: { status: 409, message: 'The invitation has already been accepted or revoked' },
+  HAS_PASSWORD: { status: 409, message: 'This citizen signs in with a password, and cannot get a code' },
   TASK_CLOSED: { status: 409, message: 'The task is already closed. Undo that first' },
   CLOSED: { status: 409, message: 'Sign-up closed' },
   FULL: { status: 409, message: 'Full' },

@@ -5,7 +5,13 @@ import { startSignIn } from '../../backend/src/services/signIns';
 import { serviceIds } from './people';
 import type { SeedContext } from './seedContext';
 
-export async function seedInvitations({ world, people, today, runOnce, setPastTime }: SeedContext): Promise<void> {
+export async function seedInvitations({
+  world,
+  people,
+  today,
+  runOnce,
+  setPastTime,
+}: SeedContext): Promise<void> {
   const { hanne, mette, thomas, jonas, erik } = people;
   const serviceId = serviceIds.home;
   const buildInput = (name: string) => ({ id: randomUUID(), serviceId, email: `${name}@dagsro.example` });

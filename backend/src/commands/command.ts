@@ -1,4 +1,4 @@
-import { parseArgs, type ParseArgsOptionsConfig } from 'node:util';
+import { parseArgs } from 'node:util';
 import type { z } from 'zod';
 
 /** Stops a command with one line for the operator. */
@@ -10,7 +10,9 @@ export class CommandError extends Error {}
  */
 export type Command = (args: string[]) => () => Promise<string>;
 
-function parseFlags(args: string[], options: ParseArgsOptionsConfig) {
+type FlagTypes = Record<string, { type: 'boolean' | 'string' }>;
+
+function parseFlags(args: string[], options: FlagTypes) {
   try {
     return parseArgs({ args, options }).values;
   } catch (error) {
@@ -26,7 +28,7 @@ export function readOptions<Shape extends Record<string, z.ZodType>>(
   schema: z.ZodObject<Shape>,
   booleanNames: string[] = [],
 ) {
-  const options: ParseArgsOptionsConfig = {};
+  const options: FlagTypes = {};
   for (const name of Object.keys(schema.shape)) {
     options[name] = { type: booleanNames.includes(name) ? 'boolean' : 'string' };
   }

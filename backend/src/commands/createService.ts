@@ -42,7 +42,9 @@ async function saveService({ name, municipality, language, 'time-zone': timeZone
   const fields = { name, municipality, language, timeZone, enabledTools: [...TOOLS] };
   if (!existing) return Service.create(fields);
   if ((await Membership.count({ where: { serviceId: existing.id } })) > 0) {
-    throw new CommandError(`${name} in ${municipality} already exists and has members: choose another --name`);
+    throw new CommandError(
+      `${name} in ${municipality} already exists and has members: choose another --name`,
+    );
   }
   await revokeInvitations(existing.id, { isAdmin: true });
   return existing.update(fields);
@@ -54,7 +56,9 @@ async function deliverMail(mail: Mail): Promise<void> {
     await work().runtime.mailer.send(mail);
   } catch (error) {
     const reason = (error as Error).message;
-    throw new CommandError(`Nothing was saved, because SMTP_URL did not accept mail to ${mail.to}: ${reason}`);
+    throw new CommandError(
+      `Nothing was saved, because SMTP_URL did not accept mail to ${mail.to}: ${reason}`,
+    );
   }
 }
 

@@ -1,4 +1,4 @@
-import type { api } from '@dagsro/contract';
+import type { api, InvitationStatus } from '@dagsro/contract';
 import { Op } from 'sequelize';
 import { createOnce, toPage } from '../database/rows';
 import { now } from '../database/work';
@@ -13,7 +13,7 @@ import { enqueueMail } from '../services/mail/mailQueue';
 import { lockMemberships } from '../services/memberships/lockMemberships';
 import { findPeople, requireMembers } from '../services/people';
 
-function getStatus({ status, expiresAt }: Invitation) {
+function getStatus({ status, expiresAt }: Invitation): InvitationStatus {
   return status === 'pending' && expiresAt <= now() ? 'expired' : status;
 }
 

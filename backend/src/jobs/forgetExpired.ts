@@ -1,7 +1,7 @@
 import { DAY_MS } from '@dagsro/contract';
 import { Op } from 'sequelize';
 import { now } from '../database/work';
-import { Notification, PlanChange, SignIn } from '../models';
+import { Invitation, Notification, OneTimeCode, PlanChange, SignIn } from '../models';
 import type { Job } from './queue';
 
 const KEPT_DAYS = 90;
@@ -12,6 +12,8 @@ export const forgetExpired: Job = {
     const old = { [Op.lt]: new Date(now().getTime() - KEPT_DAYS * DAY_MS) };
     await SignIn.destroy({ where: { expiresAt: { [Op.lt]: now() } } });
     await Notification.destroy({ where: { createdAt: old } });
+    await Invitation.destroy({ where: { expiresAt: old } });
+    await OneTimeCode.destroy({ where: { expiresAt: old } });
     await PlanChange.destroy({ where: { expiresAt: old } });
   },
 };

@@ -4,6 +4,8 @@ import { select } from '../database/work';
 export interface Payloads {
   endExpiredMembership: { serviceId: string; userId: string };
   removeFileIfUnused: { path: string };
+  disconnectUsers: { userIds: string[] };
+  sendMail: { encryptedMail: string; expiresAt: string };
   topUpService: { serviceId: string };
 }
 

@@ -1,10 +1,21 @@
 import { api } from '@dagsro/contract';
 import { randomUUID } from 'node:crypto';
-import { createEmail, NEW_PASSWORD, pairDevice, requestResetCode, requestSignInCode, sendInvitation, waitForCode } from '../support/accounts';
+import {
+  createEmail,
+  NEW_PASSWORD,
+  pairDevice,
+  requestResetCode,
+  requestSignInCode,
+  sendInvitation,
+  waitForCode,
+} from '../support/accounts';
 import { EVERYONE, STAFF } from './cast';
 
-const inviteRelative = ({ server, service, citizen }, sender) => sendInvitation(server, sender, service, { citizenId: citizen.id });
-const getColleaguesInvitation = async (cast) => ({ id: (await inviteRelative(cast, await cast.service.add('staff'))).id });
+const inviteRelative = ({ server, service, citizen }, sender) =>
+  sendInvitation(server, sender, service, { citizenId: citizen.id });
+const getColleaguesInvitation = async (cast) => ({
+  id: (await inviteRelative(cast, await cast.service.add('staff'))).id,
+});
 /** The cast's `staff` is not assigned to this citizen. */
 const addCitizenWithoutEmail = (service) => service.add('citizen', { email: null });
 
@@ -28,17 +39,30 @@ export const endpoints = {
     allow: ['admin'],
   },
   'invitations.create': {
-    input: ({ service, citizen }) => ({ id: randomUUID(), serviceId: service.id, citizenId: citizen.id, email: createEmail() }),
+    input: ({ service, citizen }) => ({
+      id: randomUUID(),
+      serviceId: service.id,
+      citizenId: citizen.id,
+      email: createEmail(),
+    }),
     allow: STAFF,
   },
   'invitations.resend': { input: getColleaguesInvitation, allow: ['admin'] },
   'invitations.revoke': { input: getColleaguesInvitation, allow: ['admin'] },
   'invitations.accept': {
-    input: async (cast) => ({ code: (await inviteRelative(cast, cast.staff)).code, name: 'Grete Lind', password: NEW_PASSWORD }),
+    input: async (cast) => ({
+      code: (await inviteRelative(cast, cast.staff)).code,
+      name: 'Grete Lind',
+      password: NEW_PASSWORD,
+    }),
     allow: EVERYONE,
   },
   'invitations.sendJoinCode': {
-    input: async ({ service }) => ({ serviceId: service.id, citizenId: (await addCitizenWithoutEmail(service)).id, email: createEmail() }),
+    input: async ({ service }) => ({
+      serviceId: service.id,
+      citizenId: (await addCitizenWithoutEmail(service)).id,
+      email: createEmail(),
+    }),
     allow: ['admin'],
   },
   'invitations.acceptJoinCode': {
@@ -57,13 +81,21 @@ export const endpoints = {
     },
     allow: EVERYONE,
   },
-  'devices.list': { input: ({ service, citizen }) => ({ serviceId: service.id, citizenId: citizen.id }), allow: STAFF },
+  'devices.list': {
+    input: ({ service, citizen }) => ({ serviceId: service.id, citizenId: citizen.id }),
+    allow: STAFF,
+  },
   'devices.sendSignInCode': {
-    input: async ({ service }) => ({ serviceId: service.id, citizenId: (await addCitizenWithoutEmail(service)).id }),
+    input: async ({ service }) => ({
+      serviceId: service.id,
+      citizenId: (await addCitizenWithoutEmail(service)).id,
+    }),
     allow: ['admin'],
   },
   'devices.pair': {
-    input: async ({ server, service, admin }) => ({ code: await requestSignInCode(server, admin, service, await addCitizenWithoutEmail(service)) }),
+    input: async ({ server, service, admin }) => ({
+      code: await requestSignInCode(server, admin, service, await addCitizenWithoutEmail(service)),
+    }),
     allow: EVERYONE,
   },
   // Nobody in the cast is on a paired device.

@@ -20,7 +20,12 @@ export async function sendInvitation(server, sender, service, input) {
 }
 
 export function acceptInvitation(server, code, input = {}) {
-  return server.nobody.attempt(api.invitations.accept, { code, name: 'Grete Lind', password: NEW_PASSWORD, ...input });
+  return server.nobody.attempt(api.invitations.accept, {
+    code,
+    name: 'Grete Lind',
+    password: NEW_PASSWORD,
+    ...input,
+  });
 }
 
 export async function requestSignInCode(server, staff, service, citizen) {

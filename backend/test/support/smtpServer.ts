@@ -3,7 +3,10 @@ import { text as readText } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
 function decodeQuotedPrintable(encoded) {
-  const percentEncoded = encoded.replaceAll('=\r\n', '').replaceAll('%', '%25').replace(/=(?=[0-9A-F]{2})/g, '%');
+  const percentEncoded = encoded
+    .replaceAll('=\r\n', '')
+    .replaceAll('%', '%25')
+    .replace(/=(?=[0-9A-F]{2})/g, '%');
   return decodeURIComponent(percentEncoded);
 }
 

@@ -33,7 +33,8 @@ export const devicesApi = {
   sendSignInCode: {
     method: 'POST',
     path: '/devices/sign-in-codes',
-    summary: "Mail the caller a code that pairs a citizen's device. For admins and the citizen's assigned staff",
+    summary:
+      "Mail the caller a code that pairs a citizen's device. For admins and the citizen's assigned staff",
     who: ['staff'],
     input: citizenInService,
     reply: nothing,
@@ -42,7 +43,8 @@ export const devicesApi = {
   pair: {
     method: 'POST',
     path: '/devices/pair',
-    summary: "Sign a citizen in with a code. The token opens only the services where the code's issuer is staff",
+    summary:
+      "Sign a citizen in with a code. The token opens only the services where the code's issuer is staff",
     who: 'anyone',
     input: z.object({ code: oneTimeCode, deviceName: orNull(title) }),
     reply: signInReply,

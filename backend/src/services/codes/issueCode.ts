@@ -15,7 +15,10 @@ const LIFETIME_MS: Record<OneTimeCode['kind'], number> = {
   signIn: SHORT_CODE_MINUTES * MINUTE_MS,
 };
 
-type CodePurpose = Omit<CreationAttributes<OneTimeCode>, 'codeHash' | 'expiresAt' | 'status' | 'attemptCount'>;
+type CodePurpose = Omit<
+  CreationAttributes<OneTimeCode>,
+  'codeHash' | 'expiresAt' | 'status' | 'attemptCount'
+>;
 
 function generateCode(): string {
   const pickCharacter = () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];

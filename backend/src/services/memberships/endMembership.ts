@@ -1,6 +1,8 @@
 import { Op } from 'sequelize';
 import { asSystem, now } from '../../database/work';
 import { Membership, Notification, RelativeLink, Service, StaffAssignment } from '../../models';
+import { unpairMemberDevices } from '../devices/unpair';
+import { revokeMemberInvitations } from '../invitations/revoke';
 import { leavePlans } from '../plans/leaving';
 import { announceMemberChange } from './announceMemberChange';
 import { lockMemberships } from './lockMemberships';
@@ -41,6 +43,8 @@ export function endMembership(serviceId: string, userId: string): Promise<void> 
     await leavePlans({ serviceId, timeZone }, membership);
     await releaseReservations({ serviceId, timeZone }, userId);
     await deleteRelativeLinks(serviceId, userId);
+    await unpairMemberDevices(serviceId, userId);
+    await revokeMemberInvitations(serviceId, userId);
     await setDepartments(membership, []);
     await StaffAssignment.destroy({
       where: { serviceId, [Op.or]: [{ citizenId: userId }, { staffId: userId }] },

@@ -27,7 +27,8 @@ export const en = {
     acceptInvitation: 'Accept invitation',
     acceptInvitationHint: 'Type the code from your invitation, and create your profile.',
     name: 'Name',
-    invitationPasswordHint: 'At least {{count}} characters. If you already use Dagsro, type your current password',
+    invitationPasswordHint:
+      'At least {{count}} characters. If you already use Dagsro, type your current password',
     createProfile: 'Create profile',
     signInWithCode: 'Sign in with a code',
     signInWithCodeHint: 'For citizens without a password. Ask the staff for a code.',
@@ -70,7 +71,8 @@ export const da: typeof en = {
     acceptInvitation: 'Tag imod invitation',
     acceptInvitationHint: 'Skriv koden fra din invitation, og opret din profil.',
     name: 'Navn',
-    invitationPasswordHint: 'Mindst {{count}} tegn. Bruger du allerede Dagsro, så skriv din nuværende adgangskode',
+    invitationPasswordHint:
+      'Mindst {{count}} tegn. Bruger du allerede Dagsro, så skriv din nuværende adgangskode',
     createProfile: 'Opret profil',
     signInWithCode: 'Log ind med en kode',
     signInWithCodeHint: 'For borgere uden adgangskode. Bed personalet om en kode.',

@@ -5,5 +5,11 @@ import { Button } from '../../components/Button';
 export function BackToSignInButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <Button kind="text" label={t('auth.backToSignIn')} onPress={() => navigation.dispatch(StackActions.popToTop())} />;
+  return (
+    <Button
+      kind="text"
+      label={t('auth.backToSignIn')}
+      onPress={() => navigation.dispatch(StackActions.popToTop())}
+    />
+  );
 }

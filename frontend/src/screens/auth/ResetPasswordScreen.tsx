@@ -32,12 +32,20 @@ export function ResetPasswordScreen({ route }: RouteProps<'ResetPassword'>) {
   }
 
   return (
-    <AuthScreen title={t('auth.checkEmail')} hint={t('auth.checkEmailHint', { email, minutes: SHORT_CODE_MINUTES })}>
+    <AuthScreen
+      title={t('auth.checkEmail')}
+      hint={t('auth.checkEmailHint', { email, minutes: SHORT_CODE_MINUTES })}
+    >
       <CodeField form={form} name="code" onNext={() => form.setFocus('newPassword')} />
       <NewPasswordFields form={form} />
       <SubmitButton form={form} label={t('auth.changePassword')} />
       <View>
-        <Button kind="text" label={t('auth.sendNewCode')} busy={codeRequest.isPending} onPress={requestNewCode} />
+        <Button
+          kind="text"
+          label={t('auth.sendNewCode')}
+          busy={codeRequest.isPending}
+          onPress={requestNewCode}
+        />
         <BackToSignInButton />
       </View>
     </AuthScreen>

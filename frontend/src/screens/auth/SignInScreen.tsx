@@ -45,8 +45,16 @@ export function SignInScreen() {
       />
       <SubmitButton form={form} label={t('auth.signIn')} />
       <View>
-        <Button kind="text" label={t('auth.acceptInvitation')} onPress={() => navigation.navigate('AcceptInvitation')} />
-        <Button kind="text" label={t('auth.signInWithCode')} onPress={() => navigation.navigate('CodeSignIn')} />
+        <Button
+          kind="text"
+          label={t('auth.acceptInvitation')}
+          onPress={() => navigation.navigate('AcceptInvitation')}
+        />
+        <Button
+          kind="text"
+          label={t('auth.signInWithCode')}
+          onPress={() => navigation.navigate('CodeSignIn')}
+        />
         <Button
           kind="text"
           label={t('auth.forgotPassword')}

@@ -20,7 +20,12 @@ export function AcceptJoinCodeScreen({ route }: RouteProps<'AcceptJoinCode'>) {
   });
 
   return (
-    <FormScreen title={t('joinCodes.acceptTitle')} subtitle={serviceName} form={form} saveLabel={t('common.add')}>
+    <FormScreen
+      title={t('joinCodes.acceptTitle')}
+      subtitle={serviceName}
+      form={form}
+      saveLabel={t('common.add')}
+    >
       <Text color="secondary">{t('joinCodes.acceptHint')}</Text>
       <CodeField form={form} name="code" />
     </FormScreen>

@@ -49,7 +49,8 @@ export function DevicesScreen({ route }: RouteProps<'Devices'>) {
       items={items}
       renderItem={(device) => <DeviceCard device={device} serviceId={serviceId} canRemove={canManage} />}
       header={
-        canPair && isAdmin && (
+        canPair &&
+        isAdmin && (
           <RowGroup>
             <ListRow
               icon="account-arrow-right-outline"

@@ -45,14 +45,24 @@ function InvitationMenu({ invitation: { id, email } }: { invitation: Invitation 
 
   return (
     <>
-      <IconButton icon="dots-horizontal" label={t('invitations.actions', { email })} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="dots-horizontal"
+        label={t('invitations.actions', { email })}
+        onPress={() => setIsOpen(true)}
+      />
       <ActionSheet
         visible={isOpen}
         onClose={() => setIsOpen(false)}
         title={email}
         actions={[
           { label: t('invitations.resend'), icon: 'email-sync-outline', disabled, onPress: resendInvitation },
-          { label: t('invitations.revoke'), icon: 'cancel', danger: true, disabled, onPress: revokeInvitation },
+          {
+            label: t('invitations.revoke'),
+            icon: 'cancel',
+            danger: true,
+            disabled,
+            onPress: revokeInvitation,
+          },
         ]}
       />
     </>
@@ -68,7 +78,9 @@ export function InvitationCard({ invitation, timeZone }: { invitation: Invitatio
       <Text weight="semibold">{email}</Text>
       <View style={styles.row}>
         <View style={styles.details}>
-          <Aside>{citizenName ? t('invitations.relativeOf', { name: citizenName }) : t(`role.${role}`)}</Aside>
+          <Aside>
+            {citizenName ? t('invitations.relativeOf', { name: citizenName }) : t(`role.${role}`)}
+          </Aside>
           <Chip {...STATUS_CHIPS[status]} label={t(`invitations.status.${status}`, { date })} />
         </View>
         {(status === 'pending' || status === 'expired') && <InvitationMenu invitation={invitation} />}

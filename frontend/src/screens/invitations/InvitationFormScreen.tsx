@@ -13,7 +13,11 @@ import type { RouteProps } from '../../navigation/routes';
 import { createId } from '../../utils/createId';
 
 const ROLE_OPTIONS: Role[] = ['relative', 'staff', 'citizen'];
-const DEFAULTS: { email: string; role: Role; citizenId: string | null } = { email: '', role: 'relative', citizenId: null };
+const DEFAULTS: { email: string; role: Role; citizenId: string | null } = {
+  email: '',
+  role: 'relative',
+  citizenId: null,
+};
 
 export function InvitationFormScreen({ route }: RouteProps<'InvitationForm'>) {
   const { serviceId } = route.params;
@@ -45,7 +49,13 @@ export function InvitationFormScreen({ route }: RouteProps<'InvitationForm'>) {
         />
       )}
       {role === 'relative' && (
-        <PersonField form={form} name="citizenId" label={t('invitations.citizen')} serviceId={serviceId} roles={['citizen']} />
+        <PersonField
+          form={form}
+          name="citizenId"
+          label={t('invitations.citizen')}
+          serviceId={serviceId}
+          roles={['citizen']}
+        />
       )}
       <EmailField
         form={form}

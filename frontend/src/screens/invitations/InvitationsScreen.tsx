@@ -41,7 +41,10 @@ export function InvitationsScreen({ route }: RouteProps<'Invitations'>) {
         title: t('invitations.empty'),
         hint: t(isAdmin ? 'invitations.emptyHintAdmin' : 'invitations.emptyHintStaff'),
       }}
-      create={{ label: t('invitations.invite'), onPress: () => navigation.navigate('InvitationForm', { serviceId }) }}
+      create={{
+        label: t('invitations.invite'),
+        onPress: () => navigation.navigate('InvitationForm', { serviceId }),
+      }}
     />
   );
 }

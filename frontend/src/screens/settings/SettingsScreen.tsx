@@ -24,6 +24,14 @@ export function SettingsScreen() {
       <AppearanceCard />
       <NotificationSwitches />
       <RowGroup title={t('settings.account')}>
+        {!user.email && (
+          <ListRow
+            icon="home-plus-outline"
+            tone="sky"
+            title={t('devices.addService')}
+            onPress={() => navigation.navigate('AddDeviceService')}
+          />
+        )}
         {user.email && <BiometricUnlockRow email={user.email} />}
         {user.email && (
           <ListRow
