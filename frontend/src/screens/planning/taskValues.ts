@@ -10,7 +10,7 @@ import { ApiError } from '../../services/api/ApiError';
 import type { PlanValues } from './planValues';
 import { toRepeatInput, toRepeatValues } from './repeatValues';
 
-export type TaskKind = 'own' | 'aboutCitizen' | 'house';
+type TaskKind = 'own' | 'aboutCitizen' | 'house';
 export type StepValues = TaskFields['steps'][number];
 
 export interface TaskValues extends PlanValues {
@@ -29,7 +29,7 @@ export interface TaskValues extends PlanValues {
 /** A saved task, or the known fields of a new one, which has no `version`. */
 export type TaskDraft = Partial<TaskDetail> & Pick<TaskDetail, 'id' | 'serviceId' | 'date'>;
 
-export function getTaskKind({ citizenId = null, assigneeUserId = null }: TaskDraft): TaskKind {
+function getTaskKind({ citizenId = null, assigneeUserId = null }: TaskDraft): TaskKind {
   if (citizenId === null) return 'house';
   return isOwnTask({ citizenId, assigneeUserId }) ? 'own' : 'aboutCitizen';
 }
