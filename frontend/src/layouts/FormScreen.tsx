@@ -17,6 +17,8 @@ interface Props<Values extends FieldValues> extends ScreenProps {
   saveLabel?: string;
   /** Disables Save, for example during an upload. */
   saveDisabled?: boolean;
+  /** Rendered above Save, where it cannot be scrolled out of view. */
+  warning?: ReactNode;
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function FormScreen<Values extends FieldValues>({
   form,
   saveLabel,
   saveDisabled,
+  warning,
   children,
   ...screen
 }: Props<Values>) {
@@ -54,6 +57,7 @@ export function FormScreen<Values extends FieldValues>({
         <View style={styles.fields}>{children}</View>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
+        {warning}
         <SubmitButton
           form={form}
           label={saveLabel ?? t('common.save')}

@@ -1,4 +1,9 @@
-import { isSameRepeat, NO_REPEAT, toRepeatInput, toRepeatValues } from '../../src/screens/planning/repeatValues';
+import {
+  isSameRepeat,
+  NO_REPEAT,
+  toRepeatInput,
+  toRepeatValues,
+} from '../../src/screens/planning/repeatValues';
 
 const WEDNESDAY = '2027-02-10';
 const THURSDAY = '2027-02-11';

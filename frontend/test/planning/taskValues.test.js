@@ -8,7 +8,13 @@ import {
 } from '../../src/screens/planning/taskValues';
 
 const [citizenId, otherCitizenId, staffId] = [randomUUID(), randomUUID(), randomUUID()];
-const savedTask = { id: randomUUID(), serviceId: randomUUID(), date: '2027-02-10', title: 'Laundry', version: 1 };
+const savedTask = {
+  id: randomUUID(),
+  serviceId: randomUUID(),
+  date: '2027-02-10',
+  title: 'Laundry',
+  version: 1,
+};
 
 test.each([
   ['own', { citizenId, assigneeUserId: citizenId, alsoFor: [otherCitizenId] }],
