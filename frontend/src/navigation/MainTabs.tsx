@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useMe } from '../contexts/me';
 import { useDayRole } from '../hooks/useServices';
 import { NotificationSync } from '../screens/notifications/NotificationSync';
 import type { TabRoutes } from './routes';
@@ -14,10 +15,15 @@ function TabStack({ route }: { route: { name: keyof TabRoutes } }) {
 
 export function MainTabs() {
   const hasMyDay = useDayRole() !== null;
+  const { openOnMyDay } = useMe().preferences;
   return (
     <>
       <NotificationSync />
-      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Navigator
+        initialRouteName={hasMyDay && openOnMyDay ? 'MyDayTab' : 'HomeTab'}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
         <Tabs.Screen name="HomeTab" component={TabStack} />
         {hasMyDay && <Tabs.Screen name="MyDayTab" component={TabStack} />}
         <Tabs.Screen name="NotificationsTab" component={TabStack} />

@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { useMe } from '../../contexts/me';
 import { ScrollScreen } from '../../layouts/ScrollScreen';
 import { useConfirmSignOut } from '../auth/useConfirmSignOut';
+import { DayPreferencesRow } from '../myDay/DayPreferencesRow';
 import { AppearanceCard } from './AppearanceCard';
 import { BiometricUnlockRow } from './BiometricUnlockRow';
 import { NotificationSwitches } from './NotificationSwitches';
@@ -21,6 +22,7 @@ export function SettingsScreen() {
     <ScrollScreen title={t('tabs.settings')} subtitle={user.email ?? user.displayName}>
       <OwnProfileCard />
       <ServiceRows />
+      <DayPreferencesRow />
       <AppearanceCard />
       <NotificationSwitches />
       <RowGroup title={t('settings.account')}>

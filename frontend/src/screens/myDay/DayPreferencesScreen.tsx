@@ -1,0 +1,148 @@
+import {
+  api,
+  datesFrom,
+  DAY_LAYOUTS,
+  mondayOf,
+  TEXT_SIZES,
+  WEEKDAY_COLOURS,
+  type Preferences,
+} from '@dagsro/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { ChoiceChips } from '../../components/inputs/ChoiceChips';
+import { RowGroup } from '../../components/RowGroup';
+import { SwitchRow } from '../../components/SwitchRow';
+import { Text } from '../../components/Text';
+import { useMe } from '../../contexts/me';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useOffline } from '../../hooks/useOffline';
+import { useDayServices } from '../../hooks/useServices';
+import { QueryScreen } from '../../layouts/ScrollScreen';
+import type { RouteProps } from '../../navigation/routes';
+import { space } from '../../theme/metrics';
+import { WeekdayBar } from './components/WeekdayBar';
+import { useDayQuery } from './hooks/useDayQuery';
+import { useEditablePreferences } from './hooks/useEditablePreferences';
+import { useLocalToday } from './hooks/useLocalToday';
+import { getOwnerName } from './model/dayEntries';
+import { formatDateHeading } from './model/entryText';
+
+const LAYOUT_ICONS = { wholeDay: 'format-list-bulleted', oneAtATime: 'image-outline' } as const;
+const REMINDER_LEAD_MINUTES = [5, 10, 15, 30, 60];
+
+function PalettePreview({ palette }: { palette: Preferences['weekdayColours'] }) {
+  const dates = datesFrom(mondayOf(useLocalToday()), 7);
+  if (palette === 'off') return null;
+  return (
+    <View aria-hidden style={styles.preview}>
+      {dates.map((date) => (
+        <View key={date} style={styles.previewDay}>
+          <WeekdayBar date={date} palette={palette} />
+          <Text variant="caption" color="secondary" center maxScale={1.15}>
+            {formatDateHeading(date, 'weekdayShort')}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function PreferenceFields({
+  userId,
+  saved,
+  isCitizen,
+}: {
+  userId: string;
+  saved: Preferences;
+  isCitizen: boolean;
+}) {
+  const { t } = useTranslation();
+  const disabled = useOffline();
+  const { preferences, updatePreferences } = useEditablePreferences(userId, saved);
+  return (
+    <>
+      <Card style={styles.card}>
+        {isCitizen && (
+          <ChoiceChips
+            label={t('dayPreferences.layout')}
+            options={DAY_LAYOUTS.map((value) => ({
+              value,
+              icon: LAYOUT_ICONS[value],
+              label: t(`dayPreferences.layouts.${value}`),
+            }))}
+            value={preferences.dayLayout}
+            disabled={disabled}
+            onChange={(dayLayout) => updatePreferences({ dayLayout })}
+          />
+        )}
+        <ChoiceChips
+          label={t('settings.textSize')}
+          options={TEXT_SIZES.map((value) => ({ value, label: t(`settings.textSizes.${value}`) }))}
+          value={preferences.textSize}
+          disabled={disabled}
+          onChange={(textSize) => updatePreferences({ textSize })}
+        />
+        <ChoiceChips
+          label={t('dayPreferences.weekdayColours')}
+          options={WEEKDAY_COLOURS.map((value) => ({ value, label: t(`dayPreferences.palettes.${value}`) }))}
+          value={preferences.weekdayColours}
+          disabled={disabled}
+          onChange={(weekdayColours) => updatePreferences({ weekdayColours })}
+        />
+        <PalettePreview palette={preferences.weekdayColours} />
+      </Card>
+      <Card>
+        <ChoiceChips<number | null>
+          label={t('dayPreferences.reminder')}
+          options={[
+            { value: null, label: t('dayPreferences.reminderOff') },
+            { value: 0, label: t('dayPreferences.reminderAtStart') },
+            ...REMINDER_LEAD_MINUTES.map((minutes) => ({
+              value: minutes,
+              label: t('dayPreferences.reminderBefore', { minutes }),
+            })),
+          ]}
+          value={preferences.reminderLeadMinutes}
+          disabled={disabled}
+          onChange={(reminderLeadMinutes) => updatePreferences({ reminderLeadMinutes })}
+        />
+      </Card>
+      <RowGroup>
+        <SwitchRow
+          label={t('dayPreferences.openOnMyDay')}
+          hint={t('dayPreferences.openOnMyDayHint')}
+          value={preferences.openOnMyDay}
+          disabled={disabled}
+          onChange={(openOnMyDay) => updatePreferences({ openOnMyDay })}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+export function DayPreferencesScreen({ route }: RouteProps<'DayPreferences'>) {
+  const { userId } = route.params;
+  const { t } = useTranslation();
+  const me = useMe();
+  const isSelf = me.user.id === userId;
+  const isCitizen = useDayServices('citizen').length > 0 || !isSelf;
+  const query = useApiQuery(api.preferences.get, { userId });
+  const ownerName = getOwnerName(useDayQuery(userId, useLocalToday()).data);
+  return (
+    <QueryScreen
+      title={t('dayPreferences.title')}
+      subtitle={isSelf ? undefined : ownerName}
+      query={isSelf ? { ...query, data: query.data ?? me.preferences } : query}
+      skeleton="form"
+    >
+      {(saved) => <PreferenceFields userId={userId} saved={saved} isCitizen={isCitizen} />}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.lg },
+  preview: { flexDirection: 'row', gap: space.xs },
+  previewDay: { flex: 1, gap: 2 },
+});

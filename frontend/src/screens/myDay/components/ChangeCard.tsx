@@ -1,0 +1,112 @@
+import { api, type ChangeKind, type PlanChange } from '@dagsro/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useOffline } from '../../../hooks/useOffline';
+import { useTimeZoneLookup } from '../../../hooks/useServices';
+import { makeStyles } from '../../../theme/makeStyles';
+import { radius, space } from '../../../theme/metrics';
+import { useLocalToday } from '../hooks/useLocalToday';
+import { getChangeTitle, isExpired, listChangeDetails, type ChangeDetail } from '../model/planChanges';
+import { getChangeSpeech } from '../model/speechText';
+import { MarkedPicture, type PictureBadge } from './MarkedPicture';
+import { SpeakButton } from './SpeakButton';
+
+const BADGES: Partial<Record<ChangeKind, PictureBadge>> = {
+  added: { icon: 'plus-thick', tone: 'success' },
+  restored: { icon: 'plus-thick', tone: 'success' },
+  moved: { icon: 'swap-horizontal-bold', tone: 'warning' },
+  companion: { icon: 'account-switch', tone: 'warning' },
+  changed: { icon: 'pencil', tone: 'warning' },
+};
+
+function DetailLine({ before, after }: ChangeDetail) {
+  const styles = useStyles();
+  return (
+    <View style={styles.detail}>
+      {before !== undefined && (
+        <>
+          <Text struck color="warning" style={styles.detailText}>
+            {before}
+          </Text>
+          <Icon name="arrow-right" size={18} color="warning" />
+        </>
+      )}
+      <Text weight={before === undefined ? 'regular' : 'bold'} color="warning" style={styles.detailText}>
+        {after}
+      </Text>
+    </View>
+  );
+}
+
+/** Shows the oldest of the unseen `changes`. OK marks only that one as seen. */
+export function ChangeCard({ changes, isSelf }: { changes: PlanChange[]; isSelf: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const today = useLocalToday();
+  const isOffline = useOffline();
+  const markSeen = useApiMutation(api.planChanges.markSeen);
+  const activeChanges = changes.filter((item) => !isExpired(item, today));
+  const [change] = activeChanges;
+  const timeZone = useTimeZoneLookup()(change?.serviceId);
+  const speech = change ? getChangeSpeech(change, today, timeZone) : '';
+  useAnnouncement(useIsFocused() ? speech : undefined);
+  const state = change?.after ?? change?.before;
+  if (!change || !state) return null;
+
+  return (
+    <View testID="told-change" style={styles.card}>
+      <View style={styles.row}>
+        <MarkedPicture
+          picture={state.picture}
+          crossedOut={change.kind === 'cancelled' || change.kind === 'removed'}
+          badge={BADGES[change.kind]}
+        />
+        {/* Screen readers ignore strikethrough, so the label says which value is the old one. */}
+        <View accessible role="group" aria-label={speech} style={styles.fill}>
+          <Text variant="subheading" color="warning">
+            {getChangeTitle(change)}
+          </Text>
+          {listChangeDetails(change, { today, timeZone, dateStyle: 'short' }).map((detail, index) => (
+            <DetailLine key={index} {...detail} />
+          ))}
+        </View>
+      </View>
+      <View style={styles.row}>
+        <SpeakButton key={change.id} label={t('myDay.readChange')} text={speech} />
+        <Button
+          tone="warning"
+          icon="thumb-up"
+          label={t(isSelf ? 'dayChanges.ok' : 'dayChanges.toldInPerson')}
+          busy={markSeen.isPending}
+          disabled={isOffline}
+          onPress={() => void markSeen.mutate({ ids: [change.id] })}
+          style={styles.fill}
+        />
+        {activeChanges.length > 1 && (
+          <Text variant="small" weight="semibold" color="warning" maxScale={1.25}>
+            {t('controls.progress', { value: 1, total: activeChanges.length })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.tones.warning.tint,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fill: { flex: 1 },
+  detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  detailText: { flexShrink: 1 },
+}));

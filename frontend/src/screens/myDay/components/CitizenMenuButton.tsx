@@ -1,0 +1,59 @@
+import type { MyDay } from '@dagsro/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
+import { IconButton } from '../../../components/IconButton';
+import { useOffline } from '../../../hooks/useOffline';
+import { useDayServices } from '../../../hooks/useServices';
+import { getOwnerName } from '../model/dayEntries';
+
+/** The staff actions for the citizen who owns `day`. */
+export function CitizenMenuButton({ day }: { day: MyDay }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useOffline();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const { userId, date } = day;
+  const services = useDayServices('staff').filter(({ serviceId }) => day.serviceIds.includes(serviceId));
+
+  const buildServiceActions = (route: 'SupportNote' | 'Away', action: Pick<SheetAction, 'label' | 'icon'>) =>
+    services.map(({ serviceId, serviceName }) => ({
+      ...action,
+      hint: services.length > 1 ? serviceName : undefined,
+      onPress: () => navigation.navigate(route, { serviceId, citizenId: userId }),
+    }));
+
+  const actions: SheetAction[] = [
+    ...buildServiceActions('SupportNote', { label: t('dayMenu.supportNote'), icon: 'hand-heart-outline' }),
+    ...buildServiceActions('Away', { label: t('dayMenu.away'), icon: 'bag-suitcase-outline' }),
+    {
+      label: t('dayMenu.copyDay'),
+      icon: 'content-copy',
+      disabled: isOffline,
+      onPress: () => navigation.navigate('CopyDay', { userId, date }),
+    },
+    {
+      label: t('dayPreferences.title'),
+      icon: 'tune-variant',
+      onPress: () => navigation.navigate('DayPreferences', { userId }),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="dots-vertical"
+        tone="sky"
+        label={t('common.more')}
+        onPress={() => setSheetOpen(true)}
+      />
+      <ActionSheet
+        visible={isSheetOpen}
+        title={getOwnerName(day) ?? t('common.more')}
+        actions={actions}
+        onClose={() => setSheetOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import { useToday } from '../../../hooks/useNow';
+import { useSelectedServices, useTimeZoneLookup } from '../../../hooks/useServices';
+
+/** The current date in the selected service's time zone. */
+export function useLocalToday(): string {
+  const getTimeZone = useTimeZoneLookup();
+  return useToday(getTimeZone(useSelectedServices().selected[0]?.serviceId));
+}
