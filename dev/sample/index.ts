@@ -5,10 +5,11 @@ import { instantAt } from '../../backend/src/services/localTime';
 import { endSignIns } from '../../backend/src/services/signIns';
 import { movableClock } from '../support/movableClock';
 import { openWorld } from '../support/world';
+import { seedCitizenPlans } from './citizenPlans';
 import { SAMPLE_PASSWORD, SAMPLE_ZONE, seedPeople, signInAllPeople } from './people';
 import type { SeedContext } from './seedContext';
 
-const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [];
+const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [seedCitizenPlans];
 
 /** Adds the missing sample data around today, through a temporary server with a settable clock. */
 export async function seedSampleData(parts: Parts): Promise<void> {
