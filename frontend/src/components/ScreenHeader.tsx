@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
   root: { minHeight: TARGET + 2 * space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   inner: { padding: space.sm },
   words: { flexShrink: 1 },
-  side: { flexGrow: 1, minWidth: TARGET, flexDirection: 'row', alignItems: 'center' },
+  side: { flexGrow: 1, flexBasis: TARGET, minWidth: TARGET, flexDirection: 'row', alignItems: 'center' },
   actions: { justifyContent: 'flex-end', gap: space.sm },
 });

@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFilePicker } from '../../hooks/useFilePicker';
 import { useUpload } from '../../hooks/useUpload';
 import { radius, space } from '../../theme/metrics';
 import { Button } from '../Button';
 import { FieldFrame, type FieldProps } from '../inputs/FieldFrame';
 import { RemoteImage } from '../RemoteImage';
 import { UploadStatus } from '../UploadStatus';
+import { PhotoSourceButtons } from './PhotoSourceButtons';
 import { useField, type FieldBinding } from './useField';
 
 /** Binds an optional photo's path. The form cannot be submitted while the upload is unfinished. */
@@ -20,7 +20,6 @@ export function PhotoField<Values extends FieldValues>({
   const { t } = useTranslation();
   const { value: path, onChange, error } = useField<Values, string | null>({ form, name }).input;
   const { uploads, startUpload } = useUpload({ kinds: ['image'], onUploaded: (file) => onChange(file.path) });
-  const { pickFromLibrary, pickFromCamera } = useFilePicker(startUpload);
   const isUploading = uploads.length > 0;
   const { blockSubmit } = form;
   useEffect(() => (isUploading ? blockSubmit() : undefined), [isUploading, blockSubmit]);
@@ -41,24 +40,7 @@ export function PhotoField<Values extends FieldValues>({
           />
         </View>
       ) : null}
-      {!isUploading && (
-        <View style={styles.row}>
-          <Button
-            kind="tonal"
-            icon="image-outline"
-            label={t('files.choosePhoto')}
-            onPress={pickFromLibrary}
-            style={styles.source}
-          />
-          <Button
-            kind="tonal"
-            icon="camera-outline"
-            label={t('files.takePhoto')}
-            onPress={pickFromCamera}
-            style={styles.source}
-          />
-        </View>
-      )}
+      {!isUploading && <PhotoSourceButtons onPicked={startUpload} />}
     </FieldFrame>
   );
 }
@@ -66,5 +48,4 @@ export function PhotoField<Values extends FieldValues>({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   photo: { width: 112, height: 112, marginBottom: space.xs, borderRadius: radius.card },
-  source: { flexGrow: 1 },
 });

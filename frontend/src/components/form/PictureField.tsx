@@ -6,7 +6,7 @@ import { useField, type FieldBinding } from './useField';
 import { usePicturePicker, type PicturePickerOptions } from './usePicturePicker';
 
 interface Props<Values extends FieldValues>
-  extends FieldBinding<Values, string>, Pick<PicturePickerOptions, 'defaultPicture' | 'serviceId'> {
+  extends FieldBinding<Values, string>, Pick<PicturePickerOptions, 'defaultPicture'> {
   /** The text field that the picture is suggested from, until the user picks one. */
   titleName: FieldBinding<Values, string>['name'];
 }

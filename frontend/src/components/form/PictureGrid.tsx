@@ -1,4 +1,5 @@
 import type { PictureKey } from '@dagsro/contract';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { languageOf } from '../../i18n';
@@ -19,6 +20,7 @@ const MAX_COLUMN_COUNT = 5;
 interface Props {
   pictureKeys: PictureKey[];
   value: string;
+  header: ReactElement;
   onSelect: (pictureKey: PictureKey) => void;
 }
 
@@ -29,7 +31,7 @@ function useColumnCount(): number {
   return Math.min(Math.max(columnCount, MIN_COLUMN_COUNT), MAX_COLUMN_COUNT);
 }
 
-export function PictureGrid({ pictureKeys, value, onSelect }: Props) {
+export function PictureGrid({ pictureKeys, value, header, onSelect }: Props) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const columnCount = useColumnCount();
@@ -43,6 +45,7 @@ export function PictureGrid({ pictureKeys, value, onSelect }: Props) {
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grid}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
           icon="image-search-outline"

@@ -1,30 +1,46 @@
+import { LANGUAGES, type PictureKey } from '@dagsro/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useUpload } from '../../hooks/useUpload';
 import { languageOf } from '../../i18n';
 import { space } from '../../theme/metrics';
 import { PICTURE_CATEGORIES, searchPictures } from '../../utils/pictureSearch';
+import { picturesInTitle } from '../../utils/pictureSuggestion';
 import { ChoiceChips } from '../inputs/ChoiceChips';
 import { SearchInput } from '../inputs/SearchInput';
 import { Sheet } from '../Sheet';
+import { UploadStatus } from '../UploadStatus';
+import { PhotoSourceButtons } from './PhotoSourceButtons';
 import { PictureGrid } from './PictureGrid';
 
 interface Props {
   value: string;
+  /** Pictures that match this text are listed first. */
+  itemTitle: string;
   onSelect: (picture: string) => void;
   onClose: () => void;
 }
 
-function listCategoryPictures(categoryId: string | null) {
-  const categories = PICTURE_CATEGORIES.filter(({ id }) => categoryId === null || id === categoryId);
-  return categories.flatMap(({ keys }) => keys);
+interface Filter {
+  search: string;
+  categoryId: string | null;
 }
 
-/** The picture picker. It is visible while mounted. */
-export function PictureSheet({ value, onSelect, onClose }: Props) {
+function listPictures({ search, categoryId }: Filter, itemTitle: string): PictureKey[] {
+  if (search.trim()) return searchPictures(search);
+  const category = PICTURE_CATEGORIES.find(({ id }) => id === categoryId);
+  if (category) return category.keys;
+  const allKeys = PICTURE_CATEGORIES.flatMap(({ keys }) => keys);
+  return [...new Set([...picturesInTitle(itemTitle, LANGUAGES), ...allKeys])];
+}
+
+/** The picture picker. It is visible while mounted, and unmounting cancels an upload. */
+export function PictureSheet({ value, itemTitle, onSelect, onClose }: Props) {
   const { t, i18n } = useTranslation();
   // A search covers all categories, so setting one of the two filters clears the other.
-  const [{ search, categoryId }, setFilter] = useState({ search: '', categoryId: null as string | null });
+  const [{ search, categoryId }, setFilter] = useState<Filter>({ search: '', categoryId: null });
+  const { uploads, startUpload } = useUpload({ kinds: ['image'], onUploaded: ({ path }) => onSelect(path) });
   const categoryOptions = [
     { value: null, label: t('picturePicker.all') },
     ...PICTURE_CATEGORIES.map(({ id, name }) => ({ value: id, label: name[languageOf(i18n.language)] })),
@@ -56,7 +72,15 @@ export function PictureSheet({ value, onSelect, onClose }: Props) {
       </View>
       <PictureGrid
         key={categoryId}
-        pictureKeys={search.trim() ? searchPictures(search) : listCategoryPictures(categoryId)}
+        pictureKeys={listPictures({ search, categoryId }, itemTitle)}
+        header={
+          <View style={styles.ownPhoto}>
+            <PhotoSourceButtons onPicked={startUpload} />
+            {uploads.map((upload) => (
+              <UploadStatus key={upload.id} upload={upload} />
+            ))}
+          </View>
+        }
         value={value}
         onSelect={onSelect}
       />
@@ -64,4 +88,7 @@ export function PictureSheet({ value, onSelect, onClose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ filter: { paddingHorizontal: space.lg, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  ownPhoto: { gap: space.sm, padding: space.sm },
+});

@@ -14,8 +14,6 @@ export interface PicturePickerOptions {
   title: string;
   /** Used while `title` suggests nothing. Also use it as a new item's initial value. */
   defaultPicture: PictureKey;
-  /** The service that an own photo is uploaded to. */
-  serviceId: string;
 }
 
 /** The state of a picture input. The caller renders `sheet` beside its own button. */
@@ -37,6 +35,13 @@ export function usePicturePicker({ value, onChange, title, defaultPicture }: Pic
   return {
     valueText: pictureKey ? pictureName(pictureKey, language) : t('picturePicker.ownPhoto'),
     openSheet: () => setIsOpen(true),
-    sheet: isOpen && <PictureSheet value={value} onSelect={selectPicture} onClose={() => setIsOpen(false)} />,
+    sheet: isOpen && (
+      <PictureSheet
+        value={value}
+        itemTitle={title}
+        onSelect={selectPicture}
+        onClose={() => setIsOpen(false)}
+      />
+    ),
   };
 }

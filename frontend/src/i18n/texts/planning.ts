@@ -23,10 +23,10 @@ export const en = {
     staffNote: 'Staff note',
   },
   clashWarning: {
-    item: '{{name}} already has {{title}} on {{date}}, {{times}}.',
-    busy: '{{name}} is busy on {{date}}, {{times}}.',
-    more: 'And {{unlistedCount}} more.',
-    canSave: 'You can still save.',
+    summary_one: '{{name}} is busy then. You can still save',
+    summary_other: '{{count}} people are busy then. You can still save',
+    title: 'At the same time',
+    busy: 'Busy',
   },
   taskForm: {
     newTitle: 'New task',
@@ -154,10 +154,10 @@ export const da: typeof en = {
     staffNote: 'Note til medarbejdere',
   },
   clashWarning: {
-    item: '{{name}} har allerede {{title}} {{date}} kl. {{times}}.',
-    busy: '{{name}} er optaget {{date}} kl. {{times}}.',
-    more: 'Og {{unlistedCount}} mere.',
-    canSave: 'Du kan stadig gemme.',
+    summary_one: '{{name}} er optaget. Du kan stadig gemme',
+    summary_other: '{{count}} personer er optaget. Du kan stadig gemme',
+    title: 'På samme tid',
+    busy: 'Optaget',
   },
   taskForm: {
     newTitle: 'Ny opgave',

@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/form/fields';
 import { PersonField } from '../../components/form/peopleFields';
@@ -13,6 +12,7 @@ import { toPlanForm } from './planValues';
 import { RepeatFields } from './RepeatFields';
 import { TitleFields } from './TitleFields';
 import { useAppointmentForm } from './useAppointmentForm';
+import { useClashes } from './useClashes';
 import { useFormSubtitle } from './useFormSubtitle';
 
 const DEFAULT_DURATION_MINUTES = 60;
@@ -23,11 +23,8 @@ export function AppointmentForm({ title, appointment }: { title: string; appoint
   const isNew = appointment.version === undefined;
   const form = useAppointmentForm(appointment);
   const planForm = toPlanForm(form);
-  const [ownerUserId, alsoFor, companionUserId] = useWatch({
-    control: form.control,
-    name: ['ownerUserId', 'alsoFor', 'companionUserId'],
-  });
-  const subtitle = useFormSubtitle(serviceId, isNew ? null : ownerUserId);
+  const clashes = useClashes(form, appointment);
+  const subtitle = useFormSubtitle(serviceId, isNew ? null : appointment.ownerUserId);
   const savedDurationMinutes = measureTimeSpan(toAppointmentValues(appointment))?.durationMinutes;
   const savedDetails = [
     appointment.place,
@@ -37,8 +34,13 @@ export function AppointmentForm({ title, appointment }: { title: string; appoint
   ];
 
   return (
-    <FormScreen title={title} subtitle={subtitle} form={form}>
-      <TitleFields form={planForm} serviceId={serviceId} defaultPicture="appointment" autoFocus={isNew} />
+    <FormScreen
+      title={title}
+      subtitle={subtitle}
+      form={form}
+      warning={clashes.length > 0 && <ClashWarning serviceId={serviceId} clashes={clashes} />}
+    >
+      <TitleFields form={planForm} defaultPicture="appointment" autoFocus={isNew} />
       {isNew && (
         <>
           <PersonField
@@ -53,7 +55,6 @@ export function AppointmentForm({ title, appointment }: { title: string; appoint
       )}
       <TimeSpanFields form={form} durationMinutes={savedDurationMinutes ?? DEFAULT_DURATION_MINUTES} />
       <RepeatFields form={planForm} isSeries={Boolean(appointment.seriesId)} />
-      <ClashWarning form={form} appointment={appointment} userIds={[ownerUserId, ...alsoFor]} />
       <OptionalFields label={t('appointmentForm.more')} hasValue={savedDetails.some(Boolean)}>
         <TextField form={form} name="place" label={t('appointmentForm.place')} />
         <PersonField
@@ -64,9 +65,6 @@ export function AppointmentForm({ title, appointment }: { title: string; appoint
           label={t('appointmentForm.companion')}
           noneLabel={t('appointmentForm.noCompanion')}
         />
-        {companionUserId && (
-          <ClashWarning form={form} appointment={appointment} userIds={[companionUserId]} />
-        )}
         <TextField multiline numberOfLines={2} form={form} name="note" label={t('appointmentForm.note')} />
         <TextField
           multiline

@@ -12,7 +12,6 @@ interface Props {
   step: StepValues;
   index: number;
   isLast: boolean;
-  serviceId: string;
   errors?: { title?: FieldError; picture?: FieldError };
   autoFocus: boolean;
   onChange: (changes: Partial<StepValues>) => void;
@@ -22,17 +21,7 @@ interface Props {
 
 const getFieldErrorText = (error?: FieldError) => error?.message && getProblemText(error.message);
 
-export function StepInput({
-  step,
-  index,
-  isLast,
-  serviceId,
-  errors,
-  autoFocus,
-  onChange,
-  onMove,
-  onRemove,
-}: Props) {
+export function StepInput({ step, index, isLast, errors, autoFocus, onChange, onMove, onRemove }: Props) {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const number = index + 1;
@@ -41,7 +30,6 @@ export function StepInput({
     <PictureInputRow
       label={t('stepsField.picture', { number })}
       size={52}
-      serviceId={serviceId}
       defaultPicture="task"
       title={step.title}
       value={step.picture}

@@ -12,7 +12,7 @@ import { StepInput } from './StepInput';
 import type { StepValues, TaskValues } from './taskValues';
 
 /** `steps` is one form value. With useFieldArray, a version conflict would merge two lists by index. */
-export function StepsField({ form, serviceId }: { form: ApiForm<TaskValues>; serviceId: string }) {
+export function StepsField({ form }: { form: ApiForm<TaskValues> }) {
   const { t } = useTranslation();
   const { value: steps, onChange } = useController({ control: form.control, name: 'steps' }).field;
   const { errors } = useFormState({ control: form.control });
@@ -53,7 +53,6 @@ export function StepsField({ form, serviceId }: { form: ApiForm<TaskValues>; ser
                 step={step}
                 index={index}
                 isLast={index === steps.length - 1}
-                serviceId={serviceId}
                 errors={errors.steps?.[index]}
                 autoFocus={step.id === addedStepId}
                 onChange={(changes) => updateStep(index, changes)}

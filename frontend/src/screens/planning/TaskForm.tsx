@@ -28,7 +28,7 @@ export function TaskForm({ title, task }: { title: string; task: TaskDraft }) {
   return (
     <FormScreen title={title} subtitle={subtitle} form={form}>
       {task.seriesId && task.status !== 'open' && <Notice tone="sky" text={t('taskForm.closed')} />}
-      <TitleFields form={planForm} serviceId={serviceId} defaultPicture="task" autoFocus={isNew} />
+      <TitleFields form={planForm} defaultPicture="task" autoFocus={isNew} />
       {!isCitizenFixed && (
         <ChoiceField
           form={form}
@@ -66,7 +66,7 @@ export function TaskForm({ title, task }: { title: string; task: TaskDraft }) {
         serviceId={serviceId}
         citizenId={kind === 'house' ? null : citizenId}
       />
-      <StepsField form={form} serviceId={serviceId} />
+      <StepsField form={form} />
       <OptionalFields label={t('taskForm.more')} hasValue={Boolean(task.instructions || task.important)}>
         <TextField
           multiline
