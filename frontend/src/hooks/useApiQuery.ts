@@ -26,7 +26,7 @@ type LibraryQuery = Pick<QueryResult<unknown>, 'error' | 'isFetching' | 'refetch
 };
 
 /** Hides cached `data` after a refusal, since the user may no longer have access to it. */
-function toQueryResult<Data>(
+export function toQueryResult<Data>(
   { error, dataUpdatedAt, isFetching, refetch }: LibraryQuery,
   data: Data | undefined,
 ): QueryResult<Data> {

@@ -3,18 +3,30 @@ import { useDispatch, useSelector } from 'react-redux';
 import type { z } from 'zod';
 import { appearance, appearanceSchema } from './appearance';
 import { biometricUnlock, biometricUnlockSchema } from './biometricUnlock';
+import { chatDrafts } from './chatDrafts';
 import { connection } from './connection';
+import { outbox, outboxSchema } from './outbox';
 import { push, pushSchema } from './push';
 import { serviceSelectionSchema, service } from './service';
 import { auth, signedOut } from './auth';
 
-const slices = combineSlices(appearance, auth, biometricUnlock, connection, push, service);
+const slices = combineSlices(
+  appearance,
+  auth,
+  biometricUnlock,
+  chatDrafts,
+  connection,
+  outbox,
+  push,
+  service,
+);
 export type AppState = ReturnType<typeof slices>;
 
 /** The slices persisted in AsyncStorage, each with the schema that validates it on restore. */
 export const PERSISTED_SLICES: { [Name in keyof AppState]?: z.ZodType<AppState[Name]> } = {
   appearance: appearanceSchema,
   biometricUnlock: biometricUnlockSchema,
+  outbox: outboxSchema,
   push: pushSchema,
   service: serviceSelectionSchema,
 };

@@ -13,6 +13,8 @@ export interface TextInputBoxProps extends FieldProps, Omit<TextInputProps, Owne
   value: string;
   onChange: (value: string) => void;
   disabled?: boolean;
+  /** The height, in lines, at which a multiline field starts to scroll. */
+  maxLines?: number;
   icon?: IconName;
   /** An icon button at the right end of the field. */
   action?: ReactNode;
@@ -38,7 +40,6 @@ function useHeightOfLines() {
 }
 
 const PADDING = 15;
-const MOST_LINES = 8;
 
 export function TextInputBox({
   label,
@@ -52,6 +53,7 @@ export function TextInputBox({
   action,
   multiline,
   numberOfLines = 3,
+  maxLines = 8,
   ...input
 }: TextInputBoxProps) {
   const styles = useStyles();
@@ -85,7 +87,7 @@ export function TextInputBox({
           contentStyle={[
             multiline && {
               minHeight: heightOf(numberOfLines),
-              maxHeight: heightOf(Math.max(numberOfLines, MOST_LINES)),
+              maxHeight: heightOf(Math.max(numberOfLines, maxLines)),
             },
             { paddingTop: padding, paddingBottom: padding },
             { paddingLeft: icon ? TARGET : space.lg, paddingRight: action ? TARGET : space.lg },

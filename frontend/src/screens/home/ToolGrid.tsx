@@ -7,6 +7,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { useCramped } from '../../hooks/useCramped';
 import { useSelectedServices } from '../../hooks/useServices';
+import { useUnreadCounts } from '../../hooks/useUnread';
 import { space } from '../../theme/metrics';
 import { TOOL_ROUTES } from './tools';
 import { ToolTile } from './ToolTile';
@@ -17,6 +18,7 @@ export function ToolGrid() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { selected } = useSelectedServices();
+  const unreadCounts = useUnreadCounts();
   const { width } = useWindowDimensions();
   const columns = useCramped() ? 1 : width < THREE_COLUMN_MIN_WIDTH ? 2 : 3;
   const [pendingTool, setPendingTool] = useState<keyof typeof TOOL_ROUTES | null>(null);
@@ -24,6 +26,12 @@ export function ToolGrid() {
   const getServicesWithTool = (tool: Tool) =>
     selected.filter((membership) => toolsFor(membership).includes(tool));
   const tools = TOOLS.filter((tool) => getServicesWithTool(tool).length > 0);
+
+  function countUnread(tool: Tool): number {
+    return unreadCounts
+      .filter((item) => item.tool === tool && selected.some(({ serviceId }) => serviceId === item.serviceId))
+      .reduce((total, { count }) => total + count, 0);
+  }
 
   function openTool(tool: Tool): void {
     const [firstService, secondService] = getServicesWithTool(tool);
@@ -39,7 +47,7 @@ export function ToolGrid() {
     <View style={styles.grid} testID="tools">
       {tools.map((tool) => (
         <View key={tool} style={[styles.cell, { width: `${100 / columns}%` }]}>
-          <ToolTile tool={tool} onPress={() => openTool(tool)} />
+          <ToolTile tool={tool} unread={countUnread(tool)} onPress={() => openTool(tool)} />
         </View>
       ))}
       {pendingTool && (

@@ -1,3 +1,6 @@
 export type NewsRoutes = {
   News: { serviceId: string };
+  NewsPost: { serviceId: string; postId: string };
+  NewNewsPost: { serviceId: string };
+  EditNewsPost: { postId: string };
 };

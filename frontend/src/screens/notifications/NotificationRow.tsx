@@ -1,13 +1,11 @@
-import { clockTimeIn, dateIn, type AppNotification, type NotificationKind } from '@dagsro/contract';
+import type { AppNotification, NotificationKind } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { useToday } from '../../hooks/useNow';
-import { useTimeZoneLookup } from '../../hooks/useServices';
+import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';
 import type { Tone } from '../../theme/colors';
-import { capitalised, dateText } from '../../utils/dateText';
 import { formatNotification } from './formatNotification';
 
 const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
@@ -28,16 +26,12 @@ export function NotificationRow({
   notification: AppNotification;
   onPress: () => void;
 }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { kind, serviceId, createdAt, readAt } = notification;
-  const timeZone = useTimeZoneLookup()(serviceId);
-  const today = useToday(timeZone);
+  const formatTimestamp = useTimestampFormatter(serviceId);
   const { title, body } = formatNotification(notification);
   const isUnread = readAt === null;
-  const createdDate = dateIn(createdAt, timeZone);
-  const dayText =
-    createdDate === today ? t('common.today') : capitalised(dateText(createdDate, 'short', i18n.language));
-  const timestamp = `${dayText} ${clockTimeIn(createdAt, timeZone)}`;
+  const timestamp = formatTimestamp(createdAt);
   const caption = isUnread ? `${t('notifications.unread')} · ${timestamp}` : timestamp;
 
   return (

@@ -12,7 +12,17 @@ import { isRefusal } from './ApiError';
 import { buildQueryKey, parseQueryKey } from './queryKeys';
 
 /** The endpoints persisted for offline use, highest priority first. */
-const PERSISTED_ENDPOINTS: Endpoint[] = [api.auth.me, api.myDay.week, api.myDay.day, api.overview.get];
+const PERSISTED_ENDPOINTS: Endpoint[] = [
+  api.auth.me,
+  api.myDay.week,
+  api.myDay.day,
+  api.overview.get,
+  api.news.list,
+  api.groups.list,
+  api.groups.get,
+  api.groups.listMessages,
+  api.unread.list,
+];
 
 const MAX_AGE_MS = 14 * DAY_MS;
 const STORAGE_KEY = 'dagsro.queries';

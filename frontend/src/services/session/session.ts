@@ -5,6 +5,7 @@ import { reachabilityChanged } from '../../store/connection';
 import { createId } from '../../utils/createId';
 import { createClient } from '../api/client';
 import { createSignedUrlLoader } from '../api/signedUrlLoader';
+import { startOutboxSender } from '../chat/outboxSender';
 import { createInvalidator } from '../realtime/invalidator';
 import { createSocket } from '../realtime/socket';
 
@@ -55,9 +56,13 @@ export function openSession(
 
   const socket = createSocket(serverUrl, token, signal, () => invalidateQueries({ topic: 'access' }));
   socket.on('changed', invalidateQueries);
+  socket.on('message:new', ({ serviceId }) => invalidateQueries({ topic: 'messages', serviceId }));
+  socket.on('message:deleted', ({ serviceId }) => invalidateQueries({ topic: 'messages', serviceId }));
   // Socket.IO delivers at most once, so events may have been lost while disconnected.
   socket.on('connect', () => invalidateQueries('all'));
   socket.on('disconnect', checkHealth);
+
+  startOutboxSender(store, { client, queryClient }, signal);
 
   function close(): void {
     abortController.abort();

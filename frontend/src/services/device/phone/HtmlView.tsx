@@ -13,6 +13,8 @@ export const HtmlView: DeviceViews['Html'] = ({ html, label, onLink }) => (
     javaScriptEnabled={false}
     domStorageEnabled={false}
     incognito
+    // The document's font sizes already include the system's scale, which only Android would apply again.
+    textZoom={100}
     allowsLinkPreview={false}
     onOpenWindow={({ nativeEvent }) => onLink(nativeEvent.targetUrl)}
     // The library itself opens any address that is not on this list, without asking the handler below.

@@ -1,0 +1,88 @@
+import { api, type GroupDetail } from '@dagsro/contract';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { useConfirm } from '../../components/ConfirmProvider';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/RowGroup';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useOffline } from '../../hooks/useOffline';
+import { useMembership } from '../../hooks/useServices';
+import { ListScreen } from '../../layouts/ListScreen';
+import type { RouteProps } from '../../navigation/routes';
+
+/** This screen and the chat below it. */
+const GROUP_SCREEN_COUNT = 2;
+
+function StaffActions({ group }: { group: GroupDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isOffline = useOffline();
+  const removal = useApiMutation(api.groups.remove);
+
+  async function deleteGroup(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('groups.deleteTitle', { name: group.name }),
+      message: t('groups.deleteMessage'),
+      choices: [{ value: true, label: t('common.delete'), danger: true }],
+    });
+    if (isConfirmed && (await removal.mutate({ id: group.id })))
+      navigation.dispatch(StackActions.pop(GROUP_SCREEN_COUNT));
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="account-multiple-plus-outline"
+        title={t('groups.edit')}
+        subtitle={t('groups.editHint')}
+        disabled={isOffline}
+        onPress={() => navigation.navigate('EditGroup', { groupId: group.id })}
+      />
+      <ListRow
+        danger
+        icon="delete-outline"
+        title={t('groups.delete')}
+        disabled={isOffline || removal.isPending}
+        onPress={deleteGroup}
+      />
+    </RowGroup>
+  );
+}
+
+export function GroupMembersScreen({ route }: RouteProps<'GroupMembers'>) {
+  const { t } = useTranslation();
+  const { role } = useMembership(route.params.serviceId);
+  const query = useApiQuery(api.groups.get, { id: route.params.groupId });
+  const group = query.data;
+  return (
+    <ListScreen
+      title={t('groups.members')}
+      subtitle={group?.name}
+      query={query}
+      items={group?.members}
+      header={
+        group && (
+          <>
+            {role === 'staff' && group.kind === 'community' && <StaffActions group={group} />}
+            <Notice tone="sky" icon="lock-outline" text={t(`groups.${group.kind}.readers`)} />
+          </>
+        )
+      }
+      renderItem={(member) => (
+        <Card padded={false}>
+          <ListRow
+            leading={<Avatar person={member} />}
+            title={member.displayName}
+            subtitle={t(`role.${member.role}`)}
+          />
+        </Card>
+      )}
+      empty={{ icon: 'account-multiple-outline', title: t('groups.noMembers') }}
+    />
+  );
+}

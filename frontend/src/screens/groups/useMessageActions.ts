@@ -1,0 +1,44 @@
+import { api, type ChatMessage } from '@dagsro/contract';
+import { useTranslation } from 'react-i18next';
+import type { SheetAction } from '../../components/ActionSheet';
+import { useConfirm } from '../../components/ConfirmProvider';
+import { useDevice } from '../../contexts/device';
+import { showErrorToast, useSendRequest } from '../../hooks/useApiMutation';
+import { useOffline } from '../../hooks/useOffline';
+
+export function useMessageActions(
+  { id, body }: ChatMessage,
+  { canDelete }: { canDelete: boolean },
+): SheetAction[] {
+  const { t, i18n } = useTranslation();
+  const { speech } = useDevice();
+  const confirm = useConfirm();
+  const sendRequest = useSendRequest();
+  const isOffline = useOffline();
+
+  async function deleteMessage(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('chat.deleteTitle'),
+      message: t('chat.deleteMessage'),
+      choices: [{ value: true, label: t('common.delete'), danger: true }],
+    });
+    if (isConfirmed) await sendRequest(api.groups.removeMessage, { id }).catch(showErrorToast);
+  }
+
+  const actions: SheetAction[] = [];
+  if (body)
+    actions.push({
+      label: t('chat.readAloud'),
+      icon: 'volume-high',
+      onPress: () => void speech.speak(body, i18n.language),
+    });
+  if (canDelete)
+    actions.push({
+      label: t('chat.delete'),
+      icon: 'delete-outline',
+      danger: true,
+      disabled: isOffline,
+      onPress: deleteMessage,
+    });
+  return actions;
+}

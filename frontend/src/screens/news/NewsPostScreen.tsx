@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { RemoteImage } from '../../components/RemoteImage';
+import { useMembership } from '../../hooks/useServices';
+import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';
+import { QueryFallback } from '../../layouts/QueryFallback';
+import { Screen } from '../../layouts/Screen';
+import { ScrollScreen } from '../../layouts/ScrollScreen';
+import type { RouteProps } from '../../navigation/routes';
+import { space } from '../../theme/metrics';
+import { NewsArticle } from './NewsArticle';
+import { NewsPostMenu } from './NewsPostMenu';
+import { useNewsPost } from './useNewsFeed';
+
+export function NewsPostScreen({ route }: RouteProps<'NewsPost'>) {
+  const { serviceId, postId } = route.params;
+  const { t } = useTranslation();
+  const { role } = useMembership(serviceId);
+  const formatTimestamp = useTimestampFormatter(serviceId);
+  const query = useNewsPost(serviceId, postId);
+
+  if (!query.data) {
+    return (
+      <ScrollScreen title={t('tool.news')}>
+        <QueryFallback query={query} skeleton="cards" />
+      </ScrollScreen>
+    );
+  }
+
+  const { title, bodyHtml, imagePath, authorName, publishedAt } = query.data;
+  return (
+    <Screen
+      title={t('tool.news')}
+      query={query}
+      actions={role === 'staff' && <NewsPostMenu post={query.data} />}
+    >
+      <Card padded={false} style={styles.card}>
+        {imagePath && <RemoteImage path={imagePath} label={t('news.image')} style={styles.image} />}
+        <NewsArticle
+          title={title}
+          bodyHtml={bodyHtml}
+          byline={`${authorName} · ${formatTimestamp(publishedAt)}`}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    marginHorizontal: space.lg,
+    marginTop: space.xs,
+    marginBottom: space.md,
+    overflow: 'hidden',
+  },
+  // The article loads no images, so this one is outside it and does not scroll.
+  image: { height: '26%' },
+});
