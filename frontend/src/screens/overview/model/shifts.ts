@@ -1,0 +1,25 @@
+import { isOwnTask, type DayShift, type TaskOverview, type TaskRow } from '@dagsro/contract';
+
+export function findShifts(shifts: DayShift[], serviceId: string, userId: string): DayShift[] {
+  return shifts.filter((shift) => shift.serviceId === serviceId && shift.staffUserId === userId);
+}
+
+/**
+ * Whether an open staff task's assignee has no shift at its due time. An untimed or carried-over task only
+ * needs a shift at some time on `date`. False for a service without shifts on `date`.
+ */
+export function isAssigneeOffShift(
+  task: TaskRow,
+  { date, shifts }: Pick<TaskOverview, 'date' | 'shifts'>,
+): boolean {
+  // `shifts` lacks those that start after `date`.
+  if (task.status !== 'open' || !task.assigneeUserId || isOwnTask(task) || task.date > date) return false;
+  if (!shifts.some((shift) => shift.serviceId === task.serviceId)) return false;
+
+  const assigneeShifts = findShifts(shifts, task.serviceId, task.assigneeUserId);
+  if (!task.dueAt || task.date < date) return assigneeShifts.length === 0;
+  const dueAt = Date.parse(task.dueAt);
+  return !assigneeShifts.some(
+    ({ startsAt, endsAt }) => Date.parse(startsAt) <= dueAt && dueAt <= Date.parse(endsAt),
+  );
+}
