@@ -19,3 +19,6 @@ export function memoizeByKey<Value>(compute: (key: string) => Value): (key: stri
 export function toggleId(ids: readonly string[], id: string): string[] {
   return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
 }
+
+export const sumCounts = (items: readonly { count: number }[]) =>
+  items.reduce((total, { count }) => total + count, 0);

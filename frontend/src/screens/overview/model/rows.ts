@@ -46,7 +46,7 @@ interface RowOptions {
   grouping: Grouping;
   /** Null under "All services". */
   pickedServiceId: string | null;
-  /** A search or count filter expands every service with a match, and hides the others. */
+  /** An active filter or search expands every service with a match, and hides the others. */
   isFiltering: boolean;
   /** The ids of service and closed-section rows that the user toggled from their default. */
   toggledIds: readonly string[];

@@ -1,4 +1,4 @@
-import { isOwnTask, type DayShift, type TaskOverview, type TaskRow } from '@dagsro/contract';
+import { clockTimeIn, isOwnTask, type DayShift, type TaskOverview, type TaskRow } from '@dagsro/contract';
 
 export function findShifts(shifts: DayShift[], serviceId: string, userId: string): DayShift[] {
   return shifts.filter((shift) => shift.serviceId === serviceId && shift.staffUserId === userId);
@@ -22,4 +22,15 @@ export function isAssigneeOffShift(
   return !assigneeShifts.some(
     ({ startsAt, endsAt }) => Date.parse(startsAt) <= dueAt && dueAt <= Date.parse(endsAt),
   );
+}
+
+/** For example "07:00–11:00, 15:00–23:00". Empty without shifts. */
+export function formatShifts(shifts: DayShift[], getTimeZone: (serviceId: string) => string): string {
+  const spans = [...shifts]
+    .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt))
+    .map(({ serviceId, startsAt, endsAt }) =>
+      [startsAt, endsAt].map((instant) => clockTimeIn(instant, getTimeZone(serviceId))).join('–'),
+    );
+  // Consecutive night shifts overlap the same date and have equal times.
+  return [...new Set(spans)].join(', ');
 }

@@ -1,0 +1,53 @@
+import { clockTimeIn } from '@dagsro/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Aside } from '../../../components/Aside';
+import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
+import { Picture } from '../../../components/Picture';
+import { Touchable } from '../../../components/Touchable';
+import type { AppointmentEntry } from '../model/entries';
+import { rowStyles } from '../task/rowStyles';
+import { RowTitle } from '../task/RowTitle';
+
+interface Props {
+  appointment: AppointmentEntry;
+  serviceName?: string;
+  hideCitizenName: boolean;
+}
+
+export function AppointmentRow({ appointment, serviceName, hideCitizenName }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, citizenId, date, startsAt, endsAt, timeZone, companionName, cancelled } = appointment;
+  const details = [
+    [startsAt, endsAt].flatMap((instant) => (instant ? clockTimeIn(instant, timeZone) : [])).join('–'),
+    appointment.place,
+    companionName && t('overview.withName', { name: companionName }),
+    serviceName,
+  ];
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('DayItem', { id, date, userId: citizenId })}
+      style={rowStyles.row}
+    >
+      <View style={rowStyles.leading}>
+        <Picture picture={appointment.picture} size={40} />
+      </View>
+      <View style={rowStyles.textColumn}>
+        <RowTitle
+          title={appointment.title}
+          citizenName={hideCitizenName ? undefined : appointment.citizenName}
+          isCancelled={cancelled}
+        />
+        <View style={rowStyles.summary}>
+          <Aside>{details.filter(Boolean).join(' · ')}</Aside>
+          {cancelled && <Chip tone="error" icon="close" label={t('overview.cancelled')} />}
+          {appointment.away && <Chip tone="sky" icon="bag-suitcase" label={t('staffTask.away')} />}
+        </View>
+      </View>
+      <Icon name="chevron-right" color="hint" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Aside } from '../../../components/Aside';
+import { Avatar } from '../../../components/Avatar';
+import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { space, TARGET } from '../../../theme/metrics';
+import { CardSegment } from '../CardSegment';
+import type { ClosedToggleRow, GroupRow, ServiceRow } from '../model/rows';
+
+const SERVICE_TONES = ['lilac', 'sky', 'amber', 'pink'] as const;
+const CLOSED_STATUSES = ['done', 'skipped', 'cancelled'] as const;
+
+interface ToggleProps<Row> {
+  row: Row;
+  onToggle: (rowId: string) => void;
+}
+
+export function ServiceHeader({ row, onToggle }: ToggleProps<ServiceRow>) {
+  const { t } = useTranslation();
+  const { id, name, index, isExpanded, openCount, overdueCount } = row;
+  return (
+    <Touchable aria-expanded={isExpanded} onPress={() => onToggle(id)} style={[styles.row, styles.service]}>
+      <IconTile icon="home-heart" tone={SERVICE_TONES[index % SERVICE_TONES.length]} size={36} />
+      <View style={styles.wrappingRow}>
+        <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+          {name}
+        </Text>
+        {(!isExpanded || openCount === 0) && <Chip label={t('overview.openCount', { count: openCount })} />}
+        {overdueCount > 0 && <Chip tone="error" label={t('overview.overdueCount', { count: overdueCount })} />}
+      </View>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+    </Touchable>
+  );
+}
+
+/** A citizen's header opens their day on `date`. */
+export function GroupHeader({ row, date }: { row: GroupRow; date: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name = '', titleKey, citizenId, citizenPhotoPath = null, closedCount, taskCount } = row;
+  const title = titleKey ? t(`overview.groups.${titleKey}`) : name;
+  const heading = (
+    <Text role="heading" aria-level={3} variant="subheading" style={styles.shrinking}>
+      {title}
+    </Text>
+  );
+  return (
+    <CardSegment isFirst>
+      <View style={[styles.wrappingRow, styles.cardRow]}>
+        {citizenId ? (
+          <Touchable
+            label={t('overview.openDayOf', { name })}
+            onPress={() => navigation.navigate('CitizenDay', { userId: citizenId, date })}
+            style={[styles.row, styles.title]}
+          >
+            <Avatar person={{ displayName: name, photoPath: citizenPhotoPath }} size={32} />
+            {heading}
+            <Icon name="chevron-right" size={20} color="hint" />
+          </Touchable>
+        ) : (
+          <View style={[styles.row, styles.title]}>{heading}</View>
+        )}
+        {taskCount > 0 && (
+          <View style={styles.row}>
+            <Aside aria-hidden>{t('controls.progress', { value: closedCount, total: taskCount })}</Aside>
+            <ProgressBar label={title} value={closedCount} total={taskCount} />
+          </View>
+        )}
+      </View>
+    </CardSegment>
+  );
+}
+
+export function ClosedToggle({ row, onToggle }: ToggleProps<ClosedToggleRow>) {
+  const { t } = useTranslation();
+  const label = CLOSED_STATUSES.filter((status) => row[status] > 0)
+    .map((status) => t(`overview.closedCounts.${status}`, { count: row[status] }))
+    .join(', ');
+  return (
+    <CardSegment isLast={!row.isExpanded}>
+      <Touchable
+        aria-expanded={row.isExpanded}
+        onPress={() => onToggle(row.id)}
+        style={[styles.row, styles.cardRow]}
+      >
+        <Aside style={styles.title}>{label || t('overview.reopened')}</Aside>
+        <Icon name={row.isExpanded ? 'chevron-up' : 'chevron-down'} color="secondary" />
+      </Touchable>
+    </CardSegment>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrappingRow: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  service: { gap: space.md, marginBottom: space.sm },
+  cardRow: { paddingHorizontal: space.lg },
+  title: { flexGrow: 1, flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
+});

@@ -1,0 +1,140 @@
+import { isOwnTask } from '@dagsro/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Icon } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { TickBox } from '../../../components/TickBox';
+import { Touchable } from '../../../components/Touchable';
+import { useCramped } from '../../../hooks/useCramped';
+import { useOffline } from '../../../hooks/useOffline';
+import type { useTaskTicks } from '../../../hooks/useTaskTicks';
+import { makeStyles } from '../../../theme/makeStyles';
+import { radius, space } from '../../../theme/metrics';
+import type { TaskEntry } from '../model/entries';
+import { HeightLock } from './HeightLock';
+import { rowStyles } from './rowStyles';
+import { RowTitle } from './RowTitle';
+import { TaskRowAction } from './TaskRowAction';
+import { TaskSummary } from './TaskSummary';
+
+export type SetTaskStatus = ReturnType<typeof useTaskTicks>['setStatus'];
+
+interface TextProps {
+  task: TaskEntry;
+  listDate?: string;
+  serviceName?: string;
+  hideCitizenName?: boolean;
+}
+
+function TaskText({ task, hideCitizenName, ...summary }: TextProps) {
+  return (
+    <>
+      <RowTitle
+        title={task.title}
+        citizenName={hideCitizenName ? undefined : task.citizenName}
+        isClosed={task.status !== 'open'}
+        isCancelled={task.status === 'cancelled'}
+      />
+      <TaskSummary task={task} {...summary} />
+    </>
+  );
+}
+
+interface Props extends TextProps {
+  /** Marks the task that the tablet's detail pane shows. */
+  isHighlighted?: boolean;
+  onSetStatus: SetTaskStatus;
+  onOpen: (taskId: string) => void;
+  /** Called on a long press. */
+  onSelect?: (taskId: string) => void;
+}
+
+export const isAssignable = (task: TaskEntry) => task.status === 'open' && !isOwnTask(task);
+
+export function TaskListRow({ isHighlighted, onSetStatus, onOpen, onSelect, ...text }: Props) {
+  const { task } = text;
+  const styles = useStyles();
+  const isOffline = useOffline();
+  const isStacked = useCramped();
+  const taskLabel = [task.title, task.citizenName].filter(Boolean).join(', ');
+  const setDone = (isDone: boolean) => onSetStatus(task, { status: isDone ? 'done' : 'open' });
+
+  return (
+    <HeightLock isLocked={task.status !== 'open'}>
+      <View testID="task" style={[rowStyles.row, isStacked && styles.stackedRow]}>
+        {isHighlighted && <View style={styles.highlight} />}
+        {task.status === 'open' || task.status === 'done' ? (
+          <TickBox label={taskLabel} checked={task.status === 'done'} disabled={isOffline} onChange={setDone} />
+        ) : (
+          <View style={rowStyles.leading}>
+            <IconTile icon={task.status === 'skipped' ? 'debug-step-over' : 'close'} tone="neutral" size={30} />
+          </View>
+        )}
+        <Touchable
+          onPress={() => onOpen(task.id)}
+          onLongPress={onSelect && isAssignable(task) ? () => onSelect(task.id) : undefined}
+          style={[rowStyles.textColumn, isStacked && styles.stackedTextColumn]}
+        >
+          <TaskText {...text} />
+        </Touchable>
+        <View style={styles.action}>
+          <TaskRowAction task={task} taskLabel={taskLabel} disabled={isOffline} onUndo={() => setDone(false)} />
+        </View>
+      </View>
+    </HeightLock>
+  );
+}
+
+interface SelectableProps extends TextProps {
+  isSelected: boolean;
+  onSelect: (taskId: string) => void;
+}
+
+/** A task's row in selection mode, where the whole row is one checkbox. */
+export function SelectableTaskRow({ isSelected, onSelect, ...text }: SelectableProps) {
+  const { t } = useTranslation();
+  const { task } = text;
+  const styles = useStyles();
+  const { assigneeName, assigneePhotoPath = null } = task;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      accessibilityHint={assigneeName ?? t('overview.counts.notTaken')}
+      disabled={!isAssignable(task)}
+      onPress={() => onSelect(task.id)}
+      style={rowStyles.row}
+    >
+      <View style={rowStyles.leading}>
+        <Icon name={isSelected ? 'check-circle' : 'circle-outline'} size={28} color="primary" />
+      </View>
+      <View style={rowStyles.textColumn}>
+        <TaskText {...text} />
+      </View>
+      <View style={styles.action}>
+        {assigneeName && !isOwnTask(task) ? (
+          <View style={rowStyles.leading}>
+            <Avatar person={{ displayName: assigneeName, photoPath: assigneePhotoPath }} size={36} />
+          </View>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, textScale }) => ({
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  stackedTextColumn: { minWidth: '75%' },
+  // Equal for every action, so that a title does not wrap differently after a tick.
+  action: { minWidth: 68 * textScale, alignItems: 'flex-end' },
+  highlight: {
+    position: 'absolute',
+    left: 0,
+    top: space.md,
+    bottom: space.md,
+    width: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+}));
