@@ -1,49 +1,59 @@
-import { api } from '@dagsro/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { TickBox } from '../../components/TickBox';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { useToday } from '../../hooks/useNow';
-import { useOffline } from '../../hooks/useOffline';
-import { useTimeZoneLookup } from '../../hooks/useServices';
-import { useTaskTicks } from '../../hooks/useTaskTicks';
-import { QueryScreen } from '../../layouts/ScrollScreen';
-import { ServiceSwitch } from '../home/ServiceSwitch';
-import { AddButton } from './AddButton';
-import { CitizenPicker } from './CitizenPicker';
+import { StyleSheet, View } from 'react-native';
+import { SearchInput } from '../../components/inputs/SearchInput';
+import { useCramped } from '../../hooks/useCramped';
+import { Screen } from '../../layouts/Screen';
+import { TaskDetailPane } from './detail/TaskDetailPane';
+import { HeaderActions } from './header/HeaderActions';
+import { OverviewSubtitle } from './header/OverviewSubtitle';
+import { OverviewList } from './list/OverviewList';
+import { useOverviewQuery, useOverviewToday } from './useOverview';
 
-/** The staff's My day tab. */
-export function OverviewScreen() {
+const TWO_PANE_MIN_WIDTH = 740;
+
+/** The staff's My day tab. `selectedDate` defaults to today. */
+export function OverviewScreen({ selectedDate }: { selectedDate?: string }) {
   const { t } = useTranslation();
-  const date = useToday(useTimeZoneLookup()());
-  const offline = useOffline();
-  const { setStatus } = useTaskTicks();
+  const navigation = useNavigation();
+  const today = useOverviewToday();
+  const date = selectedDate ?? today;
+  const query = useOverviewQuery(date);
+  const hasDetailPane = !useCramped(TWO_PANE_MIN_WIDTH);
+  const [detailTaskId, setDetailTaskId] = useState<string>();
+  const [search, setSearch] = useState<string | null>(null);
+
+  const toggleSearch = useCallback(() => setSearch((current) => (current === null ? '' : null)), []);
+  const openTask = useCallback(
+    (id: string) => (hasDetailPane ? setDetailTaskId(id) : navigation.navigate('TaskDetail', { id })),
+    [hasDetailPane, navigation],
+  );
+
   return (
-    <QueryScreen
-      title={t('overview.title')}
-      subtitle={<ServiceSwitch />}
-      query={useApiQuery(api.overview.get, { date })}
-      actions={<CitizenPicker date={date} />}
-      floating={<AddButton date={date} />}
-    >
-      {({ tasks }) =>
-        tasks.map((task) => (
-          <Card key={task.id} padded={false}>
-            <ListRow
-              title={task.title}
-              trailing={
-                <TickBox
-                  label={task.title}
-                  disabled={offline}
-                  checked={task.status === 'done'}
-                  onChange={(done) => setStatus(task, { status: done ? 'done' : 'open' })}
-                />
-              }
-            />
-          </Card>
-        ))
+    <Screen
+      title={t('tabs.myDay')}
+      subtitle={<OverviewSubtitle shifts={query.data?.shifts} />}
+      actions={<HeaderActions date={date} isSearching={search !== null} onToggleSearch={toggleSearch} />}
+      pinned={
+        search !== null && <SearchInput autoFocus label={t('overview.searchLabel')} value={search} onChange={setSearch} />
       }
-    </QueryScreen>
+      query={query}
+      wide={hasDetailPane}
+    >
+      <View style={styles.panes}>
+        <OverviewList
+          date={date}
+          query={query}
+          search={search}
+          highlightedTaskId={hasDetailPane ? detailTaskId : undefined}
+          onOpenTask={openTask}
+          onCloseSearch={() => setSearch(null)}
+        />
+        {hasDetailPane && <TaskDetailPane taskId={detailTaskId} />}
+      </View>
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({ panes: { flex: 1, flexDirection: 'row' } });

@@ -1,3 +1,4 @@
 export type OverviewRoutes = {
   TaskDetail: { id: string };
+  MissedTasks: { seriesId: string } | undefined;
 };

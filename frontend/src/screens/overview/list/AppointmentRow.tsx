@@ -4,12 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Aside } from '../../../components/Aside';
 import { Chip } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
-import { Picture } from '../../../components/Picture';
-import { Touchable } from '../../../components/Touchable';
 import type { AppointmentEntry } from '../model/entries';
+import { LinkRow } from '../task/LinkRow';
 import { rowStyles } from '../task/rowStyles';
-import { RowTitle } from '../task/RowTitle';
 
 interface Props {
   appointment: AppointmentEntry;
@@ -28,26 +25,18 @@ export function AppointmentRow({ appointment, serviceName, hideCitizenName }: Pr
     serviceName,
   ];
   return (
-    <Touchable
+    <LinkRow
+      picture={appointment.picture}
+      title={appointment.title}
+      citizenName={hideCitizenName ? undefined : appointment.citizenName}
+      isCancelled={cancelled}
       onPress={() => navigation.navigate('DayItem', { id, date, userId: citizenId })}
-      style={rowStyles.row}
     >
-      <View style={rowStyles.leading}>
-        <Picture picture={appointment.picture} size={40} />
+      <View style={rowStyles.summary}>
+        <Aside>{details.filter(Boolean).join(' · ')}</Aside>
+        {cancelled && <Chip tone="error" icon="close" label={t('overview.cancelled')} />}
+        {appointment.away && <Chip tone="sky" icon="bag-suitcase" label={t('staffTask.away')} />}
       </View>
-      <View style={rowStyles.textColumn}>
-        <RowTitle
-          title={appointment.title}
-          citizenName={hideCitizenName ? undefined : appointment.citizenName}
-          isCancelled={cancelled}
-        />
-        <View style={rowStyles.summary}>
-          <Aside>{details.filter(Boolean).join(' · ')}</Aside>
-          {cancelled && <Chip tone="error" icon="close" label={t('overview.cancelled')} />}
-          {appointment.away && <Chip tone="sky" icon="bag-suitcase" label={t('staffTask.away')} />}
-        </View>
-      </View>
-      <Icon name="chevron-right" color="hint" />
-    </Touchable>
+    </LinkRow>
   );
 }

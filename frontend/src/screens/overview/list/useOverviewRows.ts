@@ -57,5 +57,5 @@ export function useOverviewRows(overview: TaskOverview | undefined, search: stri
     [],
   );
 
-  return { rows, entries, allEntries, counts, isFiltering, toggleRow, resetPlacements };
+  return { rows, allEntries, counts, isFiltering, toggleRow, resetPlacements };
 }

@@ -27,7 +27,7 @@ interface TextProps {
   hideCitizenName?: boolean;
 }
 
-function TaskText({ task, hideCitizenName, ...summary }: TextProps) {
+function TaskText({ task, listDate, serviceName, hideCitizenName }: TextProps) {
   return (
     <>
       <RowTitle
@@ -36,7 +36,7 @@ function TaskText({ task, hideCitizenName, ...summary }: TextProps) {
         isClosed={task.status !== 'open'}
         isCancelled={task.status === 'cancelled'}
       />
-      <TaskSummary task={task} {...summary} />
+      <TaskSummary task={task} listDate={listDate} extraDetail={serviceName} />
     </>
   );
 }
@@ -50,7 +50,7 @@ interface Props extends TextProps {
   onSelect?: (taskId: string) => void;
 }
 
-export const isAssignable = (task: TaskEntry) => task.status === 'open' && !isOwnTask(task);
+const isAssignable = (task: TaskEntry) => task.status === 'open' && !isOwnTask(task);
 
 export function TaskListRow({ isHighlighted, onSetStatus, onOpen, onSelect, ...text }: Props) {
   const { task } = text;

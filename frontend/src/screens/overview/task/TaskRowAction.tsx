@@ -16,7 +16,7 @@ interface Props {
   disabled: boolean;
 }
 
-export function TakeButton({ task, taskLabel, disabled }: Props) {
+function TakeButton({ task, taskLabel, disabled }: Props) {
   const { t } = useTranslation();
   const { takeTasks } = useTaskAssignment();
   const [isPending, setPending] = useState(false);

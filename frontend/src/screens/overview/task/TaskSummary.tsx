@@ -12,17 +12,17 @@ import { TaskStatus } from './TaskStatus';
 interface Props {
   task: TaskEntry;
   listDate?: string;
-  serviceName?: string;
+  extraDetail?: string;
 }
 
 /** The line under a task's title: its status and, while it is open, its progress and warnings. */
-export function TaskSummary({ task, listDate, serviceName }: Props) {
+export function TaskSummary({ task, listDate, extraDetail }: Props) {
   const { t } = useTranslation();
   const { stepCount, stepsDone, missedCount = 0, assigneeName = '' } = task;
   const details = [
     isOwnTask(task) && t('staffTask.ownTask'),
     stepCount > 0 && t('staffTask.stepProgress', { done: stepsDone, count: stepCount }),
-    serviceName,
+    extraDetail,
   ].filter(Boolean);
 
   return (

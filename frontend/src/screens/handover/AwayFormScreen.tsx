@@ -1,0 +1,36 @@
+import { api } from '@dagsro/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '../../components/form/fields';
+import { Notice } from '../../components/Notice';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useToday } from '../../hooks/useNow';
+import { useMembership } from '../../hooks/useServices';
+import { FormScreen } from '../../layouts/FormScreen';
+import type { RouteProps } from '../../navigation/routes';
+import { createId } from '../../utils/createId';
+import { useCitizenSubtitle } from './useCitizenSubtitle';
+
+/** Creates a period, or edits the one with `route.params.id` from the list that is open behind the form. */
+export function AwayFormScreen({ route }: RouteProps<'AwayForm'>) {
+  const { t } = useTranslation();
+  const { id, ...citizen } = route.params;
+  const today = useToday(useMembership(citizen.serviceId).timeZone);
+  const period = useApiQuery(api.away.list, citizen).data?.items.find((item) => item.id === id);
+  const [newId] = useState(createId);
+  const form = useApiForm({
+    defaults: { from: period?.from ?? today, to: period?.to ?? today, version: period?.version ?? 0 },
+    save: ({ version, ...dates }, sendRequest) =>
+      id
+        ? sendRequest(api.away.update, { id, version, ...dates })
+        : sendRequest(api.away.create, { id: newId, ...citizen, ...dates }),
+  });
+  return (
+    <FormScreen form={form} title={t(id ? 'away.changeDates' : 'away.add')} subtitle={useCitizenSubtitle(citizen)}>
+      <DateField form={form} name="from" label={t('away.from')} />
+      <DateField form={form} name="to" label={t('away.to')} />
+      <Notice tone="sky" text={t('away.hint')} />
+    </FormScreen>
+  );
+}

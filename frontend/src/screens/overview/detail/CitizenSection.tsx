@@ -1,0 +1,38 @@
+import { api, type Person } from '@dagsro/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { getFirstName } from '../../../utils/names';
+
+interface Props {
+  serviceId: string;
+  citizen: Person;
+  date: string;
+}
+
+/** The support note of a task's citizen, and links to their day and away periods. */
+export function CitizenSection({ serviceId, citizen, date }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const params = { serviceId, citizenId: citizen.id };
+  const supportNote = useApiQuery(api.supportNotes.get, params).data;
+  return (
+    <RowGroup title={citizen.displayName}>
+      <ListRow
+        icon="hand-heart"
+        tone="pink"
+        title={t('supportNote.title')}
+        subtitle={supportNote && (supportNote.body || t('supportNote.empty'))}
+        onPress={() => navigation.navigate('SupportNote', params)}
+      />
+      <ListRow
+        icon="calendar-check"
+        title={t('overview.openDayOf', { name: getFirstName(citizen.displayName) })}
+        onPress={() => navigation.navigate('CitizenDay', { userId: citizen.id, date })}
+      />
+      <ListRow icon="bag-suitcase" tone="sky" title={t('away.periods')} onPress={() => navigation.navigate('Away', params)} />
+    </RowGroup>
+  );
+}
