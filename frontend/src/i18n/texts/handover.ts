@@ -31,8 +31,6 @@ export const en = {
   unseenChanges: {
     title: 'Unseen changes',
     hint: 'These citizens have not yet seen a change to their day.',
-    toldInPerson: 'Told in person',
-    toldAbout: 'Told in person: {{name}}, {{change}}',
     empty: 'Every change has been seen',
   },
   away: {
@@ -97,8 +95,6 @@ export const da: typeof en = {
   unseenChanges: {
     title: 'Usete ændringer',
     hint: 'Disse borgere har endnu ikke set en ændring i deres dag.',
-    toldInPerson: 'Fortalt personligt',
-    toldAbout: 'Fortalt personligt: {{name}}, {{change}}',
     empty: 'Alle ændringer er set',
   },
   away: {

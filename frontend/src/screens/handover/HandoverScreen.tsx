@@ -12,6 +12,7 @@ import { useDayServices, useMembership } from '../../hooks/useServices';
 import { QueryFallback } from '../../layouts/QueryFallback';
 import { Screen } from '../../layouts/Screen';
 import { useScrollProps } from '../../layouts/useScrollProps';
+import { space } from '../../theme/metrics';
 import { CardSegment } from '../overview/CardSegment';
 import { useInstantText } from '../overview/useInstantText';
 import { useClock, usePickedServiceId } from '../overview/useOverview';
