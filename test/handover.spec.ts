@@ -79,7 +79,10 @@ test('shortening an away period brings the paused tasks back', async ({ server, 
   await expect(getTaskRows(page)).toHaveText([/Evening check-in/]);
 });
 
-test("a support note's draft survives a colleague's edit, which is shown beside it", async ({ server, openApp }) => {
+test("a support note's draft survives a colleague's edit, which is shown beside it", async ({
+  server,
+  openApp,
+}) => {
   const { service, staff, citizen, planTask } = await addHome(server);
   const colleague = await service.add('staff', { name: 'Ali Karim' });
   await planTask({ title: 'Morning walk', citizenId: citizen.id });

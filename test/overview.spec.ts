@@ -16,7 +16,9 @@ test('acceptance 8: staff see the tasks of two services, grouped by service', as
   await getButton(page, /All services/).click();
   await getTab(page, 'My day').click();
 
-  await expect(page.getByTestId('overview')).toHaveText(/Birch House.*Order groceries.*Harbour Workshop.*Meet the bus/);
+  await expect(page.getByTestId('overview')).toHaveText(
+    /Birch House.*Order groceries.*Harbour Workshop.*Meet the bus/,
+  );
 });
 
 test('a count on Home opens the overview with that filter', async ({ server, openApp }) => {

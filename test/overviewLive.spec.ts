@@ -56,7 +56,12 @@ test('several tasks are reassigned at once', async ({ server, openApp }) => {
 
 test('a tick does not move the next row', async ({ server, openApp }) => {
   const { staff, planTask } = await addHome(server);
-  await planTask({ title: 'Pack lunch', dueTime: '07:30', important: true, steps: stepsCalled('Bread', 'Fruit') });
+  await planTask({
+    title: 'Pack lunch',
+    dueTime: '07:30',
+    important: true,
+    steps: stepsCalled('Bread', 'Fruit'),
+  });
   await planTask({ title: 'Order groceries' });
   const page = await openOverview(openApp, staff);
   const nextRow = getTaskRow(page, 'Order groceries');

@@ -78,3 +78,25 @@ test('a three-day-old note is listed only for staff who have not read it', async
   expect((await getHandover(home)).notes).toHaveLength(0);
   expect((await getHandover({ ...home, staff: colleague })).notes).toHaveLength(1);
 });
+
+const getUnreadNoteIds = async (staff) =>
+  (await staff.call(api.handover.listUnreadNotes)).items.map(({ id }) => id);
+
+test('the unread notes exclude those that the caller has read', async () => {
+  const home = await addHome(server);
+  const colleague = await home.service.add('staff');
+  const unreadNoteId = await addNote(home);
+  await colleague.call(api.handover.markNotesRead, { ids: [await addNote(home)] });
+  expect(await getUnreadNoteIds(colleague)).toEqual([unreadNoteId]);
+});
+
+test("the unread notes exclude the caller's own", async () => {
+  const home = await addHome(server);
+  await addNote(home);
+  expect(await getUnreadNoteIds(home.staff)).toEqual([]);
+});
+
+test("the unread notes exclude another service's", async () => {
+  await addNote(await addHome(server));
+  expect(await getUnreadNoteIds((await addHome(server)).staff)).toEqual([]);
+});

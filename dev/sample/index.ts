@@ -8,8 +8,14 @@ import { openWorld } from '../support/world';
 import { seedCitizenPlans } from './citizenPlans';
 import { SAMPLE_PASSWORD, SAMPLE_ZONE, seedPeople, signInAllPeople } from './people';
 import type { SeedContext } from './seedContext';
+import { seedStaffNotes } from './staffNotes';
+import { seedStaffTasks } from './staffTasks';
 
-const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [seedCitizenPlans];
+const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [
+  seedCitizenPlans,
+  seedStaffTasks,
+  seedStaffNotes,
+];
 
 /** Adds the missing sample data around today, through a temporary server with a settable clock. */
 export async function seedSampleData(parts: Parts): Promise<void> {

@@ -14,9 +14,21 @@ const SUPPORT_NOTES: { service: keyof typeof serviceIds; citizen: PersonKey; bod
     citizen: 'lone',
     body: 'I do not read. Show me a picture and give me two choices at most.\nKnock and wait before you come in. Ask before you touch my things.',
   },
-  { service: 'home', citizen: 'erik', body: 'Mornings are slow for me. Open the curtains, put the radio on low and come back in ten minutes.' },
-  { service: 'home', citizen: 'aase', body: 'Stand where I can see your face. I look up for yes and close my eyes for no.' },
-  { service: 'workshop', citizen: 'malik', body: 'I work best next to Nanna. Warn me before anyone starts the lawn mower.' },
+  {
+    service: 'home',
+    citizen: 'erik',
+    body: 'Mornings are slow for me. Open the curtains, put the radio on low and come back in ten minutes.',
+  },
+  {
+    service: 'home',
+    citizen: 'aase',
+    body: 'Stand where I can see your face. I look up for yes and close my eyes for no.',
+  },
+  {
+    service: 'workshop',
+    citizen: 'malik',
+    body: 'I work best next to Nanna. Warn me before anyone starts the lawn mower.',
+  },
 ];
 
 interface SampleHandoverNote {
@@ -31,15 +43,29 @@ interface SampleHandoverNote {
 
 const HANDOVER_NOTES: SampleHandoverNote[] = [
   {
-    service: 'workshop', department: 'garden', author: 'karen', readers: [], dayOffset: -1, time: '14:50',
+    service: 'workshop',
+    department: 'garden',
+    author: 'karen',
+    readers: [],
+    dayOffset: -1,
+    time: '14:50',
     body: 'The greenhouse door sticks. Lift it as you pull.',
   },
   {
-    service: 'home', department: 'ground', author: 'ali', readers: ['sofie'], dayOffset: -1, time: '21:50',
+    service: 'home',
+    department: 'ground',
+    author: 'ali',
+    readers: ['sofie'],
+    dayOffset: -1,
+    time: '21:50',
     body: 'Jonas asked about the dentist several times this evening. It helped to look at the pictures together.',
   },
   {
-    service: 'home', author: 'sofie', readers: ['thomas'], dayOffset: 0, time: '06:50',
+    service: 'home',
+    author: 'sofie',
+    readers: ['thomas'],
+    dayOffset: 0,
+    time: '06:50',
     body: 'A quiet night. Erik was awake from 3 to 4, so he may be tired today.',
   },
 ];
@@ -58,7 +84,12 @@ export async function seedStaffNotes({ people, today, runOnce, setPastTime }: Se
       if (!setPastTime(addDays(today, dayOffset), time)) return;
       const id = randomUUID();
       const departmentId = department && getSampleId(department);
-      await people[author].call(api.handover.addNote, { id, serviceId: serviceIds[service], departmentId, body });
+      await people[author].call(api.handover.addNote, {
+        id,
+        serviceId: serviceIds[service],
+        departmentId,
+        body,
+      });
       for (const reader of readers) await people[reader].call(api.handover.markNotesRead, { ids: [id] });
     });
   }

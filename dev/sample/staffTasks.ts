@@ -28,13 +28,19 @@ function buildTaskInput(task: SampleTask, date: string) {
   };
 }
 
-async function closePastRoutines({ people, today, setPastTime }: SeedContext, dayOffset: number): Promise<void> {
+async function closePastRoutines(
+  { people, today, setPastTime }: SeedContext,
+  dayOffset: number,
+): Promise<void> {
   const date = addDays(today, dayOffset);
   const { tasks } = await people.hanne.call(api.overview.get, { date });
   for (const { title, dueTime = UNTIMED_CLOSING_TIME, closedBy, openOffsets = [], skipReason } of ROUTINES) {
     const task = tasks.find((row) => row.title === title && row.date === date && row.status === 'open');
     if (!task || openOffsets.includes(dayOffset) || !setPastTime(date, dueTime)) continue;
-    const outcome = skipReason && dayOffset === 0 ? ({ status: 'skipped', skipReason } as const) : ({ status: 'done' } as const);
+    const outcome =
+      skipReason && dayOffset === 0
+        ? ({ status: 'skipped', skipReason } as const)
+        : ({ status: 'done' } as const);
     await people[closedBy].call(api.tasks.setStatus, { id: task.id, ...outcome });
   }
 }

@@ -28,7 +28,12 @@ test('the overview and the missed tasks are accessible', async ({ server, openAp
 
 test("a task's detail, the support note and away periods are accessible", async ({ server, openApp }) => {
   const { staff, citizen, planTask } = await addHome(server);
-  await planTask({ title: 'Pack lunch', citizenId: citizen.id, instructions: 'No nuts', steps: stepsCalled('Bread') });
+  await planTask({
+    title: 'Pack lunch',
+    citizenId: citizen.id,
+    instructions: 'No nuts',
+    steps: stepsCalled('Bread'),
+  });
   const page = await openOverview(openApp, staff);
   await openTask(page, 'Pack lunch');
   await expect(getText(page, 'No nuts')).toBeVisible();
@@ -55,7 +60,11 @@ test("a task's detail, the support note and away periods are accessible", async 
 test('the handover and unseen changes are accessible', async ({ server, openApp }) => {
   const { service, staff, planTask, planAppointment } = await addHome(server);
   const colleague = await service.add('staff', { name: 'Ali Karim' });
-  await colleague.call(api.handover.addNote, { id: randomUUID(), serviceId: service.id, body: 'A quiet night' });
+  await colleague.call(api.handover.addNote, {
+    id: randomUUID(),
+    serviceId: service.id,
+    body: 'A quiet night',
+  });
   await planTask({ dueTime: '07:00' });
   await planAppointment();
   const page = await openOverview(openApp, staff);

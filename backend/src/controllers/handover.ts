@@ -3,7 +3,8 @@ import { Op } from 'sequelize';
 import { createOnce } from '../database/rows';
 import { HandoverNote, HandoverReader } from '../models';
 import type { Controller } from '../routes/controller';
-import { readHandover } from '../services/handover';
+import { idsOf } from '../services/days/scope';
+import { findUnreadNotes, readHandover } from '../services/handover';
 import { todayIn } from '../services/localTime';
 import { distinctIds, requireDepartment } from '../services/people';
 import { fillForReading } from '../services/plans/fill';
@@ -23,6 +24,10 @@ export const handover: Controller<typeof api.handover> = {
     await requireDepartment(serviceId, departmentId);
     await fillForReading([standing], today, addDays(today, 1));
     return readHandover(standing, departmentId);
+  },
+
+  async listUnreadNotes(_input, { standings, caller }) {
+    return { items: await findUnreadNotes(idsOf(standings), caller.userId) };
   },
 
   async addNote(input, { caller }) {

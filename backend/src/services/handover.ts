@@ -108,6 +108,24 @@ async function findNotes(where: Within, since: Date) {
     });
 }
 
+export async function findUnreadNotes(serviceIds: string[], userId: string) {
+  const notes = await HandoverNote.findAll({
+    attributes: ['id', 'serviceId', 'departmentId'],
+    where: {
+      serviceId: serviceIds,
+      authorId: { [Op.ne]: userId },
+      createdAt: { [Op.gte]: new Date(now().getTime() - UNREAD_NOTE_DAYS * DAY_MS) },
+    },
+    raw: true,
+  });
+  const readers = await HandoverReader.findAll({
+    where: { userId, noteId: notes.map(({ id }) => id) },
+    raw: true,
+  });
+  const readNoteIds = new Set<string>(readers.map(({ noteId }) => noteId));
+  return notes.filter(({ id }) => !readNoteIds.has(id));
+}
+
 export async function readHandover(standing: Standing, departmentId: string | null) {
   const where = within(standing.serviceId, departmentId);
   const { since, until } = await findChangeover(standing, where);

@@ -53,6 +53,14 @@ export const endpoints = {
   'supportNotes.get': { input: about, allow: STAFF },
   'supportNotes.save': { input: supportNoteInput, allow: STAFF },
   'handover.get': { input: about, allow: STAFF },
+  'handover.listUnreadNotes': {
+    async input(cast) {
+      for (const author of [cast.staff, cast.admin]) await author.call(api.handover.addNote, noteInput(cast));
+      return {};
+    },
+    allow: STAFF,
+    hides: ({ service }) => [service.id],
+  },
   'handover.addNote': { input: noteInput, allow: STAFF },
   // Ids that the caller cannot see are passed over.
   'handover.markNotesRead': {

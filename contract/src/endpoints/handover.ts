@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../endpoint';
-import { byId, id, ids, instant, note, nothing, orNull } from '../fields';
+import { byId, id, ids, instant, listOf, note, nothing, orNull } from '../fields';
 import { planChange } from './planChanges';
 import { person } from './profiles';
 import { taskEvent, taskRow } from './tasks';
@@ -47,6 +47,14 @@ export const handoverApi = {
     topics: ['handover', 'tasks', 'planChanges', 'shifts', 'away'],
     input: z.object({ serviceId: id, departmentId: orNull(id) }),
     reply: handover,
+  },
+  listUnreadNotes: {
+    ...forStaff,
+    method: 'GET',
+    path: '/handover-notes/unread',
+    summary: 'Where colleagues have left notes in the last week that the caller has not read',
+    input: nothing,
+    reply: listOf(z.object({ id, serviceId: id, departmentId: id.nullable() })),
   },
   addNote: {
     ...forStaff,

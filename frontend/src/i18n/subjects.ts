@@ -23,3 +23,4 @@ export * as planning from './texts/planning';
 export * as profiles from './texts/profiles';
 export * as roster from './texts/roster';
 export * as settings from './texts/settings';
+export * as staffTask from './texts/staffTask';

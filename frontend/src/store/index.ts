@@ -6,6 +6,7 @@ import { biometricUnlock, biometricUnlockSchema } from './biometricUnlock';
 import { chatDrafts } from './chatDrafts';
 import { connection } from './connection';
 import { outbox, outboxSchema } from './outbox';
+import { overviewView, overviewViewSchema } from './overviewView';
 import { push, pushSchema } from './push';
 import { serviceSelectionSchema, service } from './service';
 import { auth, signedOut } from './auth';
@@ -17,6 +18,7 @@ const slices = combineSlices(
   chatDrafts,
   connection,
   outbox,
+  overviewView,
   push,
   service,
 );
@@ -27,6 +29,7 @@ export const PERSISTED_SLICES: { [Name in keyof AppState]?: z.ZodType<AppState[N
   appearance: appearanceSchema,
   biometricUnlock: biometricUnlockSchema,
   outbox: outboxSchema,
+  overviewView: overviewViewSchema,
   push: pushSchema,
   service: serviceSelectionSchema,
 };

@@ -1,6 +1,14 @@
 import { getShortNames } from '../../src/screens/overview/model/entries';
 import { countTasks, filterEntries } from '../../src/screens/overview/model/filters';
-import { createAppointment, createOverview, createOwnTask, createTask, getIds, toInstant, USER_ID } from './fixtures';
+import {
+  createAppointment,
+  createOverview,
+  createOwnTask,
+  createTask,
+  getIds,
+  toInstant,
+  USER_ID,
+} from './fixtures';
 
 const getCounts = (...tasks) => countTasks(createOverview({ tasks }).entries, USER_ID);
 const getMatchingIds = (fields, filter) =>
@@ -38,7 +46,10 @@ describe('filterEntries', () => {
 
   test("an appointment belongs to its citizen's departments", () => {
     const appointments = [createAppointment('dentist'), createAppointment('physio', { ownerUserId: 'aase' })];
-    const findMember = (_serviceId, id) => ({ role: 'citizen', departmentIds: [id === 'aase' ? 'first' : 'ground'] });
+    const findMember = (_serviceId, id) => ({
+      role: 'citizen',
+      departmentIds: [id === 'aase' ? 'first' : 'ground'],
+    });
     expect(getMatchingIds({ appointments }, { departmentIds: ['first'], findMember })).toEqual(['physio']);
   });
 
@@ -48,10 +59,16 @@ describe('filterEntries', () => {
     expect(getMatchingIds({ appointments }, { findMember })).toEqual([]);
   });
 
-  test.each(['SHOWER', 'soren', 'vang shower', 'mette'])('the search "%s" matches by title and names', (search) => {
-    const tasks = [createTask('shower', { citizenId: 'soren', assigneeUserId: USER_ID }), createTask('groceries')];
-    expect(getMatchingIds({ tasks }, { search })).toEqual(['shower']);
-  });
+  test.each(['SHOWER', 'soren', 'vang shower', 'mette'])(
+    'the search "%s" matches by title and names',
+    (search) => {
+      const tasks = [
+        createTask('shower', { citizenId: 'soren', assigneeUserId: USER_ID }),
+        createTask('groceries'),
+      ];
+      expect(getMatchingIds({ tasks }, { search })).toEqual(['shower']);
+    },
+  );
 });
 
 test('getShortNames uses the full name only where first names are equal', () => {

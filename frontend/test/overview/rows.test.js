@@ -2,7 +2,15 @@ import { alphabetical } from '@dagsro/contract';
 import fc from 'fast-check';
 import { updatePlacements } from '../../src/screens/overview/model/placements';
 import { buildRows } from '../../src/screens/overview/model/rows';
-import { createAppointment, createOverview, createOwnTask, createTask, getIds, toInstant, USER_ID } from './fixtures';
+import {
+  createAppointment,
+  createOverview,
+  createOwnTask,
+  createTask,
+  getIds,
+  toInstant,
+  USER_ID,
+} from './fixtures';
 
 /** Returns a function that builds the rows for successive overviews, as a list that stays open does. */
 function createRowBuilder({ countFilter = null, ...options } = {}) {
@@ -40,7 +48,9 @@ describe('grouping', () => {
   });
 
   test("by department: omits citizens' appointments and own tasks", () => {
-    expect(getRowIds({ tasks: [createOwnTask('own')], appointments: [createAppointment('dentist')] })).toEqual([]);
+    expect(
+      getRowIds({ tasks: [createOwnTask('own')], appointments: [createAppointment('dentist')] }),
+    ).toEqual([]);
   });
 
   test('by time: merges services, and puts the next date of a night shift after the evening', () => {
@@ -50,7 +60,9 @@ describe('grouping', () => {
       createOwnTask('teeth', { dueAt: toInstant('21:00') }),
       createTask('groceries', { date: '2027-02-09' }),
     ];
-    expect(getRowIds({ tasks, appointments: [createAppointment('dentist')] }, { grouping: 'time' }).join(' ')).toBe(
+    expect(
+      getRowIds({ tasks, appointments: [createAppointment('dentist')] }, { grouping: 'time' }).join(' '),
+    ).toBe(
       'all/earlier groceries all/afternoon dentist all/evening teeth all/afterMidnight round all/anyTime bus',
     );
   });

@@ -10,11 +10,17 @@ test.each([
   ['due after the shift', { dueAt: toInstant('15:01') }, true],
   ['untimed, with a shift that day', {}, false],
   ['untimed, without a shift that day', { assigneeUserId: 'ali' }, true],
-  ['carried over, with a shift today', { date: '2027-02-09', dueAt: toInstant('20:00', '2027-02-09') }, false],
+  [
+    'carried over, with a shift today',
+    { date: '2027-02-09', dueAt: toInstant('20:00', '2027-02-09') },
+    false,
+  ],
   ['in a service without a roster', { serviceId: 'workshop' }, false],
   ['done', { assigneeUserId: 'ali', status: 'done' }, false],
 ])('isAssigneeOffShift for a task that is %s', (_description, fields, expected) => {
-  expect(isAssigneeOffShift(createTask('task', { assigneeUserId: USER_ID, ...fields }), roster)).toBe(expected);
+  expect(isAssigneeOffShift(createTask('task', { assigneeUserId: USER_ID, ...fields }), roster)).toBe(
+    expected,
+  );
 });
 
 test("a citizen's own task is never flagged", () => {

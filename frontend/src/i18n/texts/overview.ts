@@ -103,7 +103,11 @@ export const da: typeof en = {
     overdueCount_one: '1 forsinket',
     overdueCount_other: '{{count}} forsinkede',
     missedCount: '{{count}} ikke nået',
-    closedCounts: { done: '{{count}} udført', skipped: '{{count}} sprunget over', cancelled: '{{count}} aflyst' },
+    closedCounts: {
+      done: '{{count}} udført',
+      skipped: '{{count}} sprunget over',
+      cancelled: '{{count}} aflyst',
+    },
     reopened: 'Genåbnet',
     cancelled: 'Aflyst',
     select: 'Vælg',

@@ -27,7 +27,11 @@ export function AwayFormScreen({ route }: RouteProps<'AwayForm'>) {
         : sendRequest(api.away.create, { id: newId, ...citizen, ...dates }),
   });
   return (
-    <FormScreen form={form} title={t(id ? 'away.changeDates' : 'away.add')} subtitle={useCitizenSubtitle(citizen)}>
+    <FormScreen
+      form={form}
+      title={t(id ? 'away.changeDates' : 'away.add')}
+      subtitle={useCitizenSubtitle(citizen)}
+    >
       <DateField form={form} name="from" label={t('away.from')} />
       <DateField form={form} name="to" label={t('away.to')} />
       <Notice tone="sky" text={t('away.hint')} />

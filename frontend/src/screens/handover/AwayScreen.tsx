@@ -70,7 +70,12 @@ function AwayPeriodCard({ period }: { period: AwayPeriod }) {
         disabled={isOffline}
         onPress={() => setSheetOpen(true)}
       />
-      <ActionSheet visible={isSheetOpen} title={title} actions={actions} onClose={() => setSheetOpen(false)} />
+      <ActionSheet
+        visible={isSheetOpen}
+        title={title}
+        actions={actions}
+        onClose={() => setSheetOpen(false)}
+      />
     </Card>
   );
 }

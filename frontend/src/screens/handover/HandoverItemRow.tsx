@@ -32,17 +32,27 @@ function PlanChangeRow({ change, citizenName, today, timeZone }: PlanChangeProps
       citizenName={citizenName}
       onPress={() => navigation.navigate('CitizenDay', { userId: change.citizenId, date: state.date })}
     >
-      <Aside>{details.map(({ before, after }) => (before ? `${before} → ${after}` : after)).join(' · ')}</Aside>
+      <Aside>
+        {details.map(({ before, after }) => (before ? `${before} → ${after}` : after)).join(' · ')}
+      </Aside>
     </LinkRow>
   );
 }
 
-export const HandoverItemRow = memo(function HandoverItemRow({ item, timeZone }: { item: HandoverItem; timeZone: string }) {
+export const HandoverItemRow = memo(function HandoverItemRow({
+  item,
+  timeZone,
+}: {
+  item: HandoverItem;
+  timeZone: string;
+}) {
   const { t } = useTranslation();
   const today = useToday(timeZone);
   if (item.kind === 'note') return <NoteRow note={item.note} timeZone={timeZone} />;
   if (item.kind === 'planChange')
-    return <PlanChangeRow change={item.change} citizenName={item.citizenName} today={today} timeZone={timeZone} />;
+    return (
+      <PlanChangeRow change={item.change} citizenName={item.citizenName} today={today} timeZone={timeZone} />
+    );
   if (!item.event) return <TaskLinkRow task={item.task} listDate={today} />;
   return (
     <TaskLinkRow task={item.task}>

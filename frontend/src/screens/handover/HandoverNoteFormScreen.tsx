@@ -18,8 +18,19 @@ export function HandoverNoteFormScreen({ route: { params } }: RouteProps<'Handov
     save: (values, sendRequest) => sendRequest(api.handover.addNote, { id, ...params, ...values }),
   });
   return (
-    <FormScreen form={form} title={t('handover.addNote')} subtitle={getScopeName(service, params.departmentId, t)}>
-      <TextField autoFocus multiline form={form} name="body" label={t('handover.noteLabel')} hint={t('handover.noteHint')} />
+    <FormScreen
+      form={form}
+      title={t('handover.addNote')}
+      subtitle={getScopeName(service, params.departmentId, t)}
+    >
+      <TextField
+        autoFocus
+        multiline
+        form={form}
+        name="body"
+        label={t('handover.noteLabel')}
+        hint={t('handover.noteHint')}
+      />
     </FormScreen>
   );
 }

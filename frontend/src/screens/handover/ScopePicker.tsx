@@ -53,7 +53,12 @@ export function ScopePicker({ scope, onChange }: Props) {
           onPress={openSheet}
         />
       )}
-      <ActionSheet visible={isSheetOpen} title={t('handover.scope')} actions={options} onClose={() => setSheetOpen(false)} />
+      <ActionSheet
+        visible={isSheetOpen}
+        title={t('handover.scope')}
+        actions={options}
+        onClose={() => setSheetOpen(false)}
+      />
     </>
   );
 }

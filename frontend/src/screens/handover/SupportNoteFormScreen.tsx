@@ -21,9 +21,18 @@ function SupportNoteForm({ params, note }: { params: CitizenParams; note: Suppor
   const hasConflict = note.version !== initialVersion && form.status === 'editing';
   return (
     <FormScreen form={form} title={t('supportNote.title')} subtitle={useCitizenSubtitle(params)}>
-      <TextField multiline form={form} name="body" label={t('supportNote.label')} hint={t('supportNote.hint')} />
+      <TextField
+        multiline
+        form={form}
+        name="body"
+        label={t('supportNote.label')}
+        hint={t('supportNote.hint')}
+      />
       {hasConflict && (
-        <Notice tone="warning" text={t('supportNote.conflict', { name: note.updatedByName, body: note.body })} />
+        <Notice
+          tone="warning"
+          text={t('supportNote.conflict', { name: note.updatedByName, body: note.body })}
+        />
       )}
       <Notice tone="lilac" icon="lock-outline" text={t('supportNote.staffOnly')} />
     </FormScreen>

@@ -40,7 +40,9 @@ export function SupportNoteScreen({ route: { params } }: RouteProps<'SupportNote
               <Text selectable>{body}</Text>
             </Card>
             {updatedAt && (
-              <Aside>{t('supportNote.updated', { name: updatedByName, when: formatInstant(updatedAt) })}</Aside>
+              <Aside>
+                {t('supportNote.updated', { name: updatedByName, when: formatInstant(updatedAt) })}
+              </Aside>
             )}
             <Button {...editButton} kind="outline" label={t('common.edit')} />
           </>

@@ -6,6 +6,6 @@ import { DayScreen } from './DayScreen';
 
 export function MyDayScreen({ route }: RouteProps<'MyDay'>) {
   const { user } = useMe();
-  if (useDayRole() === 'staff') return <OverviewScreen />;
+  if (useDayRole() === 'staff') return <OverviewScreen selectedDate={route.params?.date} />;
   return <DayScreen userId={user.id} date={route.params?.date} />;
 }

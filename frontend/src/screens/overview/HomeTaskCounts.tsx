@@ -34,7 +34,9 @@ export function HomeTaskCounts() {
     <>
       <SectionHeading
         title={t('overview.homeTitle')}
-        trailing={departmentIds.length > 0 ? t('overview.departmentCount', { count: departmentIds.length }) : ''}
+        trailing={
+          departmentIds.length > 0 ? t('overview.departmentCount', { count: departmentIds.length }) : ''
+        }
       />
       <CountTiles counts={counts} onPress={openOverview} />
     </>

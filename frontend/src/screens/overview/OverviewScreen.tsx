@@ -36,7 +36,9 @@ export function OverviewScreen({ selectedDate }: { selectedDate?: string }) {
       subtitle={<OverviewSubtitle shifts={query.data?.shifts} />}
       actions={<HeaderActions date={date} isSearching={search !== null} onToggleSearch={toggleSearch} />}
       pinned={
-        search !== null && <SearchInput autoFocus label={t('overview.searchLabel')} value={search} onChange={setSearch} />
+        search !== null && (
+          <SearchInput autoFocus label={t('overview.searchLabel')} value={search} onChange={setSearch} />
+        )
       }
       query={query}
       wide={hasDetailPane}

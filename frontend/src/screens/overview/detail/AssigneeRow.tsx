@@ -14,7 +14,11 @@ export function AssigneeRow({ task, isEditable }: { task: TaskEntry; isEditable:
   return (
     <>
       <ListRow
-        leading={assigneeName && <Avatar person={{ displayName: assigneeName, photoPath: assigneePhotoPath }} size={40} />}
+        leading={
+          assigneeName && (
+            <Avatar person={{ displayName: assigneeName, photoPath: assigneePhotoPath }} size={40} />
+          )
+        }
         icon={assigneeName ? undefined : 'account-question-outline'}
         tone="sky"
         title={assigneeName ?? t('overview.counts.notTaken')}

@@ -32,7 +32,12 @@ export function CitizenSection({ serviceId, citizen, date }: Props) {
         title={t('overview.openDayOf', { name: getFirstName(citizen.displayName) })}
         onPress={() => navigation.navigate('CitizenDay', { userId: citizen.id, date })}
       />
-      <ListRow icon="bag-suitcase" tone="sky" title={t('away.periods')} onPress={() => navigation.navigate('Away', params)} />
+      <ListRow
+        icon="bag-suitcase"
+        tone="sky"
+        title={t('away.periods')}
+        onPress={() => navigation.navigate('Away', params)}
+      />
     </RowGroup>
   );
 }

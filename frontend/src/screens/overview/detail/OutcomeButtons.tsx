@@ -16,7 +16,12 @@ export function OutcomeButtons({ task }: { task: TaskDetail }) {
     <>
       {task.status === 'open' ? (
         <FieldRow>
-          <Button kind="outline" label={t('staffTask.skip')} disabled={isOffline} onPress={() => setSkipping(true)} />
+          <Button
+            kind="outline"
+            label={t('staffTask.skip')}
+            disabled={isOffline}
+            onPress={() => setSkipping(true)}
+          />
           <Button
             icon="check-bold"
             label={t('staffTask.markDone')}

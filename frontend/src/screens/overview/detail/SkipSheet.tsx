@@ -34,7 +34,13 @@ export function SkipSheet({ taskId, visible, onClose }: Props) {
         label={t('staffTask.skipReason')}
         options={SKIP_REASONS.map((value) => ({ value, label: t(`staffTask.skipReasons.${value}`) }))}
       />
-      <TextField multiline form={form} name="note" label={t('staffTask.note')} hint={t('staffTask.noteHint')} />
+      <TextField
+        multiline
+        form={form}
+        name="note"
+        label={t('staffTask.note')}
+        hint={t('staffTask.noteHint')}
+      />
     </Sheet>
   );
 }

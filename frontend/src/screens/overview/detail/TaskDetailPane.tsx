@@ -30,7 +30,11 @@ export const TaskDetailPane = memo(function TaskDetailPane({ taskId }: { taskId?
   return (
     <View style={styles.pane}>
       <ScrollView key={taskId} contentContainerStyle={styles.content}>
-        {taskId ? <TaskLoader taskId={taskId} /> : <EmptyState icon="gesture-tap" title={t('overview.chooseTask')} />}
+        {taskId ? (
+          <TaskLoader taskId={taskId} />
+        ) : (
+          <EmptyState icon="gesture-tap" title={t('overview.chooseTask')} />
+        )}
       </ScrollView>
     </View>
   );

@@ -12,7 +12,9 @@ export function TaskMenuButton({ task, onDeleted }: { task?: TaskDetail; onDelet
   return (
     <>
       <IconButton icon="dots-vertical" label={t('common.more')} onPress={() => setSheetOpen(true)} />
-      {isSheetOpen && <PlanActionsSheet item={task} onClose={() => setSheetOpen(false)} onDeleted={onDeleted} />}
+      {isSheetOpen && (
+        <PlanActionsSheet item={task} onClose={() => setSheetOpen(false)} onDeleted={onDeleted} />
+      )}
     </>
   );
 }

@@ -9,7 +9,12 @@ import { radius, space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
 import type { TaskCounts } from '../model/filters';
 
-const TONES: Record<CountFilter, Tone> = { overdue: 'error', mine: 'lilac', notTaken: 'sky', done: 'success' };
+const TONES: Record<CountFilter, Tone> = {
+  overdue: 'error',
+  mine: 'lilac',
+  notTaken: 'sky',
+  done: 'success',
+};
 const FOUR_COLUMN_MIN_WIDTH = 320;
 
 interface Props {

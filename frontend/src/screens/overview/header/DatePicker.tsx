@@ -21,7 +21,8 @@ export const DatePicker = memo(function DatePicker({ date }: { date: string }) {
   const today = useOverviewToday();
   const [isCalendarOpen, setCalendarOpen] = useState(false);
   // Today is stored as undefined, so that the screen follows the date at midnight.
-  const selectDate = (newDate: string) => navigation.setParams({ date: newDate === today ? undefined : newDate });
+  const selectDate = (newDate: string) =>
+    navigation.setParams({ date: newDate === today ? undefined : newDate });
 
   return (
     <View>
@@ -45,10 +46,17 @@ export const DatePicker = memo(function DatePicker({ date }: { date: string }) {
       {date !== today && (
         <SectionHeading
           title={capitalised(dateText(date, 'long', i18n.language))}
-          trailing={<Button kind="tonal" size="small" label={t('common.today')} onPress={() => selectDate(today)} />}
+          trailing={
+            <Button kind="tonal" size="small" label={t('common.today')} onPress={() => selectDate(today)} />
+          }
         />
       )}
-      <CalendarSheet visible={isCalendarOpen} value={date} onPick={selectDate} onClose={() => setCalendarOpen(false)} />
+      <CalendarSheet
+        visible={isCalendarOpen}
+        value={date}
+        onPick={selectDate}
+        onClose={() => setCalendarOpen(false)}
+      />
     </View>
   );
 });

@@ -20,13 +20,23 @@ export const HeaderActions = memo(function HeaderActions({ date, isSearching, on
   const count = useUnreadNotes().length;
   return (
     <>
-      <IconButton icon="magnify" tone="sky" label={t('overview.search')} selected={isSearching} onPress={onToggleSearch} />
+      <IconButton
+        icon="magnify"
+        tone="sky"
+        label={t('overview.search')}
+        selected={isSearching}
+        onPress={onToggleSearch}
+      />
       <CitizenPicker date={date} />
       <View>
         <IconButton
           icon="clipboard-text-outline"
           tone="lilac"
-          label={count > 0 ? `${t('handover.title')}, ${t('handover.unreadCount', { count })}` : t('handover.title')}
+          label={
+            count > 0
+              ? `${t('handover.title')}, ${t('handover.unreadCount', { count })}`
+              : t('handover.title')
+          }
           onPress={() => navigation.navigate('Handover')}
         />
         <View aria-hidden style={styles.badge}>

@@ -28,4 +28,6 @@ export const OverviewSubtitle = memo(function OverviewSubtitle({ shifts = [] }: 
   );
 });
 
-const styles = StyleSheet.create({ subtitle: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs } });
+const styles = StyleSheet.create({
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+});

@@ -6,7 +6,10 @@ import { Notice } from '../../../components/Notice';
 import { sumCounts } from '../model/collections';
 import { getShortNames } from '../model/entries';
 
-export const UnseenNotice = memo(function UnseenNotice({ unseen, people }: Pick<TaskOverview, 'unseen' | 'people'>) {
+export const UnseenNotice = memo(function UnseenNotice({
+  unseen,
+  people,
+}: Pick<TaskOverview, 'unseen' | 'people'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [first] = unseen;

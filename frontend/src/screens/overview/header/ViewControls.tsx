@@ -43,7 +43,9 @@ export const ViewControls = memo(function ViewControls({ missedCount, onToggleSe
             kind={filterNames ? 'tonal' : 'text'}
             size="small"
             icon="filter-variant"
-            label={filterNames ? t('overview.onlyDepartments', { names: filterNames }) : t('overview.departments')}
+            label={
+              filterNames ? t('overview.onlyDepartments', { names: filterNames }) : t('overview.departments')
+            }
             onPress={() => setSheetOpen(true)}
           />
         )}

@@ -46,8 +46,14 @@ export function OverviewList({ date, query, search, highlightedTaskId, onOpenTas
   );
 
   // Ticked rows collapse when the user leaves the tab or refreshes, never while they work down the list.
-  useEffect(() => navigation.getParent()?.addListener('blur', resetPlacements), [navigation, resetPlacements]);
-  const scrollProps = useScrollProps({ ...query, refetch: () => query.refetch().then(resetPlacements) }, true);
+  useEffect(
+    () => navigation.getParent()?.addListener('blur', resetPlacements),
+    [navigation, resetPlacements],
+  );
+  const scrollProps = useScrollProps(
+    { ...query, refetch: () => query.refetch().then(resetPlacements) },
+    true,
+  );
 
   const renderRow = useCallback<ListRenderItem<Row>>(
     ({ item }) => (

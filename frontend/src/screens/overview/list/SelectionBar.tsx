@@ -34,7 +34,13 @@ export function SelectionBar({ tasks, onClose }: { tasks: TaskEntry[]; onClose: 
         <Text weight="bold" aria-live="polite" maxScale={1.5} style={styles.count}>
           {t('overview.selectedCount', { count: tasks.length })}
         </Text>
-        <IconButton icon="close" tone="neutral" size={36} label={t('overview.stopSelecting')} onPress={onClose} />
+        <IconButton
+          icon="close"
+          tone="neutral"
+          size={36}
+          label={t('overview.stopSelecting')}
+          onPress={onClose}
+        />
       </View>
       {spansServices && <Aside maxScale={1.3}>{t('overview.reassignOneService')}</Aside>}
       <View style={styles.buttons}>

@@ -32,7 +32,9 @@ export function ServiceHeader({ row, onToggle }: ToggleProps<ServiceRow>) {
           {name}
         </Text>
         {(!isExpanded || openCount === 0) && <Chip label={t('overview.openCount', { count: openCount })} />}
-        {overdueCount > 0 && <Chip tone="error" label={t('overview.overdueCount', { count: overdueCount })} />}
+        {overdueCount > 0 && (
+          <Chip tone="error" label={t('overview.overdueCount', { count: overdueCount })} />
+        )}
       </View>
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
     </Touchable>

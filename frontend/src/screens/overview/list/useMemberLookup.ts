@@ -1,8 +1,7 @@
 import { api, type Member } from '@dagsro/contract';
 import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useSession } from '../../../contexts/session';
-import { buildAllPagesQuery } from '../../../hooks/useApiQuery';
+import { useAllPagesQueryOptions } from '../../../hooks/useApiQuery';
 import { useDayServices } from '../../../hooks/useServices';
 import type { FindMember } from '../model/filters';
 
@@ -10,11 +9,11 @@ const extractMemberLists = (results: { data?: Member[] }[]) => results.map(({ da
 
 /** Looks up members across the user's services. They are fetched only while `enabled`. */
 export function useMemberLookup(enabled: boolean): FindMember {
-  const { client } = useSession();
+  const getQueryOptions = useAllPagesQueryOptions(api.profiles.people);
   const services = useDayServices('staff');
   const memberLists = useQueries({
     queries: services.map(({ serviceId }) => ({
-      ...buildAllPagesQuery(client, api.profiles.people, { serviceId }),
+      ...getQueryOptions({ serviceId }),
       enabled,
     })),
     combine: extractMemberLists,

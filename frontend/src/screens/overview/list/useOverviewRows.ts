@@ -49,7 +49,8 @@ export function useOverviewRows(overview: TaskOverview | undefined, search: stri
   }, [overview, entries, grouping, pickedServiceId, isFiltering, toggledIds, placements, language]);
 
   const toggleRow = useCallback(
-    (rowId: string) => setLayout((current) => ({ ...current, toggledIds: toggleId(current.toggledIds, rowId) })),
+    (rowId: string) =>
+      setLayout((current) => ({ ...current, toggledIds: toggleId(current.toggledIds, rowId) })),
     [],
   );
   const resetPlacements = useCallback(

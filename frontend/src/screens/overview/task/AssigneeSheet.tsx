@@ -29,7 +29,11 @@ export function AssigneeSheet({ task, onClose }: { task: TaskEntry; onClose: () 
 
   const actions: SheetAction[] = [];
   if (!assigneeUserId) {
-    actions.push({ label: t('staffTask.take'), icon: 'hand-back-right', onPress: () => void takeTasks([id]) });
+    actions.push({
+      label: t('staffTask.take'),
+      icon: 'hand-back-right',
+      onPress: () => void takeTasks([id]),
+    });
   }
   if (assigneeUserId && assigneeUserId !== userId) {
     actions.push({

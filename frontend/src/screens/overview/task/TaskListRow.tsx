@@ -65,10 +65,19 @@ export function TaskListRow({ isHighlighted, onSetStatus, onOpen, onSelect, ...t
       <View testID="task" style={[rowStyles.row, isStacked && styles.stackedRow]}>
         {isHighlighted && <View style={styles.highlight} />}
         {task.status === 'open' || task.status === 'done' ? (
-          <TickBox label={taskLabel} checked={task.status === 'done'} disabled={isOffline} onChange={setDone} />
+          <TickBox
+            label={taskLabel}
+            checked={task.status === 'done'}
+            disabled={isOffline}
+            onChange={setDone}
+          />
         ) : (
           <View style={rowStyles.leading}>
-            <IconTile icon={task.status === 'skipped' ? 'debug-step-over' : 'close'} tone="neutral" size={30} />
+            <IconTile
+              icon={task.status === 'skipped' ? 'debug-step-over' : 'close'}
+              tone="neutral"
+              size={30}
+            />
           </View>
         )}
         <Touchable
@@ -79,7 +88,12 @@ export function TaskListRow({ isHighlighted, onSetStatus, onOpen, onSelect, ...t
           <TaskText {...text} />
         </Touchable>
         <View style={styles.action}>
-          <TaskRowAction task={task} taskLabel={taskLabel} disabled={isOffline} onUndo={() => setDone(false)} />
+          <TaskRowAction
+            task={task}
+            taskLabel={taskLabel}
+            disabled={isOffline}
+            onUndo={() => setDone(false)}
+          />
         </View>
       </View>
     </HeightLock>

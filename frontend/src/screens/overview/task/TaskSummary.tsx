@@ -41,7 +41,9 @@ export function TaskSummary({ task, listDate, extraDetail }: Props) {
             />
           )}
           {task.away && <Chip tone="sky" icon="bag-suitcase" label={t('staffTask.away')} />}
-          {missedCount > 0 && <Chip icon="history" label={t('overview.missedCount', { count: missedCount })} />}
+          {missedCount > 0 && (
+            <Chip icon="history" label={t('overview.missedCount', { count: missedCount })} />
+          )}
         </>
       )}
     </View>

@@ -18,7 +18,8 @@ export function describeTaskEvent({ kind, detail }: TaskEvent, t: TFunction): st
   if (kind === 'skipped')
     return t('taskHistory.skipped', { reason: t(`staffTask.skipReasons.${detail.skipReason ?? 'other'}`) });
   if (kind === 'assigned') return t('taskHistory.assigned', { name: detail.assigneeName });
-  if (kind === 'stepDone' || kind === 'stepUndone') return t(`taskHistory.${kind}`, { step: detail.stepTitle });
+  if (kind === 'stepDone' || kind === 'stepUndone')
+    return t(`taskHistory.${kind}`, { step: detail.stepTitle });
   if (kind === 'edited') {
     const fieldNames = EDITABLE_FIELDS.filter((field) => detail.fields?.includes(field)).map((field) =>
       t(`taskHistory.fields.${field}`),
