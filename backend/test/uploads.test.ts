@@ -12,7 +12,7 @@ import sharp from 'sharp';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { attemptUpload, createImage, uploadFile } from '../../dev/support/uploadFile';
 import { StoredFile } from '../src/models';
-import { createPdfBytes, findSignedUrls, listDiskEntries, readFixture } from './support/files';
+import { createPdfBytes, findSignedUrls, isOnDisk, listDiskEntries, readFixture } from './support/files';
 import { addHome } from './support/home';
 import { useServer } from './support/useServer';
 
@@ -23,7 +23,6 @@ const jpeg = await createImage().jpeg().toBuffer();
 const heic = readFixture('red-128x96.heic');
 const video = readFixture('with-location.mp4');
 
-const isOnDisk = (path) => existsSync(server.parts.files.getDirectory(path));
 const readStoredState = async () => ({
   diskEntries: await listDiskEntries(server),
   rowCount: await server.system(() => StoredFile.count()),
@@ -215,7 +214,7 @@ describe('clean-up', () => {
   test('an upload that is never attached is removed', async () => {
     const path = await uploadFile(server, staff);
     await runRemovalJobs();
-    expect(isOnDisk(path)).toBe(false);
+    expect(isOnDisk(server, path)).toBe(false);
     expect(await findSignedUrls(staff, path)).toBeUndefined();
   });
 
@@ -225,7 +224,7 @@ describe('clean-up', () => {
     for (const id of [firstId, secondId]) await planAppointment({ id, picture, date: '2027-06-01' });
     await staff.call(api.appointments.remove, { id: firstId });
     await runRemovalJobs();
-    expect(isOnDisk(picture)).toBe(true);
+    expect(isOnDisk(server, picture)).toBe(true);
   });
 
   test('only staging areas older than a day are removed', async () => {

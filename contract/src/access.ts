@@ -1,6 +1,10 @@
 export const ROLES = ['citizen', 'staff', 'relative'] as const;
 export type Role = (typeof ROLES)[number];
 
+/** `members` is a service's citizens and staff. `relatives` adds all of its relatives. */
+export const SERVICE_VISIBILITIES = ['members', 'relatives'] as const;
+export type ServiceVisibility = (typeof SERVICE_VISIBILITIES)[number];
+
 /** In the order in which Home shows them. */
 export const TOOLS = [
   'myDay',

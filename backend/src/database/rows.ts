@@ -1,4 +1,4 @@
-import type { Model, ModelStatic } from 'sequelize';
+import { and, Op, type Attributes, type FindOptions, type Model, type ModelStatic } from 'sequelize';
 import { Refusal } from '../refusal';
 import { takeTurn } from './work';
 
@@ -31,4 +31,20 @@ export async function pageByOffset<Row>(
   read: (range: { offset: number; limit: number }) => Promise<Row[]> | Row[],
 ) {
   return toPage(await read({ offset: cursor, limit: limit + 1 }), limit, () => cursor + limit);
+}
+
+/** A page of the rows that match `options`, newest first. The cursor is the last row's sequence. */
+export async function pageBySequence<Row extends Model & { sequence: number }>(
+  model: ModelStatic<Row>,
+  { cursor, limit }: { cursor?: number; limit: number },
+  { where, attributes }: Pick<FindOptions<Attributes<Row>>, 'where' | 'attributes'>,
+) {
+  const beforeCursor = cursor === undefined ? {} : { sequence: { [Op.lt]: cursor } };
+  const rows = await model.findAll({
+    where: and(where, beforeCursor),
+    attributes,
+    order: [['sequence', 'DESC']],
+    limit: limit + 1,
+  });
+  return toPage(rows, limit, (last) => last.sequence);
 }

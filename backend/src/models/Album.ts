@@ -1,4 +1,5 @@
-import type { CreationOptional } from 'sequelize';
+import type { ServiceVisibility } from '@dagsro/contract';
+import { DataTypes, type CreationOptional } from 'sequelize';
 import { INTEGER, primaryId, sequence, stamp, Table, TEXT, UUID } from './Table';
 
 export class Album extends Table<Album> {
@@ -6,9 +7,12 @@ export class Album extends Table<Album> {
   declare sequence: CreationOptional<number>;
   declare serviceId: string;
   declare title: string;
-  declare visibility: 'members' | 'relatives';
+  declare visibility: ServiceVisibility;
   declare version: CreationOptional<number>;
   declare createdAt: CreationOptional<Date>;
+  /** Computed by the query, like `coverPath`. */
+  declare itemCount: CreationOptional<number>;
+  declare coverPath: string | null;
 
   static override table = 'albums';
   static override columns = {
@@ -19,5 +23,7 @@ export class Album extends Table<Album> {
     visibility: TEXT,
     version: INTEGER,
     createdAt: stamp(),
+    itemCount: DataTypes.VIRTUAL,
+    coverPath: DataTypes.VIRTUAL,
   };
 }

@@ -16,7 +16,7 @@ export { HandoverReader } from './HandoverReader';
 export { Invitation } from './Invitation';
 export { Meal } from './Meal';
 export { MealSignup } from './MealSignup';
-export { MediaItem } from './MediaItem';
+export { AlbumItem, ArchiveFile } from './mediaItems';
 export { MemberDepartment } from './MemberDepartment';
 export { Membership } from './Membership';
 export { Message } from './Message';

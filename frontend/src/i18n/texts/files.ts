@@ -13,6 +13,11 @@ export const en = {
       hint: 'To add a photo this way, allow it in the settings of your phone. The rest of the app works without it.',
     },
     openSettings: 'Open settings',
+    kind: { image: 'Photo', video: 'Video', document: 'PDF' },
+    couldNotOpen: 'The file could not be opened',
+    playVideo: 'Play video',
+    previous: 'Previous',
+    next: 'Next',
   },
 };
 
@@ -31,5 +36,10 @@ export const da: typeof en = {
       hint: 'Giv lov i telefonens indstillinger, hvis du vil tilføje et foto på denne måde. Resten af appen virker uden.',
     },
     openSettings: 'Åbn indstillinger',
+    kind: { image: 'Foto', video: 'Video', document: 'PDF' },
+    couldNotOpen: 'Filen kunne ikke åbnes',
+    playVideo: 'Afspil video',
+    previous: 'Forrige',
+    next: 'Næste',
   },
 };

@@ -22,7 +22,8 @@ export async function sendUpload(client: Client, { id, file, abortController, on
   form.append('id', id);
   // React Native percent-encodes the file part's own name.
   form.append('name', file.name);
-  form.append('file', file.part);
+  // React Native's FormData also accepts a `{ uri }` part, which the standard type omits.
+  form.append('file', file.part as Blob);
 
   const startIdleTimer = () => setTimeout(() => abortController.abort(), IDLE_TIMEOUT_MS);
   let idleTimer = startIdleTimer();
