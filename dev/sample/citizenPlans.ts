@@ -107,8 +107,8 @@ async function seedUnseenChanges({
   setPastTime(addDays(today, -4), '10:15');
   const { version } = await mette.call(api.appointments.create, {
     ...movedInput,
-    startTime: '14:15',
-    endTime: '15:00',
+    startTime: '14:30',
+    endTime: '15:15',
   });
   await mette.call(api.appointments.create, { ...cancelledInput, startTime: '15:30', endTime: '16:30' });
   const { changes } = await jonas.call(api.myDay.day, { date: today });

@@ -79,7 +79,7 @@ export function DayItemScreen({ route }: RouteProps<'DayItem'>) {
       >
         {(day) => (
           <>
-            <ChangeCard changes={day.changes.filter(({ itemId }) => itemId === id)} isSelf={isSelf} />
+            <ChangeCard day={day} filter={({ itemId }) => itemId === id} />
             {entry ? (
               <EntryDetails day={day} entries={entries} entry={entry} />
             ) : (

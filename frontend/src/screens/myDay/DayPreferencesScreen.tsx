@@ -21,7 +21,7 @@ import { useDayServices } from '../../hooks/useServices';
 import { QueryScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
-import { WeekdayBar } from './components/WeekdayBar';
+import { WeekdaySwatch } from './components/WeekdaySwatch';
 import { useDayQuery } from './hooks/useDayQuery';
 import { useEditablePreferences } from './hooks/useEditablePreferences';
 import { useLocalToday } from './hooks/useLocalToday';
@@ -38,7 +38,7 @@ function PalettePreview({ palette }: { palette: Preferences['weekdayColours'] })
     <View aria-hidden style={styles.preview}>
       {dates.map((date) => (
         <View key={date} style={styles.previewDay}>
-          <WeekdayBar date={date} palette={palette} />
+          <WeekdaySwatch date={date} palette={palette} />
           <Text variant="caption" color="secondary" center maxScale={1.15}>
             {formatDateHeading(date, 'weekdayShort')}
           </Text>
@@ -92,6 +92,15 @@ function PreferenceFields({
         />
         <PalettePreview palette={preferences.weekdayColours} />
       </Card>
+      <RowGroup>
+        <SwitchRow
+          label={t('dayPreferences.openOnMyDay')}
+          hint={t('dayPreferences.openOnMyDayHint')}
+          value={preferences.openOnMyDay}
+          disabled={disabled}
+          onChange={(openOnMyDay) => updatePreferences({ openOnMyDay })}
+        />
+      </RowGroup>
       <Card>
         <ChoiceChips<number | null>
           label={t('dayPreferences.reminder')}
@@ -108,15 +117,6 @@ function PreferenceFields({
           onChange={(reminderLeadMinutes) => updatePreferences({ reminderLeadMinutes })}
         />
       </Card>
-      <RowGroup>
-        <SwitchRow
-          label={t('dayPreferences.openOnMyDay')}
-          hint={t('dayPreferences.openOnMyDayHint')}
-          value={preferences.openOnMyDay}
-          disabled={disabled}
-          onChange={(openOnMyDay) => updatePreferences({ openOnMyDay })}
-        />
-      </RowGroup>
     </>
   );
 }

@@ -14,7 +14,7 @@ import { DateSelector } from './components/DateSelector';
 import { OneAtATime } from './components/OneAtATime';
 import { SpeakDayButton } from './components/SpeakDayButton';
 import { StaffOnShift } from './components/StaffOnShift';
-import { WeekdayBar } from './components/WeekdayBar';
+import { WeekdaySwatch } from './components/WeekdaySwatch';
 import { WholeDayList } from './components/WholeDayList';
 import { useDayOwner } from './hooks/useDayOwner';
 import { useDayQuery } from './hooks/useDayQuery';
@@ -48,7 +48,11 @@ export function DayScreen({ userId, date: dateParam }: { userId: string; date?: 
     subtitle: formatDateHeading(date, 'long'),
     actions: day && (
       <>
-        {layout === 'wholeDay' && <SpeakDayButton day={day} entries={entries} />}
+        {layout === 'wholeDay' ? (
+          <SpeakDayButton day={day} entries={entries} />
+        ) : (
+          <WeekdaySwatch shape="circle" date={date} palette={weekdayColours} />
+        )}
         {!owner.isSelf && <CitizenMenuButton day={day} />}
       </>
     ),
@@ -65,7 +69,7 @@ export function DayScreen({ userId, date: dateParam }: { userId: string; date?: 
   };
   const notices = day && (
     <>
-      <ChangeCard changes={day.changes} isSelf={owner.isSelf} />
+      <ChangeCard day={day} />
       <AwayNotices day={day} />
     </>
   );
@@ -76,7 +80,6 @@ export function DayScreen({ userId, date: dateParam }: { userId: string; date?: 
         <QueryScreen {...screenProps} skeleton="cards">
           {(loadedDay) => (
             <>
-              <WeekdayBar date={date} palette={weekdayColours} />
               {notices}
               <OneAtATime day={loadedDay} entries={entries} />
               <StaffOnShift day={loadedDay} />

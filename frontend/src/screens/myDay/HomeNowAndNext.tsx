@@ -15,7 +15,7 @@ export function HomeNowAndNext() {
   if (!isCitizen || !day) return null;
   return (
     <>
-      <ChangeCard isSelf changes={day.changes.filter((change) => affectsDate(change, today))} />
+      <ChangeCard day={day} filter={(change) => affectsDate(change, today)} />
       {day.timeline.length + day.tasks.length > 0 && <NowAndNextCard day={day} />}
     </>
   );

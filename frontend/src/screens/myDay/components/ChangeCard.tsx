@@ -1,10 +1,12 @@
-import { api, type ChangeKind, type PlanChange } from '@dagsro/contract';
+import { api, type ChangeKind, type MyDay, type PlanChange } from '@dagsro/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useMe } from '../../../contexts/me';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useOffline } from '../../../hooks/useOffline';
@@ -44,14 +46,28 @@ function DetailLine({ before, after }: ChangeDetail) {
   );
 }
 
-/** Shows the oldest of the unseen `changes`. OK marks only that one as seen. */
-export function ChangeCard({ changes, isSelf }: { changes: PlanChange[]; isSelf: boolean }) {
+function NewCompanion({ change: { before, after }, day }: { change: PlanChange; day: MyDay }) {
+  const companion = after?.companion;
+  if (!companion || companion.id === before?.companion?.id) return null;
+  // `day.people` lacks a companion who appears only on another date.
+  const person = day.people.find(({ id }) => id === companion.id) ?? { ...companion, photoPath: null };
+  return <Avatar person={person} />;
+}
+
+interface Props {
+  day: MyDay;
+  filter?: (change: PlanChange) => boolean;
+}
+
+/** Shows the oldest unseen change that matches `filter`. OK marks only that one as seen. */
+export function ChangeCard({ day, filter = () => true }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSelf = useMe().user.id === day.userId;
   const today = useLocalToday();
   const isOffline = useOffline();
   const markSeen = useApiMutation(api.planChanges.markSeen);
-  const activeChanges = changes.filter((item) => !isExpired(item, today));
+  const activeChanges = day.changes.filter((item) => filter(item) && !isExpired(item, today));
   const [change] = activeChanges;
   const timeZone = useTimeZoneLookup()(change?.serviceId);
   const speech = change ? getChangeSpeech(change, today, timeZone) : '';
@@ -76,6 +92,7 @@ export function ChangeCard({ changes, isSelf }: { changes: PlanChange[]; isSelf:
             <DetailLine key={index} {...detail} />
           ))}
         </View>
+        <NewCompanion change={change} day={day} />
       </View>
       <View style={styles.row}>
         <SpeakButton key={change.id} label={t('myDay.readChange')} text={speech} />

@@ -32,7 +32,7 @@ export function StaffOnShift({ day }: { day: MyDay }) {
 
   const weekday = dateText(day.date, 'weekday', i18n.language);
   return (
-    <View testID="staff-on-shift" style={styles.section}>
+    <View style={styles.section}>
       <SectionHeading title={isToday ? t('dayStaff.hereToday') : t('dayStaff.hereOn', { weekday })} />
       <View style={styles.grid}>
         {staff.map((presence) => {

@@ -94,7 +94,7 @@ export function TaskFocus({ entry, onTick, onContinue, footer }: Props) {
           nextStep && `${t('myDay.then')}: ${nextStep.title}`,
         ])}
       >
-        {!step && (
+        {task.steps.length === 0 && (
           <Text color="secondary" center>
             {isDone ? t('ticks.done', { title: task.title }) : formatTimeRange(entry)}
           </Text>

@@ -49,7 +49,7 @@ export function TimelineRow({ day, entry, phase, canPlan }: Props) {
   );
 
   return (
-    <View testID={`timeline-${phase}`} style={styles.row}>
+    <View style={styles.row}>
       {!isCompact && startTime}
       <View style={styles.fill}>
         <EntryCard

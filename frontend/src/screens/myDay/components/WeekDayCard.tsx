@@ -1,4 +1,4 @@
-import { dateIn, type MyDay, type Preferences } from '@dagsro/contract';
+import { dateIn, mondayOf, type MyDay, type Preferences } from '@dagsro/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,9 +19,9 @@ import { buildDayEntries } from '../model/dayEntries';
 import { formatDateHeading, formatTimeRange } from '../model/entryText';
 import { getEntrySpeech } from '../model/speechText';
 import { EntryPicture } from './MarkedPicture';
-import { WeekdayBar } from './WeekdayBar';
+import { WeekdaySwatch } from './WeekdaySwatch';
 
-function EntryTiles({ day, tilesPerRow }: { day: MyDay; tilesPerRow: number }) {
+function DayContent({ day, tilesPerRow }: { day: MyDay; tilesPerRow: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const openEntry = useOpenEntry(day.userId);
@@ -29,9 +29,14 @@ function EntryTiles({ day, tilesPerRow }: { day: MyDay; tilesPerRow: number }) {
   const entries = buildDayEntries(day, useTimeZoneLookup())
     .filter(({ task, start, timeZone }) => (task?.date ?? dateIn(Number(start), timeZone)) === day.date)
     .sort((a, b) => (a.start ?? Number.MAX_SAFE_INTEGER) - (b.start ?? Number.MAX_SAFE_INTEGER));
-  if (entries.length === 0) return <Aside center>{t('dayWeek.empty')}</Aside>;
   return (
     <View style={styles.tiles}>
+      <View style={styles.status}>
+        {day.awayServiceIds.length > 0 && (
+          <Chip tone="sky" icon="bag-suitcase-outline" label={t('myDay.away')} />
+        )}
+        {entries.length === 0 && <Aside center>{t('dayWeek.empty')}</Aside>}
+      </View>
       {entries.map((entry) => (
         <Touchable
           key={entry.id}
@@ -72,7 +77,10 @@ export function WeekDayCard({ weekQuery, userId, date, palette, tilesPerRow }: P
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isToday = useLocalToday() === date;
+  const today = useLocalToday();
+  const isToday = date === today;
+  // Where days are stacked, this week's past days would push today off the screen.
+  const isCollapsed = tilesPerRow > 1 && date < today && date >= mondayOf(today);
   const isLoading = !useOffline() && !weekQuery.error;
   const day = useCachedDay(weekQuery, userId, date).data;
   const longDate = formatDateHeading(date, 'long');
@@ -90,17 +98,9 @@ export function WeekDayCard({ weekQuery, userId, date, palette, tilesPerRow }: P
           {isToday ? t('common.today') : formatDateHeading(date, 'dayMonth')}
         </Text>
       </Touchable>
-      <WeekdayBar date={date} palette={palette} />
-      {day && day.awayServiceIds.length > 0 && (
-        <View style={styles.away}>
-          <Chip tone="sky" icon="bag-suitcase-outline" label={t('myDay.away')} />
-        </View>
-      )}
-      {day ? (
-        <EntryTiles day={day} tilesPerRow={tilesPerRow} />
-      ) : (
-        <Aside center>{t(isLoading ? 'controls.loading' : 'offline.notSaved')}</Aside>
-      )}
+      <WeekdaySwatch date={date} palette={palette} />
+      {day && !isCollapsed && <DayContent day={day} tilesPerRow={tilesPerRow} />}
+      {!day && !isCollapsed && <Aside center>{t(isLoading ? 'controls.loading' : 'offline.notSaved')}</Aside>}
     </Card>
   );
 }
@@ -124,7 +124,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.md,
   },
   todayHeading: { backgroundColor: colors.primary },
-  away: { alignItems: 'center' },
+  status: { width: '100%', alignItems: 'center', gap: space.xs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap' },
   tile: { alignItems: 'center', paddingTop: space.md },
   title: { alignSelf: 'stretch', marginTop: space.xs, paddingHorizontal: 2 },

@@ -55,10 +55,8 @@ export function getNowSubtitle({ current, next, countdown }: NowAndNext): string
   const slot = current ?? next;
   if (!slot || !countdown) return i18n.t('myDay.nothingMore');
   const companion = current?.entry.companion;
-  return joinParts([
-    formatEndTime(countdown.end, slot.entry.timeZone),
-    companion && formatCompanion(companion),
-  ]);
+  const endTime = formatEndTime(countdown.end, slot.entry.timeZone);
+  return companion ? `${endTime}\n${formatCompanion(companion)}` : endTime;
 }
 
 /** The title with its start time, unless the slot has already started. */
