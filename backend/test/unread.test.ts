@@ -2,6 +2,7 @@ import { api } from '@dagsro/contract';
 import { describe, expect, test } from 'vitest';
 import { Service } from '../src/models';
 import { addHomeWithGroup, getUnreadCounts, publishPost, sendMessage } from './support/community';
+import { addAlbum, addAlbumItem, addArchiveFile } from './support/files';
 import { addHome } from './support/home';
 import { useServer } from './support/useServer';
 
@@ -67,5 +68,26 @@ describe('news', () => {
     await publishPost(home);
     await server.system(() => Service.update({ enabledTools: [] }, { where: { id: home.service.id } }));
     expect(await getUnreadCounts(home.citizen)).toEqual({});
+  });
+});
+
+describe('files', () => {
+  test("a relative's gallery count covers only shared albums", async () => {
+    const home = { ...(await addHome(server)), server };
+    const relative = await home.service.add('relative', { citizens: [home.citizen] });
+    await addAlbumItem(home, await addAlbum(home, { visibility: 'relatives' }));
+    await addAlbumItem(home, await addAlbum(home, { visibility: 'members' }));
+    expect(await getUnreadCounts(relative)).toEqual({ gallery: 1 });
+  });
+
+  test("an archive file counts only for its owner's family", async () => {
+    const home = { ...(await addHome(server)), server };
+    const relative = await home.service.add('relative', { citizens: [home.citizen] });
+    const otherRelative = await home.service.add('relative', {
+      citizens: [await home.service.add('citizen')],
+    });
+    await addArchiveFile(home, home.staff, { ownerUserId: home.citizen.id, visibility: 'relatives' });
+    expect(await getUnreadCounts(relative)).toEqual({ archive: 1 });
+    expect(await getUnreadCounts(otherRelative)).toEqual({});
   });
 });

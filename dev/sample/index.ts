@@ -6,6 +6,8 @@ import { endSignIns } from '../../backend/src/services/signIns';
 import { movableClock } from '../support/movableClock';
 import { openWorld } from '../support/world';
 import { seedCitizenPlans } from './citizenPlans';
+import { seedGroups } from './groups';
+import { seedNews } from './news';
 import { SAMPLE_PASSWORD, SAMPLE_ZONE, seedPeople, signInAllPeople } from './people';
 import type { SeedContext } from './seedContext';
 import { seedStaffNotes } from './staffNotes';
@@ -15,6 +17,8 @@ const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [
   seedCitizenPlans,
   seedStaffTasks,
   seedStaffNotes,
+  seedGroups,
+  seedNews,
 ];
 
 /** Adds the missing sample data around today, through a temporary server with a settable clock. */

@@ -1,16 +1,15 @@
-import type { api, Role } from '@dagsro/contract';
+import type { api } from '@dagsro/contract';
 import { Op } from 'sequelize';
 import { createOnce, nextVersion, toPage } from '../database/rows';
 import { NewsPost } from '../models';
 import type { Controller } from '../routes/controller';
 import { sanitizeNewsBody } from '../services/newsHtml';
+import { getReaderRoles } from '../services/visibility';
 import { announce } from '../sockets/announce';
 
 /** Relatives get the event only for a post that is or was shared with them. */
 function announcePost({ id, serviceId, visibility }: NewsPost, previousVisibility = visibility): void {
-  const roles: Role[] = ['citizen', 'staff'];
-  if (visibility === 'relatives' || previousVisibility === 'relatives') roles.push('relative');
-  announce('news', [id], { serviceId, roles });
+  announce('news', [id], { serviceId, roles: getReaderRoles(visibility, previousVisibility) });
 }
 
 export const news: Controller<typeof api.news> = {

@@ -98,7 +98,8 @@ LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 END $$;
 
 ${rowRules('groups', {
-  read: `${IS_MODERATOR} OR id = ANY ((SELECT app.member_group_ids())::uuid[])`,
+  // The first condition is implied by the others. It lets an index narrow the rows to the caller's services.
+  read: `${is('anyone')} AND (${IS_MODERATOR} OR id = ANY ((SELECT app.member_group_ids())::uuid[]))`,
   write: IS_MODERATOR,
 })};
 ${rowRules('group_members', {

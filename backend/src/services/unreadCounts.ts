@@ -34,6 +34,8 @@ const COUNT_QUERIES = [
   buildGroupCountSql('community'),
   buildGroupCountSql('relatives'),
   buildFeedCountSql('news', 'news_posts', 'author_id <> (SELECT app.me())'),
+  buildFeedCountSql('gallery', 'media_items', 'album_id IS NOT NULL AND uploader_id <> (SELECT app.me())'),
+  buildFeedCountSql('archive', 'media_items', 'album_id IS NULL AND uploader_id <> (SELECT app.me())'),
 ];
 
 export const readUnreadCounts = preparedRead(
@@ -42,4 +44,5 @@ export const readUnreadCounts = preparedRead(
   ({ serviceIds }) => `
     WITH service AS (SELECT id, enabled_tools FROM services WHERE id = ANY (${serviceIds}))
     SELECT ${jsonRows(COUNT_QUERIES.join(' UNION ALL '))} AS items`,
+  { preferIndexOrder: true },
 );

@@ -22,6 +22,7 @@ const readSummaries = preparedRead(
     WHERE g.service_id = ${serviceId} AND g.kind = ${kind}`;
     return `SELECT ${jsonRows(summaries)} AS items`;
   },
+  { preferIndexOrder: true },
 );
 
 const getLastActivity = ({ lastMessage }: GroupSummary) =>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,6 +37,7 @@ export function MessageBubble({
   actions,
 }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const inks = VARIANT_INKS[variant];
@@ -56,7 +58,14 @@ export function MessageBubble({
 
   return (
     <View style={[styles.bubble, styles[variant], mediaPath !== null && styles.withPhoto]}>
-      {mediaPath && <RemoteImage path={mediaPath} label={photoTitle} style={styles.photo} />}
+      {mediaPath && (
+        <Touchable
+          label={photoTitle}
+          onPress={() => navigation.navigate('ImageViewer', { path: mediaPath, title: photoTitle })}
+        >
+          <RemoteImage path={mediaPath} style={styles.photo} />
+        </Touchable>
+      )}
       {actions.length > 0 ? (
         <Touchable label={label} onPress={() => setIsSheetOpen(true)} style={styles.content}>
           {content}

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { RemoteImage } from '../../components/RemoteImage';
+import { Touchable } from '../../components/Touchable';
 import { useMembership } from '../../hooks/useServices';
 import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';
 import { QueryFallback } from '../../layouts/QueryFallback';
@@ -16,6 +18,7 @@ import { useNewsPost } from './useNewsFeed';
 export function NewsPostScreen({ route }: RouteProps<'NewsPost'>) {
   const { serviceId, postId } = route.params;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { role } = useMembership(serviceId);
   const formatTimestamp = useTimestampFormatter(serviceId);
   const query = useNewsPost(serviceId, postId);
@@ -36,7 +39,15 @@ export function NewsPostScreen({ route }: RouteProps<'NewsPost'>) {
       actions={role === 'staff' && <NewsPostMenu post={query.data} />}
     >
       <Card padded={false} style={styles.card}>
-        {imagePath && <RemoteImage path={imagePath} label={t('news.image')} style={styles.image} />}
+        {imagePath && (
+          <Touchable
+            label={t('news.image')}
+            onPress={() => navigation.navigate('ImageViewer', { path: imagePath, title })}
+            style={styles.image}
+          >
+            <RemoteImage path={imagePath} style={StyleSheet.absoluteFill} />
+          </Touchable>
+        )}
         <NewsArticle
           title={title}
           bodyHtml={bodyHtml}
