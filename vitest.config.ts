@@ -3,8 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['contract/test/**/*.test.ts', 'backend/test/**/*.test.ts'],
-    globalSetup: 'backend/test/support/templateDatabase.ts',
-    // Each file runs a server with up to 16 connections, and PostgreSQL allows 100 by default.
+    globalSetup: ['backend/test/support/templateDatabase.ts', 'backend/test/support/buildServer.ts'],
+    // Each file runs a server with up to 17 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 120_000,

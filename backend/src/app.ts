@@ -7,6 +7,7 @@ import { migrate } from './database/migrate';
 import { startJobs } from './jobs/runner';
 import { createRoutes } from './routes';
 import type { Parts, Runtime } from './runtime';
+import { ADAPTER_POOL_SIZE } from './sockets/adapter';
 import { admitSockets, createSocketServer } from './sockets/server';
 
 /** Migrates and connects, without serving anything. */
@@ -14,11 +15,12 @@ export async function openRuntime(parts: Parts): Promise<Runtime> {
   const libraryPool = openLibraryPool(parts.settings.databaseUrl, parts.log);
   const role = await migrate(libraryPool, parts.log);
   const sequelize = connectRestricted(parts.settings.databaseUrl, role);
-  return { ...parts, libraryPool, sequelize, io: createSocketServer(libraryPool, parts.log) };
+  const adapterPool = openLibraryPool(parts.settings.databaseUrl, parts.log, ADAPTER_POOL_SIZE);
+  return { ...parts, libraryPool, adapterPool, sequelize, io: createSocketServer(adapterPool, parts.log) };
 }
 
-export async function closeRuntime({ sequelize, libraryPool }: Runtime): Promise<void> {
-  await Promise.all([sequelize.close(), libraryPool.end()]);
+async function closeRuntime({ sequelize, libraryPool, adapterPool }: Runtime): Promise<void> {
+  await Promise.all([sequelize.close(), libraryPool.end(), adapterPool.end()]);
 }
 
 export async function startServer(parts: Parts, address: { port: number; host?: string }) {

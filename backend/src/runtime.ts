@@ -55,7 +55,8 @@ export interface Parts {
 export interface Runtime extends Parts {
   /** Its connections are under the row rules. */
   sequelize: Sequelize;
-  /** For the libraries that keep tables of their own: jobs, attempt limits and the socket adapter. */
+  /** For the libraries that keep tables of their own: jobs and attempt limits. */
   libraryPool: Pool;
+  adapterPool: Pool;
   io: Server<Record<string, never>, ServerEvents>;
 }

@@ -6,8 +6,8 @@ import type { Log } from '../runtime';
 import { prepareStatementsSql } from './preparedRead';
 import { transactionNamespace } from './work';
 
-export function openLibraryPool(connectionString: string, log: Log): pg.Pool {
-  const pool = new pg.Pool({ connectionString, max: 6, connectionTimeoutMillis: 10_000 });
+export function openLibraryPool(connectionString: string, log: Log, maxConnections = 5): pg.Pool {
+  const pool = new pg.Pool({ connectionString, max: maxConnections, connectionTimeoutMillis: 10_000 });
   const report = (error: Error) => log.error('A database connection was lost', loggable(error));
   // Without listeners, a lost connection would end the process.
   pool.on('error', () => undefined);

@@ -1,15 +1,20 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
 import { Server } from 'socket.io';
-import { loggable } from '../faults';
 import { authenticate } from '../middleware/access';
 import { Refusal } from '../refusal';
 import type { Log, Runtime } from '../runtime';
+import { createClusterAdapter } from './adapter';
 
-/** Events cross between server processes through PostgreSQL. */
 export function createSocketServer(pool: Pool, log: Log): Runtime['io'] {
-  const errorHandler = (error: Error) => log.error('A socket event was not passed on', loggable(error));
-  return new Server({ serveClient: false, adapter: createAdapter(pool, { errorHandler }) });
+  /** A closed transport makes each app reconnect and refetch its queries. */
+  function closeTransports(): void {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  }
+  const io: Runtime['io'] = new Server({
+    serveClient: false,
+    adapter: createClusterAdapter(pool, log, closeTransports),
+  });
+  return io;
 }
 
 /** A socket sits in its sign-in's room and no other. Who gets an event is worked out when it is sent. */

@@ -43,6 +43,8 @@ export async function startTestServer({ now = NOW, ...otherParts } = {}) {
     return beginWork(runtime, token ? await findCaller(runtime, token) : null, () => transact(run));
   }
 
+  const deleteData = () => Promise.all([database.drop(), rm(mediaDir, { recursive: true })]);
+
   return {
     ...openWorld(server, 'a long test password'),
     runtime,
@@ -59,9 +61,11 @@ export async function startTestServer({ now = NOW, ...otherParts } = {}) {
       runtime.libraryPool.query(
         'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), now())',
       ),
+    stopListening: server.stop,
+    deleteData,
     async stop() {
       await server.stop();
-      await Promise.all([database.drop(), rm(mediaDir, { recursive: true })]);
+      await deleteData();
     },
   };
 }
