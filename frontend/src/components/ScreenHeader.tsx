@@ -47,7 +47,7 @@ export function ScreenHeader({ title, subtitle, actions, onBack, closeIcon }: Pr
           {subtitle}
         </Aside>
       </View>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.actions, !actions && styles.spacer]}>{actions}</View>
     </View>
   );
 }
@@ -57,6 +57,8 @@ const styles = StyleSheet.create({
   root: { minHeight: TARGET + 2 * space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   inner: { padding: space.sm },
   words: { flexShrink: 1 },
-  side: { flexGrow: 1, flexBasis: TARGET, minWidth: TARGET, flexDirection: 'row', alignItems: 'center' },
+  side: { flexGrow: 1, minWidth: TARGET, flexDirection: 'row', alignItems: 'center' },
   actions: { justifyContent: 'flex-end', gap: space.sm },
+  // Balances the back button, which centres the title.
+  spacer: { width: TARGET },
 });

@@ -23,8 +23,8 @@ export const en = {
     staffNote: 'Staff note',
   },
   clashWarning: {
-    summary_one: '{{name}} is busy then. You can still save',
-    summary_other: '{{count}} people are busy then. You can still save',
+    summary_one: '{{name}} is busy then',
+    summary_other: '{{count}} people are busy then',
     title: 'At the same time',
     busy: 'Busy',
   },
@@ -154,8 +154,8 @@ export const da: typeof en = {
     staffNote: 'Note til medarbejdere',
   },
   clashWarning: {
-    summary_one: '{{name}} er optaget. Du kan stadig gemme',
-    summary_other: '{{count}} personer er optaget. Du kan stadig gemme',
+    summary_one: '{{name}} er optaget imens',
+    summary_other: '{{count}} personer er optaget imens',
     title: 'På samme tid',
     busy: 'Optaget',
   },

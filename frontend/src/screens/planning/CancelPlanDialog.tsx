@@ -1,5 +1,6 @@
 import { LIMITS } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { TextField } from '../../components/form/fields';
@@ -27,7 +28,8 @@ export function CancelPlanDialog({ item, onClose }: { item: PlanItem; onClose: (
       visible
       title={t('planActions.cancelTitle', { title })}
       message={t(item.seriesId ? 'planActions.cancelSeriesMessage' : 'planActions.cancelMessage')}
-      onClose={onClose}
+      // A tap outside must not discard a typed reason.
+      onClose={form.isDirty ? () => Keyboard.dismiss() : onClose}
     >
       <TextField
         form={form}
