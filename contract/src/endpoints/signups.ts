@@ -15,7 +15,7 @@ export const signupStatus = z.object({
 export type SignupStatus = z.infer<typeof signupStatus>;
 
 /** `away` is true for a citizen with an away period on the item's date. */
-const participant = person.extend({ away: z.boolean() });
+const participant = person.extend({ role: z.enum(['citizen', 'staff']), away: z.boolean() });
 export type Participant = z.infer<typeof participant>;
 
 export const setSignupEndpoint = {

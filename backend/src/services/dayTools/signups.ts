@@ -1,5 +1,5 @@
 // The sign-up logic of meals and activities.
-import { alphabetical, type DeadlineFields, type ItemState, type Topic } from '@dagsro/contract';
+import { alphabetical, type DeadlineFields, type ItemState, type Participant, type Topic } from '@dagsro/contract';
 import { Op, type Model, type ModelStatic } from 'sequelize';
 import type { Standing } from '../../caller';
 import { pageByOffset } from '../../database/rows';
@@ -8,7 +8,7 @@ import { ActivitySignup, AwayPeriod, MealSignup, PlanChange } from '../../models
 import { invalid, Refusal } from '../../refusal';
 import { announce } from '../../sockets/announce';
 import { instantAt, requirePlannable } from '../localTime';
-import { findPeople, requireMembers } from '../people';
+import { findMembers, findPeople, requireMembers } from '../people';
 import { markChangeSeen, tellChanges } from '../toldChanges';
 
 /** A meal or an activity, reduced to what sign-ups depend on. */
@@ -132,7 +132,10 @@ export async function listParticipants(
   paging: { cursor?: number; limit: number },
 ) {
   const { date } = item.state;
-  const people = await findPeople(await findSignedUpUserIds(item));
+  const userIds = await findSignedUpUserIds(item);
+  const people = await findPeople(userIds);
+  const staff = await findMembers({ serviceId, userId: userIds, role: 'staff' });
+  const staffIds = new Set(staff.map(({ userId }) => userId));
   const awayPeriods = await AwayPeriod.findAll({
     where: { serviceId, from: { [Op.lte]: date }, to: { [Op.gte]: date } },
     raw: true,
@@ -140,7 +143,7 @@ export async function listParticipants(
   const awayIds = new Set(awayPeriods.map(({ citizenId }) => citizenId));
   const compareText = alphabetical(language);
   const participants = people
-    .map((person) => ({ ...person, away: awayIds.has(person.id) }))
+    .map((person): Participant => ({ ...person, role: staffIds.has(person.id) ? 'staff' : 'citizen', away: awayIds.has(person.id) }))
     .sort((a, b) => compareText(a.displayName, b.displayName) || compareText(a.id, b.id));
   return pageByOffset(paging, ({ offset, limit }) => participants.slice(offset, offset + limit));
 }
