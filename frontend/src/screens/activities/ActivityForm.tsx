@@ -50,7 +50,7 @@ function ActivityForm({ title, endpoint, defaults }: Props) {
   return (
     <FormScreen title={title} form={form}>
       <TextField form={form} name="title" label={t('activities.title')} />
-      <PictureField form={form} name="picture" titleName="title" defaultPicture="activity" serviceId={defaults.serviceId} />
+      <PictureField form={form} name="picture" titleName="title" defaultPicture="activity" />
       <TimeSpanFields form={form} />
       <TextField form={form} name="place" label={t('activities.place')} />
       <TextField form={form} name="description" label={t('dayTools.description')} multiline />

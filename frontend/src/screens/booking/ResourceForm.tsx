@@ -35,7 +35,7 @@ function ResourceForm({ title, endpoint, defaults }: Props) {
   return (
     <FormScreen title={title} form={form}>
       <TextField form={form} name="name" label={t('dayTools.name')} />
-      <PictureField form={form} name="picture" titleName="name" defaultPicture="booking" serviceId={defaults.serviceId} />
+      <PictureField form={form} name="picture" titleName="name" defaultPicture="booking" />
       <FieldRow>
         <TimeField form={form} name="openFrom" label={t('booking.opens')} />
         <TimeField form={form} name="openTo" label={t('booking.closes')} hint={closesNextDay ? t('booking.closesNextDay') : undefined} />

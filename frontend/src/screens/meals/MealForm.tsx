@@ -44,7 +44,7 @@ function MealForm({ title, endpoint, defaults }: Props) {
   return (
     <FormScreen title={title} form={form}>
       <TextField form={form} name="name" label={t('dayTools.name')} />
-      <PictureField form={form} name="picture" titleName="name" defaultPicture="meal" serviceId={defaults.serviceId} />
+      <PictureField form={form} name="picture" titleName="name" defaultPicture="meal" />
       <DateField form={form} name="date" label={t('timeSpan.date')} />
       <TimeField form={form} name="servingTime" label={t('meals.servingTime')} />
       <TextField form={form} name="description" label={t('dayTools.description')} multiline />
