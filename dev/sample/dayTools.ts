@@ -38,7 +38,9 @@ async function seedShifts({ people }: SeedContext, date: string): Promise<void> 
       ...buildIds(service),
       staffUserId: people[staff].id,
       departmentId: department && getSampleId(department),
-      date, startTime, endTime,
+      date,
+      startTime,
+      endTime,
     });
   }
 }
@@ -63,7 +65,12 @@ async function seedBookings({ people }: SeedContext, date: string): Promise<void
   }
 }
 
-const DAILY_SEEDERS = { meals: seedMeals, activities: seedActivities, shifts: seedShifts, bookings: seedBookings };
+const DAILY_SEEDERS = {
+  meals: seedMeals,
+  activities: seedActivities,
+  shifts: seedShifts,
+  bookings: seedBookings,
+};
 
 export async function seedDayTools(context: SeedContext): Promise<void> {
   const { today, runOnce, setPastTime } = context;

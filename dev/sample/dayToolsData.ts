@@ -1,5 +1,12 @@
 // The weekly menus, activities, shifts and bookings of the sample services.
-import { WEEKDAYS, type Allergen, type api, type InputOf, type PictureKey, type Weekday } from '@dagsro/contract';
+import {
+  WEEKDAYS,
+  type Allergen,
+  type api,
+  type InputOf,
+  type PictureKey,
+  type Weekday,
+} from '@dagsro/contract';
 import type { DepartmentKey, PersonKey } from './people';
 
 export type SampleService = 'home' | 'workshop';
@@ -16,7 +23,9 @@ interface SampleMenu {
 
 export const MENUS: SampleMenu[] = [
   {
-    service: 'home', servingTime: '12:00', deadlineTime: '09:00',
+    service: 'home',
+    servingTime: '12:00',
+    deadlineTime: '09:00',
     participants: ['soren', 'erik', 'aase', 'thomas'],
     dishes: {
       MO: ['Egg sandwiches', 'bread', 'On rye bread, with tomato and cress.', ['gluten', 'eggs']],
@@ -29,7 +38,9 @@ export const MENUS: SampleMenu[] = [
     },
   },
   {
-    service: 'home', servingTime: '17:45', deadlineTime: '14:00',
+    service: 'home',
+    servingTime: '17:45',
+    deadlineTime: '14:00',
     participants: ['jonas', 'lone', 'soren', 'erik', 'aase', 'ali'],
     dishes: {
       MO: ['Meatballs', 'dinner', 'With potatoes and gravy.', ['gluten', 'eggs', 'milk']],
@@ -42,7 +53,9 @@ export const MENUS: SampleMenu[] = [
     },
   },
   {
-    service: 'workshop', servingTime: '11:30', deadlineTime: '09:30',
+    service: 'workshop',
+    servingTime: '11:30',
+    deadlineTime: '09:30',
     participants: ['oscar', 'ida', 'malik', 'karen'],
     dishes: {
       MO: ['Leek soup', 'lunch', 'With leeks from the garden.', ['milk', 'celery']],
@@ -61,11 +74,64 @@ interface SampleActivity extends Omit<InputOf<typeof api.activities.create>, 'id
 }
 
 export const ACTIVITIES: SampleActivity[] = [
-  { service: 'home', weekdays: ['MO', 'TH'], title: 'Board games', picture: 'boardGame', startTime: '18:45', endTime: '19:45', place: 'Living room', capacity: 6, participants: ['lone', 'soren', 'yasmin'] },
-  { service: 'home', weekdays: ['WE'], title: 'Baking club', picture: 'baking', startTime: '18:30', endTime: '19:45', place: 'The kitchen', description: 'We bake rolls for tomorrow’s breakfast.', capacity: 2, participants: ['yasmin', 'freja'] },
-  { service: 'home', weekdays: ['FR'], title: 'Friday disco', picture: 'dance', startTime: '18:45', endTime: '19:45', place: 'The hall', description: 'Choose a song for the playlist. The quiet room is open too.', participants: ['jonas', 'lone', 'bo', 'freja', 'ali'] },
-  { service: 'home', weekdays: ['SA'], title: 'Forest walk', picture: 'forest', startTime: '13:00', endTime: '14:45', place: 'Meet at the front door', description: 'We take the minibus and bring cocoa. The path suits wheelchairs.', capacity: 7, deadlineTime: '10:00', participants: ['lone', 'erik', 'thomas'] },
-  { service: 'workshop', weekdays: ['TU', 'TH'], title: 'Choir', picture: 'singing', startTime: '14:00', endTime: '14:45', place: 'The canteen', capacity: 12, participants: ['lone', 'oscar', 'nanna'] },
+  {
+    service: 'home',
+    weekdays: ['MO', 'TH'],
+    title: 'Board games',
+    picture: 'boardGame',
+    startTime: '18:45',
+    endTime: '19:45',
+    place: 'Living room',
+    capacity: 6,
+    participants: ['lone', 'soren', 'yasmin'],
+  },
+  {
+    service: 'home',
+    weekdays: ['WE'],
+    title: 'Baking club',
+    picture: 'baking',
+    startTime: '18:30',
+    endTime: '19:45',
+    place: 'The kitchen',
+    description: 'We bake rolls for tomorrow’s breakfast.',
+    capacity: 2,
+    participants: ['yasmin', 'freja'],
+  },
+  {
+    service: 'home',
+    weekdays: ['FR'],
+    title: 'Friday disco',
+    picture: 'dance',
+    startTime: '18:45',
+    endTime: '19:45',
+    place: 'The hall',
+    description: 'Choose a song for the playlist. The quiet room is open too.',
+    participants: ['jonas', 'lone', 'bo', 'freja', 'ali'],
+  },
+  {
+    service: 'home',
+    weekdays: ['SA'],
+    title: 'Forest walk',
+    picture: 'forest',
+    startTime: '13:00',
+    endTime: '14:45',
+    place: 'Meet at the front door',
+    description: 'We take the minibus and bring cocoa. The path suits wheelchairs.',
+    capacity: 7,
+    deadlineTime: '10:00',
+    participants: ['lone', 'erik', 'thomas'],
+  },
+  {
+    service: 'workshop',
+    weekdays: ['TU', 'TH'],
+    title: 'Choir',
+    picture: 'singing',
+    startTime: '14:00',
+    endTime: '14:45',
+    place: 'The canteen',
+    capacity: 12,
+    participants: ['lone', 'oscar', 'nanna'],
+  },
 ];
 
 interface SampleShift {
@@ -94,10 +160,42 @@ interface SampleResource extends Omit<InputOf<typeof api.resources.create>, 'id'
 }
 
 export const RESOURCES: SampleResource[] = [
-  { service: 'home', name: 'Laundry', picture: 'laundry', slotMinutes: 60, openFrom: '07:00', openTo: '22:00', maxPerUserPerWeek: 2,
-    bookings: { MO: ['jonas', '19:00'], TU: ['soren', '14:00'], WE: ['lone', '19:00'], TH: ['freja', '16:00'], FR: ['yasmin', '20:00'], SA: ['bo', '10:00'], SU: ['freja', '11:00'] } },
-  { service: 'home', name: 'Game console', picture: 'gaming', slotMinutes: 30, openFrom: '15:00', openTo: '22:00', maxPerUserPerWeek: 5,
-    bookings: { TU: ['bo', '20:30'], WE: ['jonas', '19:00'], FR: ['soren', '21:00'], SU: ['jonas', '19:00'] } },
-  { service: 'workshop', name: 'Quiet room', picture: 'rest', slotMinutes: 30, openFrom: '09:00', openTo: '15:00', maxPerUserPerWeek: 10,
-    bookings: { MO: ['oscar', '13:00'], TH: ['ida', '13:30'] } },
+  {
+    service: 'home',
+    name: 'Laundry',
+    picture: 'laundry',
+    slotMinutes: 60,
+    openFrom: '07:00',
+    openTo: '22:00',
+    maxPerUserPerWeek: 2,
+    bookings: {
+      MO: ['jonas', '19:00'],
+      TU: ['soren', '14:00'],
+      WE: ['lone', '19:00'],
+      TH: ['freja', '16:00'],
+      FR: ['yasmin', '20:00'],
+      SA: ['bo', '10:00'],
+      SU: ['freja', '11:00'],
+    },
+  },
+  {
+    service: 'home',
+    name: 'Game console',
+    picture: 'gaming',
+    slotMinutes: 30,
+    openFrom: '15:00',
+    openTo: '22:00',
+    maxPerUserPerWeek: 5,
+    bookings: { TU: ['bo', '20:30'], WE: ['jonas', '19:00'], FR: ['soren', '21:00'], SU: ['jonas', '19:00'] },
+  },
+  {
+    service: 'workshop',
+    name: 'Quiet room',
+    picture: 'rest',
+    slotMinutes: 30,
+    openFrom: '09:00',
+    openTo: '15:00',
+    maxPerUserPerWeek: 10,
+    bookings: { MO: ['oscar', '13:00'], TH: ['ida', '13:30'] },
+  },
 ];

@@ -1,5 +1,11 @@
 // The sign-up logic of meals and activities.
-import { alphabetical, type DeadlineFields, type ItemState, type Participant, type Topic } from '@dagsro/contract';
+import {
+  alphabetical,
+  type DeadlineFields,
+  type ItemState,
+  type Participant,
+  type Topic,
+} from '@dagsro/contract';
 import { Op, type Model, type ModelStatic } from 'sequelize';
 import type { Standing } from '../../caller';
 import { pageByOffset } from '../../database/rows';
@@ -143,7 +149,11 @@ export async function listParticipants(
   const awayIds = new Set(awayPeriods.map(({ citizenId }) => citizenId));
   const compareText = alphabetical(language);
   const participants = people
-    .map((person): Participant => ({ ...person, role: staffIds.has(person.id) ? 'staff' : 'citizen', away: awayIds.has(person.id) }))
+    .map((person): Participant => ({
+      ...person,
+      role: staffIds.has(person.id) ? 'staff' : 'citizen',
+      away: awayIds.has(person.id),
+    }))
     .sort((a, b) => compareText(a.displayName, b.displayName) || compareText(a.id, b.id));
   return pageByOffset(paging, ({ offset, limit }) => participants.slice(offset, offset + limit));
 }

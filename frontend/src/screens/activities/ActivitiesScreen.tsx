@@ -23,7 +23,10 @@ export function ActivitiesScreen({ route }: RouteProps<'Activities'>) {
       // A cached reply can contain activities that have ended since it was fetched.
       items={query.data?.filter(({ endsAt }) => Date.parse(endsAt) > now)}
       renderItem={(activity) => (
-        <ActivityCard activity={activity} onPress={() => navigation.navigate('Activity', { id: activity.id })} />
+        <ActivityCard
+          activity={activity}
+          onPress={() => navigation.navigate('Activity', { id: activity.id })}
+        />
       )}
       empty={{ icon: 'run', title: t('activities.empty'), hint: t('activities.emptyHint') }}
       create={

@@ -20,7 +20,10 @@ export function ActivityCard({ activity, onPress }: { activity: Activity; onPres
   if (activity.signedUp) chips.push({ label: t('signup.signedUp'), icon: 'check-bold', tone: 'success' });
 
   return (
-    <Card label={[activity.title, ...details, ...chips.map(({ label }) => label)].join(', ')} onPress={onPress}>
+    <Card
+      label={[activity.title, ...details, ...chips.map(({ label }) => label)].join(', ')}
+      onPress={onPress}
+    >
       <ItemSummary
         image={<Picture picture={activity.picture} />}
         title={activity.title}

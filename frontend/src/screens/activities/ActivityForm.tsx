@@ -17,7 +17,12 @@ import { showSavedToast } from '../dayTools/showSavedToast';
 function toFormValues(activity: Activity, timeZone: string) {
   const { id, serviceId, version, title, picture, date } = activity;
   return {
-    id, serviceId, version, title, picture, date,
+    id,
+    serviceId,
+    version,
+    title,
+    picture,
+    date,
     startTime: clockTimeIn(activity.startsAt, timeZone),
     endTime: clockTimeIn(activity.endsAt, timeZone),
     place: activity.place ?? '',
@@ -28,7 +33,16 @@ function toFormValues(activity: Activity, timeZone: string) {
 }
 
 const NEW_ACTIVITY_VALUES = {
-  version: 0, title: '', picture: 'activity', startTime: '', endTime: '', place: '', description: '', capacity: '', deadlineDate: '', deadlineTime: '',
+  version: 0,
+  title: '',
+  picture: 'activity',
+  startTime: '',
+  endTime: '',
+  place: '',
+  description: '',
+  capacity: '',
+  deadlineDate: '',
+  deadlineTime: '',
 };
 
 interface Props {
@@ -54,7 +68,13 @@ function ActivityForm({ title, endpoint, defaults }: Props) {
       <TimeSpanFields form={form} />
       <TextField form={form} name="place" label={t('activities.place')} />
       <TextField form={form} name="description" label={t('dayTools.description')} multiline />
-      <TextField form={form} name="capacity" inputMode="numeric" label={t('activities.capacity')} hint={t('activities.capacityHint')} />
+      <TextField
+        form={form}
+        name="capacity"
+        inputMode="numeric"
+        label={t('activities.capacity')}
+        hint={t('activities.capacityHint')}
+      />
       <DeadlineFields form={form} />
     </FormScreen>
   );
@@ -74,7 +94,13 @@ export function EditActivityScreen({ route }: RouteProps<'EditActivity'>) {
   const title = t('activities.edit');
   return (
     <EditLoader title={title} query={query}>
-      {(activity) => <ActivityForm title={title} endpoint={api.activities.update} defaults={toFormValues(activity, timeZone)} />}
+      {(activity) => (
+        <ActivityForm
+          title={title}
+          endpoint={api.activities.update}
+          defaults={toFormValues(activity, timeZone)}
+        />
+      )}
     </EditLoader>
   );
 }

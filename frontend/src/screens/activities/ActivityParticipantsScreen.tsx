@@ -5,5 +5,11 @@ import { ParticipantList } from '../dayTools/ParticipantList';
 
 export function ActivityParticipantsScreen({ route }: RouteProps<'ActivityParticipants'>) {
   const { t } = useTranslation();
-  return <ParticipantList {...route.params} endpoints={api.activities} awayText={t('activities.participantAway')} />;
+  return (
+    <ParticipantList
+      {...route.params}
+      endpoints={api.activities}
+      awayText={t('activities.participantAway')}
+    />
+  );
 }

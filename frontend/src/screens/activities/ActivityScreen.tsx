@@ -68,7 +68,11 @@ function ActivityDetails({ activity }: { activity: Activity }) {
         <Text role="heading" aria-level={2} variant="title" center style={styles.fullWidth}>
           {title}
         </Text>
-        {description !== null && <Text center style={styles.fullWidth}>{description}</Text>}
+        {description !== null && (
+          <Text center style={styles.fullWidth}>
+            {description}
+          </Text>
+        )}
       </Card>
       <RowGroup>
         <ListRow icon="clock-outline" tone="lilac" title={dayText} subtitle={timeText} />
@@ -94,7 +98,12 @@ export function ActivityScreen({ route }: RouteProps<'Activity'>) {
   const { t } = useTranslation();
   const query = useActivityQuery(route.params.id);
   return (
-    <QueryScreen title={t('activities.one')} query={query} skeleton="cards" actions={query.data && <ActivityMenu activity={query.data} />}>
+    <QueryScreen
+      title={t('activities.one')}
+      query={query}
+      skeleton="cards"
+      actions={query.data && <ActivityMenu activity={query.data} />}
+    >
       {(activity) => <ActivityDetails activity={activity} />}
     </QueryScreen>
   );

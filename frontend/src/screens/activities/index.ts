@@ -5,6 +5,10 @@ import { ActivityParticipantsScreen } from './ActivityParticipantsScreen';
 import { ActivityScreen } from './ActivityScreen';
 
 export const activities: ToolScreens = {
-  pages: { Activities: ActivitiesScreen, Activity: ActivityScreen, ActivityParticipants: ActivityParticipantsScreen },
+  pages: {
+    Activities: ActivitiesScreen,
+    Activity: ActivityScreen,
+    ActivityParticipants: ActivityParticipantsScreen,
+  },
   forms: { NewActivity: NewActivityScreen, EditActivity: EditActivityScreen },
 };

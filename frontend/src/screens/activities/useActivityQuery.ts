@@ -7,7 +7,9 @@ import { buildQueryKey } from '../../services/api/queryKeys';
 type ListData = InfiniteData<ReplyOf<typeof api.activities.list>>;
 
 function findInCachedLists(queryClient: QueryClient, id: string) {
-  for (const { state } of queryClient.getQueryCache().findAll({ queryKey: buildQueryKey(api.activities.list) })) {
+  for (const { state } of queryClient
+    .getQueryCache()
+    .findAll({ queryKey: buildQueryKey(api.activities.list) })) {
     const activities = (state.data as ListData | undefined)?.pages.flatMap((page) => page.items);
     const data = activities?.find((activity) => activity.id === id);
     if (data) return { data, updatedAt: state.dataUpdatedAt };

@@ -13,6 +13,9 @@ export function useActivityText(activity: Activity) {
   return {
     dayText: date === today ? t('common.today') : capitalised(dateText(date, 'long', i18n.language)),
     timeText: formatTimeRange(activity, timeZone),
-    spotsText: capacity === null ? t('activities.unlimited') : t('activities.freeSpots', { freeSpots, count: capacity }),
+    spotsText:
+      capacity === null
+        ? t('activities.unlimited')
+        : t('activities.freeSpots', { freeSpots, count: capacity }),
   };
 }

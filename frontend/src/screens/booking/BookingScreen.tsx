@@ -20,17 +20,30 @@ export function BookingScreen({ route }: RouteProps<'Booking'>) {
       subtitle={serviceName}
       header={
         <RowGroup>
-          <ListRow icon="calendar-check-outline" tone="lilac" title={t('booking.myBookings')} onPress={() => navigation.navigate('MyBookings', { serviceId })} />
+          <ListRow
+            icon="calendar-check-outline"
+            tone="lilac"
+            title={t('booking.myBookings')}
+            onPress={() => navigation.navigate('MyBookings', { serviceId })}
+          />
         </RowGroup>
       }
       query={query}
       skeleton="cards"
       items={query.data}
       renderItem={(resource) => (
-        <ResourceCard resource={resource} onPress={() => navigation.navigate('Slots', { resourceId: resource.id, serviceId })} />
+        <ResourceCard
+          resource={resource}
+          onPress={() => navigation.navigate('Slots', { resourceId: resource.id, serviceId })}
+        />
       )}
       empty={{ icon: 'washing-machine', title: t('booking.empty'), hint: t('booking.emptyHint') }}
-      create={role === 'staff' && { label: t('booking.addResource'), onPress: () => navigation.navigate('NewResource', { serviceId }) }}
+      create={
+        role === 'staff' && {
+          label: t('booking.addResource'),
+          onPress: () => navigation.navigate('NewResource', { serviceId }),
+        }
+      }
     />
   );
 }

@@ -23,7 +23,10 @@ function BookingCard({ booking, hasStarted }: { booking: OwnBooking; hasStarted:
   const { name, picture } = booking.resource;
   const { timeZone } = useMembership(booking.serviceId);
   const { cancelBooking, isCancelling } = useCancelBooking(name, timeZone);
-  const details = [capitalised(dateText(booking.date, 'long', i18n.language)), formatTimeRange(booking, timeZone)];
+  const details = [
+    capitalised(dateText(booking.date, 'long', i18n.language)),
+    formatTimeRange(booking, timeZone),
+  ];
   return (
     <Card style={styles.card}>
       <ItemSummary image={<Picture picture={picture} />} title={name} details={details}>
@@ -57,8 +60,14 @@ export function MyBookingsScreen({ route }: RouteProps<'MyBookings'>) {
       query={query}
       skeleton="cards"
       items={query.data?.filter(({ endsAt }) => Date.parse(endsAt) > now)}
-      renderItem={(booking) => <BookingCard booking={booking} hasStarted={Date.parse(booking.startsAt) <= now} />}
-      empty={{ icon: 'calendar-blank-outline', title: t('booking.noBookings'), hint: t('booking.noBookingsHint') }}
+      renderItem={(booking) => (
+        <BookingCard booking={booking} hasStarted={Date.parse(booking.startsAt) <= now} />
+      )}
+      empty={{
+        icon: 'calendar-blank-outline',
+        title: t('booking.noBookings'),
+        hint: t('booking.noBookingsHint'),
+      }}
     />
   );
 }

@@ -14,11 +14,21 @@ import { createId } from '../../utils/createId';
 import { measureTimeSpan } from '../../utils/timeSpan';
 
 function toFormValues(resource: Resource) {
-  return { ...resource, slotMinutes: String(resource.slotMinutes), maxPerUserPerWeek: String(resource.maxPerUserPerWeek) };
+  return {
+    ...resource,
+    slotMinutes: String(resource.slotMinutes),
+    maxPerUserPerWeek: String(resource.maxPerUserPerWeek),
+  };
 }
 
 const NEW_RESOURCE_VALUES = {
-  version: 0, name: '', picture: 'booking', openFrom: '08:00', openTo: '20:00', slotMinutes: '60', maxPerUserPerWeek: '2',
+  version: 0,
+  name: '',
+  picture: 'booking',
+  openFrom: '08:00',
+  openTo: '20:00',
+  slotMinutes: '60',
+  maxPerUserPerWeek: '2',
 };
 
 interface Props {
@@ -38,9 +48,20 @@ function ResourceForm({ title, endpoint, defaults }: Props) {
       <PictureField form={form} name="picture" titleName="name" defaultPicture="booking" />
       <FieldRow>
         <TimeField form={form} name="openFrom" label={t('booking.opens')} />
-        <TimeField form={form} name="openTo" label={t('booking.closes')} hint={closesNextDay ? t('booking.closesNextDay') : undefined} />
+        <TimeField
+          form={form}
+          name="openTo"
+          label={t('booking.closes')}
+          hint={closesNextDay ? t('booking.closesNextDay') : undefined}
+        />
       </FieldRow>
-      <TextField form={form} name="slotMinutes" inputMode="numeric" label={t('booking.slotMinutes')} hint={t('booking.slotMinutesHint')} />
+      <TextField
+        form={form}
+        name="slotMinutes"
+        inputMode="numeric"
+        label={t('booking.slotMinutes')}
+        hint={t('booking.slotMinutesHint')}
+      />
       <TextField form={form} name="maxPerUserPerWeek" inputMode="numeric" label={t('booking.maxPerWeek')} />
     </FormScreen>
   );
@@ -50,7 +71,9 @@ export function NewResourceScreen({ route }: RouteProps<'NewResource'>) {
   const { t } = useTranslation();
   const [id] = useState(createId);
   const defaults = { ...NEW_RESOURCE_VALUES, ...route.params, id };
-  return <ResourceForm title={t('booking.newResource')} endpoint={api.resources.create} defaults={defaults} />;
+  return (
+    <ResourceForm title={t('booking.newResource')} endpoint={api.resources.create} defaults={defaults} />
+  );
 }
 
 export function EditResourceScreen({ route }: RouteProps<'EditResource'>) {
@@ -59,7 +82,9 @@ export function EditResourceScreen({ route }: RouteProps<'EditResource'>) {
   const title = t('booking.editResource');
   return (
     <EditLoader title={title} query={query}>
-      {(resource) => <ResourceForm title={title} endpoint={api.resources.update} defaults={toFormValues(resource)} />}
+      {(resource) => (
+        <ResourceForm title={title} endpoint={api.resources.update} defaults={toFormValues(resource)} />
+      )}
     </EditLoader>
   );
 }

@@ -45,7 +45,8 @@ export function SlotButton({ slot, resource }: { slot: Slot; resource: Resource 
 
   async function bookSlot(): Promise<void> {
     const booking = await createBooking({ id: createId(), resourceId: resource.id, startsAt: slot.startsAt });
-    if (booking) showToast({ tone: 'success', text: t('booking.booked', { name: resource.name, time: timeText }) });
+    if (booking)
+      showToast({ tone: 'success', text: t('booking.booked', { name: resource.name, time: timeText }) });
   }
 
   return (

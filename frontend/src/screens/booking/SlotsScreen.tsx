@@ -67,7 +67,9 @@ export function SlotsScreen({ route }: RouteProps<'Slots'>) {
       query={slotsQuery}
       skeleton="tiles"
       columns={columnCount}
-      items={slotsQuery.data?.items.filter((slot) => isSlotListed(slot, now)).map((slot) => ({ ...slot, id: slot.startsAt }))}
+      items={slotsQuery.data?.items
+        .filter((slot) => isSlotListed(slot, now))
+        .map((slot) => ({ ...slot, id: slot.startsAt }))}
       renderItem={(slot) => <SlotButton slot={slot} resource={resource} />}
       empty={{ icon: 'clock-outline', title: t('booking.noSlots'), hint: t('booking.noSlotsHint') }}
     />

@@ -27,7 +27,8 @@ export function useCancelBooking(resourceName: string, timeZone: string) {
       choices: [{ value: true, label: t('booking.cancel'), danger: true }],
       dismissLabel: t('booking.keep'),
     });
-    if (isConfirmed && (await mutate({ id: booking.id }))) showToast({ tone: 'success', text: t('booking.cancelled') });
+    if (isConfirmed && (await mutate({ id: booking.id })))
+      showToast({ tone: 'success', text: t('booking.cancelled') });
   }
 
   return { cancelBooking, isCancelling: isPending };

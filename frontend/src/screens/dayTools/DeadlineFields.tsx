@@ -10,7 +10,10 @@ type DeadlineValues = ReturnType<typeof getDeadlineValues>;
 export function getDeadlineValues(deadline: string | null, date: string, timeZone: string) {
   if (deadline === null) return { deadlineDate: '', deadlineTime: '' };
   const deadlineDate = dateIn(deadline, timeZone);
-  return { deadlineDate: deadlineDate === date ? '' : deadlineDate, deadlineTime: clockTimeIn(deadline, timeZone) };
+  return {
+    deadlineDate: deadlineDate === date ? '' : deadlineDate,
+    deadlineTime: clockTimeIn(deadline, timeZone),
+  };
 }
 
 export function DeadlineFields<Values extends DeadlineValues>({ form }: { form: ApiForm<Values> }) {
@@ -19,8 +22,18 @@ export function DeadlineFields<Values extends DeadlineValues>({ form }: { form: 
   const { t } = useTranslation();
   return (
     <>
-      <TimeField form={form} name={'deadlineTime' as Name} label={t('signup.deadlineTime')} hint={t('signup.deadlineTimeHint')} />
-      <DateField form={form} name={'deadlineDate' as Name} label={t('signup.deadlineDate')} hint={t('signup.deadlineDateHint')} />
+      <TimeField
+        form={form}
+        name={'deadlineTime' as Name}
+        label={t('signup.deadlineTime')}
+        hint={t('signup.deadlineTimeHint')}
+      />
+      <DateField
+        form={form}
+        name={'deadlineDate' as Name}
+        label={t('signup.deadlineDate')}
+        hint={t('signup.deadlineDateHint')}
+      />
     </>
   );
 }

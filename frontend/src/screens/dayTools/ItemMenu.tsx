@@ -52,7 +52,13 @@ export function ItemMenu({ id, title, deleteEndpoint, deleteMessage, onEdit, onD
         onClose={() => setIsOpen(false)}
         actions={[
           { ...availability, label: t('common.edit'), icon: 'pencil-outline', onPress: onEdit },
-          { ...availability, label: t('common.delete'), icon: 'trash-can-outline', danger: true, onPress: deleteItem },
+          {
+            ...availability,
+            label: t('common.delete'),
+            icon: 'trash-can-outline',
+            danger: true,
+            onPress: deleteItem,
+          },
         ]}
       />
     </>

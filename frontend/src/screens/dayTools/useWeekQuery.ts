@@ -18,7 +18,9 @@ export function useWeekQuery<E extends WeekEndpoint>(
 ) {
   const currentWeek = usePagedQuery(endpoint, { serviceId } as InputOf<E>);
   const currentRange: { from: string; to: string } | undefined = currentWeek.pages?.[0];
-  const isInCurrentWeek = currentRange ? currentRange.from <= date && date <= currentRange.to : firstDate === today;
+  const isInCurrentWeek = currentRange
+    ? currentRange.from <= date && date <= currentRange.to
+    : firstDate === today;
   const otherWeek = usePagedQuery(endpoint, { serviceId, from: firstDate } as InputOf<E>, {
     enabled: !isInCurrentWeek,
   });

@@ -16,7 +16,13 @@ import { showSavedToast } from '../dayTools/showSavedToast';
 function toFormValues(meal: Meal, timeZone: string) {
   const { id, serviceId, version, name, picture, allergens, date, servedAt, signupDeadline } = meal;
   return {
-    id, serviceId, version, name, picture, allergens, date,
+    id,
+    serviceId,
+    version,
+    name,
+    picture,
+    allergens,
+    date,
     description: meal.description ?? '',
     servingTime: clockTimeIn(servedAt, timeZone),
     ...getDeadlineValues(signupDeadline === servedAt ? null : signupDeadline, date, timeZone),
@@ -24,7 +30,14 @@ function toFormValues(meal: Meal, timeZone: string) {
 }
 
 const NEW_MEAL_VALUES = {
-  version: 0, name: '', picture: 'meal', allergens: [], description: '', servingTime: '', deadlineDate: '', deadlineTime: '',
+  version: 0,
+  name: '',
+  picture: 'meal',
+  allergens: [],
+  description: '',
+  servingTime: '',
+  deadlineDate: '',
+  deadlineTime: '',
 };
 
 interface Props {
@@ -73,7 +86,9 @@ export function EditMealScreen({ route }: RouteProps<'EditMeal'>) {
   const title = t('meals.edit');
   return (
     <EditLoader title={title} query={query}>
-      {(meal) => <MealForm title={title} endpoint={api.meals.update} defaults={toFormValues(meal, timeZone)} />}
+      {(meal) => (
+        <MealForm title={title} endpoint={api.meals.update} defaults={toFormValues(meal, timeZone)} />
+      )}
     </EditLoader>
   );
 }

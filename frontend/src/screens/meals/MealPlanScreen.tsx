@@ -26,7 +26,12 @@ export function MealPlanScreen({ route }: RouteProps<'MealPlan'>) {
       items={query.data?.filter((meal) => meal.date === date)}
       renderItem={(meal) => <MealCard meal={meal} />}
       empty={{ icon: 'silverware-fork-knife', title: t('meals.empty'), hint: t('meals.emptyHint') }}
-      create={role === 'staff' && { label: t('meals.add'), onPress: () => navigation.navigate('NewMeal', { serviceId, date }) }}
+      create={
+        role === 'staff' && {
+          label: t('meals.add'),
+          onPress: () => navigation.navigate('NewMeal', { serviceId, date }),
+        }
+      }
     />
   );
 }

@@ -37,8 +37,17 @@ export function RosterScreen({ route }: RouteProps<'Roster'>) {
           <ShiftCard shift={shift} selectedDate={date} />
         </View>
       )}
-      empty={{ icon: 'account-clock-outline', title: t(date === today ? 'roster.emptyToday' : 'roster.empty'), hint: t('roster.emptyHint') }}
-      create={isStaff && { label: t('roster.add'), onPress: () => navigation.navigate('NewShift', { serviceId, date }) }}
+      empty={{
+        icon: 'account-clock-outline',
+        title: t(date === today ? 'roster.emptyToday' : 'roster.empty'),
+        hint: t('roster.emptyHint'),
+      }}
+      create={
+        isStaff && {
+          label: t('roster.add'),
+          onPress: () => navigation.navigate('NewShift', { serviceId, date }),
+        }
+      }
     />
   );
 }

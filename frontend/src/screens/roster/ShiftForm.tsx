@@ -42,10 +42,21 @@ function ShiftForm({ title, endpoint, defaults }: Props) {
   ];
   return (
     <FormScreen title={title} form={form}>
-      <PersonField form={form} name="staffUserId" label={t('roster.staffMember')} serviceId={serviceId} roles={['staff']} />
+      <PersonField
+        form={form}
+        name="staffUserId"
+        label={t('roster.staffMember')}
+        serviceId={serviceId}
+        roles={['staff']}
+      />
       <TimeSpanFields form={form} />
       {departments.length > 0 && (
-        <ChoiceField form={form} name="departmentId" label={t('roster.department')} options={departmentOptions} />
+        <ChoiceField
+          form={form}
+          name="departmentId"
+          label={t('roster.department')}
+          options={departmentOptions}
+        />
       )}
     </FormScreen>
   );
@@ -65,7 +76,9 @@ export function EditShiftScreen({ route }: RouteProps<'EditShift'>) {
   const title = t('roster.edit');
   return (
     <EditLoader title={title} query={query}>
-      {(shift) => <ShiftForm title={title} endpoint={api.shifts.update} defaults={toFormValues(shift, timeZone)} />}
+      {(shift) => (
+        <ShiftForm title={title} endpoint={api.shifts.update} defaults={toFormValues(shift, timeZone)} />
+      )}
     </EditLoader>
   );
 }

@@ -21,7 +21,10 @@ function getSection({ startsAt, endsAt }: RosterShift, now: number): RosterSecti
 }
 
 /** The shifts that overlap `date`. Today's are grouped into sections. */
-export function buildRosterRows(shifts: RosterShift[], { date, today, now, includeEnded }: Options): RosterRow[] {
+export function buildRosterRows(
+  shifts: RosterShift[],
+  { date, today, now, includeEnded }: Options,
+): RosterRow[] {
   const shiftsOnDate = shifts.filter((shift) => shift.date <= date && date <= shift.lastDate);
   if (date !== today) return shiftsOnDate;
   const sections: RosterSection[] = includeEnded ? ['now', 'later', 'ended'] : ['now', 'later'];
