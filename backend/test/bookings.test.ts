@@ -68,6 +68,15 @@ describe('booking a slot', () => {
     ]);
   });
 
+  test('the SQL function for booked times returns nothing to a relative', async () => {
+    const { service, citizen, resource } = await createHomeWithResource();
+    await bookSlot(citizen, resource, '10:00');
+    const relative = await service.add('relative', { citizens: [citizen] });
+    const sql = 'SELECT * FROM app.list_booked_times($id, tstzrange(NULL, NULL))';
+    expect(await server.queryAs(citizen, sql, { id: resource.id })).toHaveLength(1);
+    expect(await server.queryAs(relative, sql, { id: resource.id })).toEqual([]);
+  });
+
   test("staff see the slot's holder", async () => {
     const { staff, citizen, resource, listTakenSlots } = await createHomeWithResource();
     const { id } = await bookSlot(citizen, resource, '10:00');

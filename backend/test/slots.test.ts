@@ -39,6 +39,13 @@ test('two slots start at 02:00 when daylight saving time ends', async () => {
   expect(startTimes).toEqual(['01:00', '02:00', '02:00', '03:00']);
 });
 
+test('opening hours that pass midnight list each slot on the date it starts', async () => {
+  const date = '2027-02-11';
+  const slots = await listSlots({ date, openFrom: '22:00', openTo: '02:00' });
+  const expectedStarts = ['00:00', '01:00', '22:00', '23:00'].map((time) => toInstant(time, date));
+  expect(slots.map(({ startsAt }) => startsAt)).toEqual(expectedStarts);
+});
+
 test('a partial slot before closing is dropped', async () => {
   const slots = await listSlots({
     timeZone: 'Atlantic/Faroe',

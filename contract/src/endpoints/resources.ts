@@ -88,7 +88,7 @@ export const resourcesApi = {
     ...readAccess,
     method: 'GET',
     path: '/resources/:id/slots',
-    summary: 'The slots of the opening hours that begin on a date',
+    summary: 'The slots that start on a date',
     input: z.object({ id, date: field.date }),
     reply: field.listOf(slot),
   },

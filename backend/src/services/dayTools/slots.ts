@@ -4,8 +4,6 @@ import type { Resource } from '../../models';
 import { invalid } from '../../refusal';
 import { requirePlannable, spanOf } from '../localTime';
 
-type SlotRules = Pick<Resource, 'openFrom' | 'openTo' | 'slotMinutes'>;
-
 interface TimeRange {
   startsAt: Date;
   endsAt: Date;
@@ -18,8 +16,12 @@ interface BookedTime extends TimeRange {
   displayName: string | null;
 }
 
-function getOpeningHours({ openFrom, openTo }: SlotRules, date: string, timeZone: string): TimeRange {
-  return spanOf({ date, startTime: openFrom, endTime: openTo }, timeZone);
+/** The opening hours that overlap `date`. Those that pass midnight also extend into it from the day before. */
+function listOpeningHours({ openFrom, openTo }: Resource, date: string, timeZone: string): TimeRange[] {
+  const openingDates = openTo <= openFrom ? [addDays(date, -1), date] : [date];
+  return openingDates.map((openingDate) =>
+    spanOf({ date: openingDate, startTime: openFrom, endTime: openTo }, timeZone),
+  );
 }
 
 /** Steps through `openingHours` in elapsed minutes, and drops a partial slot at the end. */
@@ -34,15 +36,12 @@ function generateSlots(openingHours: TimeRange, slotMinutes: number): TimeRange[
 }
 
 /** Returns the future slot that starts at `startsAt`, or refuses with the reason why there is none. */
-export function requireSlot(resource: SlotRules, startsAt: Date, timeZone: string): TimeRange {
+export function requireSlot(resource: Resource, startsAt: Date, timeZone: string): TimeRange {
   if (startsAt <= now()) throw invalid({ startsAt: 'slotInPast' });
   const date = dateIn(startsAt, timeZone);
   requirePlannable({ startsAt: date }, timeZone);
 
-  // Opening hours that pass midnight begin on the previous date.
-  const openingHours = [date, addDays(date, -1)].map((openingDate) =>
-    getOpeningHours(resource, openingDate, timeZone),
-  );
+  const openingHours = listOpeningHours(resource, date, timeZone);
   const slot = openingHours
     .flatMap((hours) => generateSlots(hours, resource.slotMinutes))
     .find((candidate) => candidate.startsAt.getTime() === startsAt.getTime());
@@ -64,10 +63,20 @@ function findBookedTimes(resourceId: string, { startsAt, endsAt }: TimeRange): P
   );
 }
 
+/** The slots that start on `date`, each with the booking that overlaps it. */
 export async function listSlots(resource: Resource, date: string, timeZone: string) {
-  const openingHours = getOpeningHours(resource, date, timeZone);
-  const bookedTimes = await findBookedTimes(resource.id, openingHours);
-  return generateSlots(openingHours, resource.slotMinutes).map((slot) => {
+  const slots = listOpeningHours(resource, date, timeZone)
+    .flatMap((hours) => generateSlots(hours, resource.slotMinutes))
+    .filter(({ startsAt }) => dateIn(startsAt, timeZone) === date);
+  const firstSlot = slots.at(0);
+  const lastSlot = slots.at(-1);
+  if (!firstSlot || !lastSlot) return [];
+
+  const bookedTimes = await findBookedTimes(resource.id, {
+    startsAt: firstSlot.startsAt,
+    endsAt: lastSlot.endsAt,
+  });
+  return slots.map((slot) => {
     const bookedTime = bookedTimes.find(
       ({ startsAt, endsAt }) => startsAt < slot.endsAt && slot.startsAt < endsAt,
     );

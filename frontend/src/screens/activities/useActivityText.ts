@@ -10,12 +10,16 @@ export function useActivityText(activity: Activity) {
   const { serviceId, date, capacity, freeSpots } = activity;
   const { timeZone } = useMembership(serviceId);
   const today = useToday(timeZone);
+
+  function getSpotsText(): string {
+    if (capacity === null) return t('activities.unlimited');
+    if (freeSpots === 0) return t('activities.full', { count: capacity });
+    return t('activities.freeSpots', { freeSpots, count: capacity });
+  }
+
   return {
     dayText: date === today ? t('common.today') : capitalised(dateText(date, 'long', i18n.language)),
     timeText: formatTimeRange(activity, timeZone),
-    spotsText:
-      capacity === null
-        ? t('activities.unlimited')
-        : t('activities.freeSpots', { freeSpots, count: capacity }),
+    spotsText: getSpotsText(),
   };
 }

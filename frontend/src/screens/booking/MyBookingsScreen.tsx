@@ -34,8 +34,7 @@ function BookingCard({ booking, hasStarted }: { booking: OwnBooking; hasStarted:
       </ItemSummary>
       {!hasStarted && (
         <Button
-          kind="tonal"
-          tone="neutral"
+          kind="outline"
           icon="close"
           label={t('booking.cancel')}
           accessibilityLabel={[t('booking.cancel'), name, ...details].join(', ')}

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { WeekStrip } from '../../components/WeekStrip';
 import { useMe } from '../../contexts/me';
+import { space } from '../../theme/metrics';
 import { capitalised, dateText } from '../../utils/dateText';
 import type { DateSelection } from './useDateSelection';
 
@@ -13,7 +14,7 @@ export function DateTabs({ today, date, firstDate, selectDate }: DateSelection) 
   const { t, i18n } = useTranslation();
   const { weekdayColours } = useMe().preferences;
   return (
-    <View>
+    <View style={styles.tabs}>
       <View style={styles.headingRow}>
         <Text role="heading" aria-level={2} variant="subheading" style={styles.heading}>
           {capitalised(dateText(date, 'long', i18n.language))}
@@ -43,6 +44,7 @@ export function DateTabs({ today, date, firstDate, selectDate }: DateSelection) 
 }
 
 const styles = StyleSheet.create({
+  tabs: { gap: space.xs },
   headingRow: { flexDirection: 'row', alignItems: 'center' },
   heading: { flex: 1 },
 });
