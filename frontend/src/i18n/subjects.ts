@@ -7,6 +7,7 @@ export * as booking from './texts/booking';
 export * as calls from './texts/calls';
 export * as common from './texts/common';
 export * as controls from './texts/controls';
+export * as dayTools from './texts/dayTools';
 export * as errors from './texts/errors';
 export * as files from './texts/files';
 export * as gallery from './texts/gallery';
