@@ -8,6 +8,8 @@ import { openWorld } from '../support/world';
 import { seedCitizenPlans } from './citizenPlans';
 import { seedGroups } from './groups';
 import { seedNews } from './news';
+import { seedArchive } from './media/archive';
+import { seedGallery } from './media/gallery';
 import { SAMPLE_PASSWORD, SAMPLE_ZONE, seedPeople, signInAllPeople } from './people';
 import type { SeedContext } from './seedContext';
 import { seedStaffNotes } from './staffNotes';
@@ -19,6 +21,8 @@ const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [
   seedStaffNotes,
   seedGroups,
   seedNews,
+  seedGallery,
+  seedArchive,
 ];
 
 /** Adds the missing sample data around today, through a temporary server with a settable clock. */

@@ -1,10 +1,4 @@
-import {
-  getDefaultArchiveVisibility,
-  LIMITS,
-  type api,
-  type ArchiveVisibility,
-  type Role,
-} from '@dagsro/contract';
+import { LIMITS, type api, type ArchiveVisibility, type Role } from '@dagsro/contract';
 import { literal, type FindAttributeOptions } from 'sequelize';
 import { createOnce, nextVersion, pageBySequence } from '../database/rows';
 import { ArchiveFile, RelativeLink, StoredFile } from '../models';
@@ -59,7 +53,7 @@ export const archive: Controller<typeof api.archive> = {
   },
 
   async create(input, access) {
-    const { id, serviceId, ownerUserId, path, visibility = getDefaultArchiveVisibility(ownerUserId) } = input;
+    const { id, serviceId, ownerUserId, path, visibility = ownerUserId ? 'private' : 'members' } = input;
     const uploaderId = access.caller.userId;
     if (ownerUserId !== uploaderId) {
       if (access.to(serviceId).role !== 'staff') throw new Refusal('FORBIDDEN');

@@ -19,10 +19,6 @@ import {
 const visibility = z.enum(['private', ...SERVICE_VISIBILITIES]);
 export type ArchiveVisibility = z.infer<typeof visibility>;
 
-export function getDefaultArchiveVisibility(ownerUserId: string | null): ArchiveVisibility {
-  return ownerUserId ? 'private' : 'members';
-}
-
 const archiveFile = z.object({
   id,
   serviceId: id,
@@ -72,6 +68,7 @@ export const archiveApi = {
       ownerUserId: id.nullable(),
       /** Defaults to the uploaded file's name. */
       title: orNull(title),
+      /** Defaults to `private`, or to `members` without an owner. */
       visibility: visibility.optional(),
     }),
     reply: archiveFile,

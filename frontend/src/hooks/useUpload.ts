@@ -36,7 +36,8 @@ export function useUpload(options: Options) {
   });
   useEffect(() => () => abortControllers.forEach((controller) => controller.abort()), [abortControllers]);
 
-  function startUpload(file: PickedFile): void {
+  /** Queues `file` and returns its upload id. */
+  function startUpload(file: PickedFile): string {
     const id = createId();
     const updateUpload = (changes: Partial<Upload>) =>
       setUploads((current) =>
@@ -76,6 +77,7 @@ export function useUpload(options: Options) {
       { id, file, percent: 0, retry: enqueueAttempt, cancel: cancelUpload },
     ]);
     enqueueAttempt();
+    return id;
   }
 
   return { uploads, startUpload };

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { FieldFrame, type FieldProps } from '../inputs/FieldFrame';
 import { RemoteImage } from '../RemoteImage';
 import { UploadStatus } from '../UploadStatus';
 import { PhotoSourceButtons } from './PhotoSourceButtons';
+import { useBlockSubmit } from './useBlockSubmit';
 import { useField, type FieldBinding } from './useField';
 
 /** Binds an optional photo's path. The form cannot be submitted while the upload is unfinished. */
@@ -21,8 +21,7 @@ export function PhotoField<Values extends FieldValues>({
   const { value: path, onChange, error } = useField<Values, string | null>({ form, name }).input;
   const { uploads, startUpload } = useUpload({ kinds: ['image'], onUploaded: (file) => onChange(file.path) });
   const isUploading = uploads.length > 0;
-  const { blockSubmit } = form;
-  useEffect(() => (isUploading ? blockSubmit() : undefined), [isUploading, blockSubmit]);
+  useBlockSubmit(form, isUploading);
 
   return (
     <FieldFrame {...frame} error={error}>

@@ -11,7 +11,7 @@ import { useField, type FieldBinding } from './useField';
 type LabelProps = Pick<FieldProps, 'label' | 'hint'>;
 type SheetProps = Omit<ComponentProps<typeof PeopleSheet>, 'title' | 'onClose'>;
 
-function PeoplePicker({ label, hint, error, ...sheet }: LabelProps & SheetProps & { error?: string }) {
+export function PeoplePicker({ label, hint, error, ...sheet }: LabelProps & SheetProps & { error?: string }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const selectedPeople =

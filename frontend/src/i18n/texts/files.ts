@@ -18,6 +18,9 @@ export const en = {
     playVideo: 'Play video',
     previous: 'Previous',
     next: 'Next',
+    title: 'Title',
+    visibility: 'Who can see it',
+    deleteMessage: 'It is deleted for everyone and cannot be restored.',
   },
 };
 
@@ -41,5 +44,8 @@ export const da: typeof en = {
     playVideo: 'Afspil video',
     previous: 'Forrige',
     next: 'Næste',
+    title: 'Titel',
+    visibility: 'Hvem kan se det',
+    deleteMessage: 'Filen slettes for alle og kan ikke gendannes.',
   },
 };

@@ -1,3 +1,6 @@
 export type ArchiveRoutes = {
   Archive: { serviceId: string };
+  NewArchiveFile: { serviceId: string; citizenId?: string };
+  EditArchiveFile: { fileId: string };
+  ArchiveViewer: { fileId: string };
 };

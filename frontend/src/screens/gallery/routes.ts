@@ -1,8 +1,9 @@
 export type GalleryRoutes = {
   Gallery: { serviceId: string };
   Album: { serviceId: string; albumId: string };
-  AlbumForm: { serviceId: string; albumId?: string };
-  AlbumItemForm: { itemId: string };
+  NewAlbum: { serviceId: string };
+  EditAlbum: { albumId: string };
+  EditAlbumItem: { itemId: string };
   AlbumViewer: { serviceId: string; albumId: string; itemId: string };
   ImageViewer: { path: string; title?: string };
 };

@@ -1,0 +1,77 @@
+import type { Endpoint, field } from '@dagsro/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../hooks/useApiMutation';
+import { useOffline } from '../hooks/useOffline';
+import type { Ink } from '../theme/colors';
+import { ActionSheet } from './ActionSheet';
+import { useConfirm } from './ConfirmProvider';
+import { IconButton } from './IconButton';
+import { showToast } from './Toasts';
+
+interface Props {
+  id: string;
+  title: string;
+  deleteEndpoint: Omit<Endpoint, 'input'> & { input: typeof field.byId };
+  /** Describes the side effects of the deletion in the confirmation dialog. */
+  deleteMessage: string;
+  onEdit: () => void;
+  onDeleted?: () => void;
+  color?: Ink;
+}
+
+/** A button that opens Edit and Delete for the row `id`. */
+export function EditDeleteMenu({
+  id,
+  title,
+  deleteEndpoint,
+  deleteMessage,
+  onEdit,
+  onDeleted,
+  color,
+}: Props) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const isOffline = useOffline();
+  const deletion = useApiMutation(deleteEndpoint);
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function deleteRow(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('controls.deleteTitle', { title }),
+      message: deleteMessage,
+      choices: [{ value: true, label: t('common.delete'), danger: true }],
+    });
+    if (!isConfirmed || !(await deletion.mutate({ id }))) return;
+    showToast({ tone: 'success', text: t('controls.deleted', { title }) });
+    onDeleted?.();
+  }
+
+  const availability = { disabled: isOffline, hint: isOffline ? t('offline.noChanges') : undefined };
+  return (
+    <>
+      <IconButton
+        icon="dots-vertical"
+        color={color}
+        label={t('controls.actionsFor', { title })}
+        disabled={deletion.isPending}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        visible={isOpen}
+        title={title}
+        onClose={() => setIsOpen(false)}
+        actions={[
+          { ...availability, label: t('common.edit'), icon: 'pencil-outline', onPress: onEdit },
+          {
+            ...availability,
+            label: t('common.delete'),
+            icon: 'trash-can-outline',
+            danger: true,
+            onPress: deleteRow,
+          },
+        ]}
+      />
+    </>
+  );
+}
