@@ -6,6 +6,7 @@ import { endSignIns } from '../../backend/src/services/signIns';
 import { movableClock } from '../support/movableClock';
 import { openWorld } from '../support/world';
 import { seedCitizenPlans } from './citizenPlans';
+import { seedDayTools } from './dayTools';
 import { seedGroups } from './groups';
 import { seedNews } from './news';
 import { seedArchive } from './media/archive';
@@ -16,6 +17,7 @@ import { seedStaffNotes } from './staffNotes';
 import { seedStaffTasks } from './staffTasks';
 
 const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [
+  seedDayTools,
   seedCitizenPlans,
   seedStaffTasks,
   seedStaffNotes,
