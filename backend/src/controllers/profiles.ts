@@ -1,23 +1,34 @@
-import { alphabetical, searchFor, type api, type Member } from '@dagsro/contract';
-import { pageByOffset } from '../database/rows';
-import { select } from '../database/work';
-import type { Controller } from '../routes/controller';
+import type { api } from '@dagsro/contract';
+import { Transaction } from 'sequelize';
+import { nextVersion } from '../database/rows';
+import { asSystem } from '../database/work';
+import { User } from '../models';
+import { found, invalid, Refusal } from '../refusal';
+import { ownTransactions, type Controller } from '../routes/controller';
+import { announceMemberChange } from '../services/memberships/announceMemberChange';
+import { canEditProfile, getMembership, getProfile } from '../services/memberships/getProfile';
+import { listMembers } from '../services/memberships/listMembers';
+import { findMembers } from '../services/people';
 
 export const profiles: Controller<typeof api.profiles> = {
-  async people({ serviceId, role = null, search, ...paging }, access) {
-    const members = await select<Member>(
-      `SELECT u.id, display_name AS "displayName", photo_path AS "photoPath", role, job_title AS "jobTitle",
-         ARRAY(SELECT department_id::text FROM member_departments d
-               WHERE (d.service_id, d.user_id) = (m.service_id, m.user_id)) AS "departmentIds"
-       FROM memberships m JOIN users u ON u.id = m.user_id
-       WHERE service_id = $serviceId AND role = coalesce($role, role)`,
-      { serviceId, role },
-    );
-    const matches = searchFor(search);
-    const compare = alphabetical(access.to(serviceId).language);
-    const sorted = members
-      .filter(({ displayName }) => matches(displayName))
-      .sort((a, b) => compare(a.displayName, b.displayName) || compare(a.id, b.id));
-    return pageByOffset(paging, ({ offset, limit }) => sorted.slice(offset, offset + limit));
+  people: ownTransactions((filter, access) => listMembers(filter, access.to(filter.serviceId).language)),
+
+  list: ownTransactions((filter, access) => listMembers(filter, access.to(filter.serviceId).language)),
+
+  get: async (key, access) => getProfile(await getMembership(key), access.to(key.serviceId)),
+
+  async update({ serviceId, userId, version, ...fields }, access) {
+    const viewer = access.to(serviceId);
+    if (!canEditProfile(await getMembership({ serviceId, userId }), viewer)) throw new Refusal('FORBIDDEN');
+
+    const user = found(await User.findByPk(userId, { lock: Transaction.LOCK.NO_KEY_UPDATE }));
+    // Staff identify a citizen's tasks and notes by the name.
+    if (viewer.role === 'citizen' && fields.displayName !== user.displayName) {
+      throw invalid({ displayName: 'staffOnly' });
+    }
+    await user.update({ ...fields, version: nextVersion(user, version) });
+
+    const memberships = await asSystem(() => findMembers({ userId }));
+    for (const membership of memberships) announceMemberChange(membership.serviceId);
   },
 };

@@ -35,8 +35,8 @@ async function startMembership(input: NewMembership, previous: Membership | null
 /** An active membership keeps its settings. It can only gain the admin flag. */
 async function extendMembership(input: NewMembership, membership: Membership): Promise<Membership> {
   if (membership.role !== input.role) throw new Refusal('OTHER_ROLE');
-  if (!input.isAdmin || membership.isAdmin) return membership;
-  return membership.update({ isAdmin: true, version: membership.version + 1 });
+  // The version also covers a new relative link, which an open edit form would otherwise overwrite.
+  return membership.update({ isAdmin: input.isAdmin || membership.isAdmin, version: membership.version + 1 });
 }
 
 /**

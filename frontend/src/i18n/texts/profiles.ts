@@ -1,3 +1,59 @@
-export const en = {};
+export const en = {
+  profiles: {
+    show: 'Show',
+    all: 'All',
+    roles: { citizen: 'Citizens', staff: 'Staff', relative: 'Relatives' },
+    emptyHint: 'Try another name, or choose All.',
+    profile: 'Profile',
+    about: 'About {{name}}',
+    noAbout: 'Nothing has been written yet.',
+    assignedStaff: 'Assigned staff',
+    assignedTo: 'Assigned to',
+    relativeOf: 'Relative of',
+    day: 'See the day',
+    supportNote: 'Support note',
+    away: 'Away',
+    dayPreferences: 'How the day is shown',
+    devices: 'Devices',
+    devicesHint: 'Signs in with a code',
+    edit: 'Edit profile',
+    photo: 'Photo',
+    photoHint: 'Use a clear photo of the face. It helps those who do not read',
+    name: 'Name',
+    audience: {
+      citizen: 'Staff, the other citizens and own relatives can read this',
+      staff: 'Citizens, relatives and staff can read this',
+      relative: 'Staff and the citizen you are related to can read this',
+    },
+  },
+};
 
-export const da: typeof en = {};
+export const da: typeof en = {
+  profiles: {
+    show: 'Vis',
+    all: 'Alle',
+    roles: { citizen: 'Borgere', staff: 'Personale', relative: 'Pårørende' },
+    emptyHint: 'Prøv et andet navn, eller vælg Alle.',
+    profile: 'Profil',
+    about: 'Om {{name}}',
+    noAbout: 'Der er ikke skrevet noget endnu.',
+    assignedStaff: 'Kontaktpersoner',
+    assignedTo: 'Kontaktperson for',
+    relativeOf: 'Pårørende til',
+    day: 'Se dagen',
+    supportNote: 'Støttenote',
+    away: 'Fravær',
+    dayPreferences: 'Sådan vises dagen',
+    devices: 'Enheder',
+    devicesHint: 'Logger ind med en kode',
+    edit: 'Rediger profil',
+    photo: 'Foto',
+    photoHint: 'Brug et tydeligt foto af ansigtet. Det hjælper dem, der ikke læser',
+    name: 'Navn',
+    audience: {
+      citizen: 'Personalet, de andre borgere og egne pårørende kan læse det',
+      staff: 'Borgere, pårørende og personale kan læse det',
+      relative: 'Personalet og den borger, du er pårørende til, kan læse det',
+    },
+  },
+};

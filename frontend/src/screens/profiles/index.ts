@@ -1,3 +1,9 @@
 import type { ToolScreens } from '../../navigation/routes';
+import { ProfileFormScreen } from './ProfileFormScreen';
+import { ProfileScreen } from './ProfileScreen';
+import { ProfilesScreen } from './ProfilesScreen';
 
-export const profiles: ToolScreens = {};
+export const profiles: ToolScreens = {
+  pages: { Profiles: ProfilesScreen, Profile: ProfileScreen },
+  forms: { ProfileForm: ProfileFormScreen },
+};

@@ -1,0 +1,39 @@
+import { api, type MemberDetails } from '@dagsro/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../../components/ConfirmProvider';
+import { ListRow } from '../../components/ListRow';
+import { showToast } from '../../components/Toasts';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useOffline } from '../../hooks/useOffline';
+import { useMembership } from '../../hooks/useServices';
+
+export function EndMembershipRow({ serviceId, member }: { serviceId: string; member: MemberDetails }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const offline = useOffline();
+  const removeMember = useApiMutation(api.members.remove);
+  const names = { name: member.displayName, service: useMembership(serviceId).serviceName };
+
+  async function confirmEndMembership(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('leaving.title', names),
+      message: [t('leaving.accessEnds', names), t(`leaving.consequences.${member.role}`), t('leaving.kept')].join('\n\n'),
+      choices: [{ value: true, label: t('leaving.confirm'), danger: true }],
+    });
+    if (!isConfirmed || !(await removeMember.mutate({ serviceId, userId: member.id }))) return;
+    showToast({ tone: 'success', text: t('leaving.done', names) });
+    navigation.goBack();
+  }
+
+  return (
+    <ListRow
+      danger
+      icon="account-remove-outline"
+      title={t('leaving.endMembership')}
+      disabled={offline || removeMember.isPending}
+      onPress={confirmEndMembership}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+
+export function DevicesRow({ serviceId, citizenId }: { serviceId: string; citizenId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon="tablet-cellphone"
+      tone="sky"
+      title={t('profiles.devices')}
+      subtitle={t('profiles.devicesHint')}
+      onPress={() => navigation.navigate('Devices', { serviceId, citizenId })}
+    />
+  );
+}
