@@ -2,9 +2,24 @@ import { addDays, api } from '@dagsro/contract';
 import { describe, expect, test } from 'vitest';
 import { Membership } from '../src/models';
 import { addMembership } from '../src/services/memberships/addMembership';
-import { addHomeWithAdmin, enqueueExpiredMemberships, getMember, listServiceIds, removeMember, updateMember } from './support/administration';
+import {
+  addHomeWithAdmin,
+  enqueueExpiredMemberships,
+  getMember,
+  listServiceIds,
+  removeMember,
+  updateMember,
+} from './support/administration';
 import { createGroup } from './support/community';
-import { bookSlot, createActivity, createMeal, createResource, createShift, signUp, toInstant } from './support/dayTools';
+import {
+  bookSlot,
+  createActivity,
+  createMeal,
+  createResource,
+  createShift,
+  signUp,
+  toInstant,
+} from './support/dayTools';
 import { titlesOf } from './support/home';
 import { listen } from './support/listen';
 import { getMyDay, getOverview, TOMORROW } from './support/planQueries';
@@ -113,7 +128,10 @@ describe('a staff member who has left', () => {
     const home = await addHomeWithAdmin(server);
     const id = await createGroup(home, [home.staff, home.citizen]);
     await removeMember(home, home.staff);
-    const { rows } = await server.runtime.libraryPool.query('SELECT user_id FROM group_members WHERE group_id = $1', [id]);
+    const { rows } = await server.runtime.libraryPool.query(
+      'SELECT user_id FROM group_members WHERE group_id = $1',
+      [id],
+    );
     expect(rows).toEqual([{ user_id: home.citizen.id }]);
   });
 
@@ -156,7 +174,10 @@ describe('a citizen who has left', () => {
     const home = await addHomeWithAdmin(server);
     await home.service.add('relative', { citizens: [home.citizen] });
     await removeMember(home, home.citizen);
-    const { items } = await home.admin.call(api.members.list, { serviceId: home.service.id, role: 'relative' });
+    const { items } = await home.admin.call(api.members.list, {
+      serviceId: home.service.id,
+      role: 'relative',
+    });
     expect(items).toEqual([]);
   });
 
@@ -165,7 +186,9 @@ describe('a citizen who has left', () => {
     const sibling = await home.service.add('citizen');
     const relative = await home.service.add('relative', { citizens: [home.citizen, sibling] });
     await removeMember(home, home.citizen);
-    expect((await relative.call(api.auth.me)).memberships).toMatchObject([{ linkedCitizenIds: [sibling.id] }]);
+    expect((await relative.call(api.auth.me)).memberships).toMatchObject([
+      { linkedCitizenIds: [sibling.id] },
+    ]);
   });
 
   test('keeps their day in another service', async () => {
@@ -202,7 +225,9 @@ describe('an end date', () => {
     const home = await addHomeWithAdmin(server);
     const substitute = await home.service.add('staff', { isAdmin: true, citizens: [home.citizen] });
     await expireMembership(home, substitute);
-    await server.system(() => addMembership({ serviceId: home.service.id, userId: substitute.id, role: 'staff' }));
+    await server.system(() =>
+      addMembership({ serviceId: home.service.id, userId: substitute.id, role: 'staff' }),
+    );
     expect(await getMember(home, substitute)).toMatchObject({ isAdmin: false, endDate: null, citizens: [] });
   });
 });

@@ -1,7 +1,14 @@
 import { addDays, api } from '@dagsro/contract';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { addHomeWithAdmin, getMember, getNames, listServiceIds, removeMember, updateMember } from './support/administration';
+import {
+  addHomeWithAdmin,
+  getMember,
+  getNames,
+  listServiceIds,
+  removeMember,
+  updateMember,
+} from './support/administration';
 import { TOMORROW } from './support/planQueries';
 import { TODAY } from './support/testServer';
 import { useServer } from './support/useServer';
@@ -10,7 +17,12 @@ const server = await useServer();
 
 describe('a citizen without email', () => {
   const createCitizen = ({ admin, service }, fields) =>
-    admin.attempt(api.members.createCitizen, { id: randomUUID(), serviceId: service.id, displayName: 'Erik Dam', ...fields });
+    admin.attempt(api.members.createCitizen, {
+      id: randomUUID(),
+      serviceId: service.id,
+      displayName: 'Erik Dam',
+      ...fields,
+    });
 
   async function listCitizenNames({ admin, service }) {
     return getNames((await admin.call(api.members.list, { serviceId: service.id, role: 'citizen' })).items);
@@ -126,7 +138,9 @@ describe.for([
 
   test('leaves one admin when all five request it concurrently', async () => {
     const service = await server.addService();
-    const admins = await Promise.all(Array.from({ length: 5 }, () => service.add('staff', { isAdmin: true })));
+    const admins = await Promise.all(
+      Array.from({ length: 5 }, () => service.add('staff', { isAdmin: true })),
+    );
     await Promise.all(admins.map((admin) => revokeAdmin({ service, admin }, admin)));
     expect(await countPermanentAdmins({ service })).toBe(1);
   });

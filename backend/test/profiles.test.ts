@@ -13,7 +13,12 @@ const getProfile = (viewer, service, member) =>
 
 async function updateProfile(editor, service, member, changes) {
   const profile = await getProfile(editor, service, member);
-  return editor.attempt(api.profiles.update, { ...profile, serviceId: service.id, userId: member.id, ...changes });
+  return editor.attempt(api.profiles.update, {
+    ...profile,
+    serviceId: service.id,
+    userId: member.id,
+    ...changes,
+  });
 }
 
 describe.for([
@@ -32,7 +37,15 @@ describe.for([
     const listPage = await createListing(['Åse', 'Zara', 'Aage', 'Øjvind', 'bo', 'Ægir', 'Anna']);
     const firstPage = await listPage({ limit: 4 });
     const secondPage = await listPage({ limit: 4, cursor: firstPage.next });
-    expect(getNames([...firstPage.items, ...secondPage.items])).toEqual(['Anna', 'bo', 'Zara', 'Ægir', 'Øjvind', 'Aage', 'Åse']);
+    expect(getNames([...firstPage.items, ...secondPage.items])).toEqual([
+      'Anna',
+      'bo',
+      'Zara',
+      'Ægir',
+      'Øjvind',
+      'Aage',
+      'Åse',
+    ]);
   });
 
   test.for(['søren', 'SØREN', 'soren', ' vang  Soeren '])('finds Søren Vang by "%s"', async (search) => {
@@ -122,7 +135,9 @@ describe('editing', () => {
 
   test("someone else's upload is refused as a photo", async () => {
     const { service, citizen, staff } = await addHome(server);
-    const { body } = await updateProfile(citizen, service, citizen, { photoPath: await uploadFile(server, staff) });
+    const { body } = await updateProfile(citizen, service, citizen, {
+      photoPath: await uploadFile(server, staff),
+    });
     expect(body.fields).toEqual({ photoPath: 'noSuchFile' });
   });
 

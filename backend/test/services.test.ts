@@ -49,7 +49,10 @@ describe('departments', () => {
   test('a retried create makes one department', async () => {
     const home = await addHomeWithAdmin(server);
     const id = randomUUID();
-    const replies = await Promise.all([createDepartment(home, 'Garden', id), createDepartment(home, 'Garden', id)]);
+    const replies = await Promise.all([
+      createDepartment(home, 'Garden', id),
+      createDepartment(home, 'Garden', id),
+    ]);
     expect(replies.map(({ status }) => status)).toEqual([200, 200]);
     expect(await listDepartmentNames(home)).toEqual(['Garden']);
   });

@@ -7,7 +7,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() } }));
-jest.mock('socket.io-client', () => ({ io: () => ({ on: jest.fn(), connect: jest.fn(), close: jest.fn() }) }));
+jest.mock('socket.io-client', () => ({
+  io: () => ({ on: jest.fn(), connect: jest.fn(), close: jest.fn() }),
+}));
 
 const EMAIL = 'mette@people.example';
 const buildSignInReply = (token) => ({ token, mustChangePassword: false });

@@ -13,14 +13,26 @@ const buildEditInput = (getEndpoint) => async (cast) => ({
 
 export const endpoints = {
   'services.setTool': adminOnly(({ service }) => ({ serviceId: service.id, tool: 'news', enabled: false })),
-  'services.createDepartment': adminOnly(({ service }) => ({ id: randomUUID(), serviceId: service.id, name: 'Garden' })),
+  'services.createDepartment': adminOnly(({ service }) => ({
+    id: randomUUID(),
+    serviceId: service.id,
+    name: 'Garden',
+  })),
   'services.renameDepartment': adminOnly(({ department }) => ({ id: department.id, name: 'Garden' })),
-  'services.removeDepartment': adminOnly(async ({ service }) => ({ id: (await service.addDepartment('Garden')).id })),
+  'services.removeDepartment': adminOnly(async ({ service }) => ({
+    id: (await service.addDepartment('Garden')).id,
+  })),
   'members.list': adminOnly(({ service }) => ({ serviceId: service.id })),
   'members.get': adminOnly(getCitizenKey),
-  'members.createCitizen': adminOnly(({ service }) => ({ id: randomUUID(), serviceId: service.id, displayName: 'Erik Dam' })),
+  'members.createCitizen': adminOnly(({ service }) => ({
+    id: randomUUID(),
+    serviceId: service.id,
+    displayName: 'Erik Dam',
+  })),
   'members.update': adminOnly(buildEditInput(api.members.get)),
-  'members.remove': adminOnly(async ({ service }) => getCitizenKey({ service, citizen: await service.add('citizen') })),
+  'members.remove': adminOnly(async ({ service }) =>
+    getCitizenKey({ service, citizen: await service.add('citizen') }),
+  ),
   'profiles.list': {
     input: ({ service }) => ({ serviceId: service.id }),
     allow: [...MEMBERS, ...FAMILY],

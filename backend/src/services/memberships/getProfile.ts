@@ -56,7 +56,9 @@ export async function getProfile(membership: Membership, viewer: Standing): Prom
   const account = await Account.findByPk(userId);
   const departments = await MemberDepartment.findAll({ where: { serviceId, userId } });
   const compare = alphabetical(viewer.language);
-  const related = (await findRelatedMembers(membership)).sort((a, b) => compare(a.displayName, b.displayName));
+  const related = (await findRelatedMembers(membership)).sort((a, b) =>
+    compare(a.displayName, b.displayName),
+  );
   const assignedStaff = related.filter((member) => member.role === 'staff');
   const isResponsible = viewer.isAdmin || assignedStaff.some(({ id }) => id === work().caller?.userId);
 

@@ -19,7 +19,9 @@ const readMembers = preparedRead(
 
 /** One page of the members that the caller may see, in the alphabetical order of `language`. */
 export async function listMembers({ serviceId, role, search, ...paging }: MemberFilter, language: Language) {
-  const { items } = JSON.parse(await readMembers({ serviceId, role: role ?? null })) as { items: MemberRow[] };
+  const { items } = JSON.parse(await readMembers({ serviceId, role: role ?? null })) as {
+    items: MemberRow[];
+  };
   const matchesSearch = searchFor(search);
   const compare = alphabetical(language);
   const members = items

@@ -21,6 +21,8 @@ export async function setLinkedCitizens(
   await requireMembers(serviceId, ['citizen'], { linkedCitizenIds });
   await asSystem(async () => {
     await RelativeLink.destroy({ where: { serviceId, relativeId } });
-    await RelativeLink.bulkCreate(linkedCitizenIds.map((citizenId) => ({ serviceId, relativeId, citizenId })));
+    await RelativeLink.bulkCreate(
+      linkedCitizenIds.map((citizenId) => ({ serviceId, relativeId, citizenId })),
+    );
   });
 }

@@ -76,7 +76,8 @@ export const da: typeof en = {
     renameDepartment: 'Omdøb afdeling',
     deleteDepartment: 'Slet afdeling',
     deleteDepartmentTitle: 'Vil du slette {{name}}?',
-    deleteDepartmentMessage: 'Afdelingens personer, opgaver, vagter og overleveringer flyttes til hele tilbuddet.',
+    deleteDepartmentMessage:
+      'Afdelingens personer, opgaver, vagter og overleveringer flyttes til hele tilbuddet.',
     addMember: 'Tilføj medlem',
     inviteByEmail: 'Invitér på e-mail',
     citizenWithoutEmail: 'Borger uden e-mail',

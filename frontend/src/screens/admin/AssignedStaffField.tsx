@@ -8,6 +8,11 @@ export function AssignedStaffField<Values extends FieldValues>(
 ) {
   const { t } = useTranslation();
   return (
-    <PeopleField {...props} roles={['staff']} label={t('profiles.assignedStaff')} hint={t('admin.assignedStaffHint')} />
+    <PeopleField
+      {...props}
+      roles={['staff']}
+      label={t('profiles.assignedStaff')}
+      hint={t('admin.assignedStaffHint')}
+    />
   );
 }

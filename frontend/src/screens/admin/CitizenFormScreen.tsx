@@ -25,7 +25,13 @@ export function CitizenFormScreen({ route }: RouteProps<'CitizenForm'>) {
 
   return (
     <FormScreen title={t('admin.citizenWithoutEmail')} form={form}>
-      <TextField form={form} name="displayName" label={t('profiles.name')} autoCapitalize="words" autoCorrect={false} />
+      <TextField
+        form={form}
+        name="displayName"
+        label={t('profiles.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <DepartmentsField form={form} name="departmentIds" serviceId={serviceId} />
       <AssignedStaffField form={form} name="assignedStaffIds" serviceId={serviceId} />
       <Notice tone="sky" text={t('admin.pairingHint')} />

@@ -23,7 +23,13 @@ export function DepartmentFormScreen({ route }: RouteProps<'DepartmentForm'>) {
 
   return (
     <FormScreen title={t(id ? 'admin.renameDepartment' : 'admin.newDepartment')} form={form}>
-      <TextField form={form} name="name" label={t('profiles.name')} returnKeyType="done" onSubmitEditing={form.submit} />
+      <TextField
+        form={form}
+        name="name"
+        label={t('profiles.name')}
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
     </FormScreen>
   );
 }

@@ -41,10 +41,18 @@ export function DepartmentsScreen({ route }: RouteProps<'Departments'>) {
         query={meQuery}
         items={departments}
         empty={{ icon: 'home-group', title: t('admin.noDepartments'), hint: t('admin.noDepartmentsHint') }}
-        create={{ label: t('admin.newDepartment'), onPress: () => navigation.navigate('DepartmentForm', { serviceId }) }}
+        create={{
+          label: t('admin.newDepartment'),
+          onPress: () => navigation.navigate('DepartmentForm', { serviceId }),
+        }}
         renderItem={(department) => (
           <Card padded={false}>
-            <ListRow icon="home-group" tone="sky" title={department.name} onPress={() => setSelected(department)} />
+            <ListRow
+              icon="home-group"
+              tone="sky"
+              title={department.name}
+              onPress={() => setSelected(department)}
+            />
           </Card>
         )}
       />

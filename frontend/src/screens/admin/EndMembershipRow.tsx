@@ -19,7 +19,11 @@ export function EndMembershipRow({ serviceId, member }: { serviceId: string; mem
   async function confirmEndMembership(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('leaving.title', names),
-      message: [t('leaving.accessEnds', names), t(`leaving.consequences.${member.role}`), t('leaving.kept')].join('\n\n'),
+      message: [
+        t('leaving.accessEnds', names),
+        t(`leaving.consequences.${member.role}`),
+        t('leaving.kept'),
+      ].join('\n\n'),
       choices: [{ value: true, label: t('leaving.confirm'), danger: true }],
     });
     if (!isConfirmed || !(await removeMember.mutate({ serviceId, userId: member.id }))) return;

@@ -22,7 +22,11 @@ function MemberForm({ serviceId, member }: { serviceId: string; member: MemberDe
     const date = dateText(endDate, 'full', i18n.language);
     return confirm({
       title: t('leaving.endDateTitle', { name: displayName }),
-      message: [t('leaving.accessEndsAfter', { date }), t(`leaving.consequences.${role}`), t('leaving.kept')].join('\n\n'),
+      message: [
+        t('leaving.accessEndsAfter', { date }),
+        t(`leaving.consequences.${role}`),
+        t('leaving.kept'),
+      ].join('\n\n'),
       choices: [{ value: true, label: t('leaving.confirmEndDate') }],
     });
   }
@@ -69,7 +73,12 @@ function MemberForm({ serviceId, member }: { serviceId: string; member: MemberDe
       )}
       <DateField form={form} name="endDate" label={t('admin.endDate')} hint={t('admin.endDateHint')} />
       {role === 'staff' && (
-        <SwitchField form={form} name="isAdmin" label={t('admin.administrator')} hint={t('admin.administratorHint')} />
+        <SwitchField
+          form={form}
+          name="isAdmin"
+          label={t('admin.administrator')}
+          hint={t('admin.administratorHint')}
+        />
       )}
     </FormScreen>
   );

@@ -26,7 +26,12 @@ export function MemberScreen({ route }: RouteProps<'Member'>) {
     <QueryScreen title={t('admin.member')} subtitle={serviceName} query={query}>
       {(member) => (
         <>
-          <ProfileCard serviceId={serviceId} profile={member} avatarSize={88} statusLabels={getStatusLabels(member)} />
+          <ProfileCard
+            serviceId={serviceId}
+            profile={member}
+            avatarSize={88}
+            statusLabels={getStatusLabels(member)}
+          />
           <RowGroup>
             <ListRow
               icon="pencil-outline"

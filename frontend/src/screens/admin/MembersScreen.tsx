@@ -29,7 +29,11 @@ export function MembersScreen({ route }: RouteProps<'Members'>) {
         query={query}
         items={query.data}
         header={<MemberFilterBar roles={ROLES} value={filter} onChange={setFilter} />}
-        empty={{ icon: 'account-search-outline', title: t('common.nobodyFound'), hint: t('profiles.emptyHint') }}
+        empty={{
+          icon: 'account-search-outline',
+          title: t('common.nobodyFound'),
+          hint: t('profiles.emptyHint'),
+        }}
         create={{ label: t('admin.addMember'), onPress: () => setIsAddSheetOpen(true) }}
         renderItem={(member) => (
           <Card padded={false}>

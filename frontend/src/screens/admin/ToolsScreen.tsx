@@ -21,7 +21,9 @@ export function ToolsScreen({ route }: RouteProps<'Tools'>) {
 
   function setTool(tool: Tool, enabled: boolean): void {
     const enabledTools = toggleTool(membership.enabledTools, tool, enabled);
-    const memberships = me.memberships.map((item) => (item === membership ? { ...item, enabledTools } : item));
+    const memberships = me.memberships.map((item) =>
+      item === membership ? { ...item, enabledTools } : item,
+    );
     mutate({ serviceId, tool, enabled }, { ...me, memberships });
   }
 

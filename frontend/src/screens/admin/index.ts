@@ -16,5 +16,9 @@ export const admin: ToolScreens = {
     Members: MembersScreen,
     Member: MemberScreen,
   },
-  forms: { DepartmentForm: DepartmentFormScreen, MemberForm: MemberFormScreen, CitizenForm: CitizenFormScreen },
+  forms: {
+    DepartmentForm: DepartmentFormScreen,
+    MemberForm: MemberFormScreen,
+    CitizenForm: CitizenFormScreen,
+  },
 };

@@ -18,7 +18,9 @@ interface Props {
 
 export function ProfileCard({ serviceId, profile, avatarSize, statusLabels = [] }: Props) {
   const { t } = useTranslation();
-  const departments = useMembership(serviceId).departments.filter(({ id }) => profile.departmentIds.includes(id));
+  const departments = useMembership(serviceId).departments.filter(({ id }) =>
+    profile.departmentIds.includes(id),
+  );
   return (
     <Card style={styles.card}>
       <Avatar person={profile} size={avatarSize} />

@@ -22,7 +22,9 @@ function ProfileForm({ serviceId, profile }: { serviceId: string; profile: Profi
   return (
     <FormScreen title={t('profiles.edit')} form={form}>
       <PhotoField form={form} name="photoPath" label={t('profiles.photo')} hint={t('profiles.photoHint')} />
-      {canRename && <TextField form={form} name="displayName" label={t('profiles.name')} autoCapitalize="words" />}
+      {canRename && (
+        <TextField form={form} name="displayName" label={t('profiles.name')} autoCapitalize="words" />
+      )}
       <TextField
         multiline
         form={form}

@@ -51,8 +51,12 @@ export function ProfileScreen({ route }: RouteProps<'Profile'>) {
         <>
           <ProfileCard serviceId={serviceId} profile={profile} avatarSize={144} />
           <AboutCard profile={profile} />
-          {canPlanDays && profile.role === 'citizen' && <CitizenDayRows serviceId={serviceId} citizenId={userId} />}
-          <RowGroup>{profile.canManageDevices && <DevicesRow serviceId={serviceId} citizenId={userId} />}</RowGroup>
+          {canPlanDays && profile.role === 'citizen' && (
+            <CitizenDayRows serviceId={serviceId} citizenId={userId} />
+          )}
+          <RowGroup>
+            {profile.canManageDevices && <DevicesRow serviceId={serviceId} citizenId={userId} />}
+          </RowGroup>
           <RelatedMembers
             profile={profile}
             onSelect={(id) => navigation.dispatch(StackActions.push('Profile', { serviceId, userId: id }))}

@@ -25,9 +25,17 @@ export function ProfilesScreen({ route }: RouteProps<'Profiles'>) {
       query={query}
       items={query.data}
       header={
-        <MemberFilterBar roles={role === 'relative' ? ['citizen', 'staff'] : ROLES} value={filter} onChange={setFilter} />
+        <MemberFilterBar
+          roles={role === 'relative' ? ['citizen', 'staff'] : ROLES}
+          value={filter}
+          onChange={setFilter}
+        />
       }
-      empty={{ icon: 'account-search-outline', title: t('common.nobodyFound'), hint: t('profiles.emptyHint') }}
+      empty={{
+        icon: 'account-search-outline',
+        title: t('common.nobodyFound'),
+        hint: t('profiles.emptyHint'),
+      }}
       renderItem={(member) => (
         <Card padded={false}>
           <MemberRow

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/RowGroup';
 import { MemberRow } from './MemberRow';
 
-export function RelatedMembers({ profile, onSelect }: { profile: Profile; onSelect: (userId: string) => void }) {
+export function RelatedMembers({
+  profile,
+  onSelect,
+}: {
+  profile: Profile;
+  onSelect: (userId: string) => void;
+}) {
   const { t } = useTranslation();
   const groups = [
     { title: t('profiles.assignedStaff'), members: profile.assignedStaff },
