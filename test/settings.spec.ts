@@ -4,13 +4,18 @@ import { openLockedApp } from './support/adminSteps';
 import { expect, test } from './support/fixtures';
 import { getButton, getField, getHeading, getTab, getText } from './support/locators';
 
-test('two notification switches turned off in quick succession are both saved', async ({ server, openApp }) => {
+test('two notification switches turned off in quick succession are both saved', async ({
+  server,
+  openApp,
+}) => {
   const { staff } = await addHome(server);
   const page = await openApp(staff);
   await getTab(page, 'Settings').click();
   await page.getByRole('switch', { name: 'Tasks given to me' }).click();
   await page.getByRole('switch', { name: 'New messages' }).click();
-  await expect.poll(async () => (await staff.call(api.auth.me)).preferences.muted).toEqual(['tasks', 'messages']);
+  await expect
+    .poll(async () => (await staff.call(api.auth.me)).preferences.muted)
+    .toEqual(['tasks', 'messages']);
 });
 
 test('the largest text size scales text by 1.5', async ({ server, openApp }) => {

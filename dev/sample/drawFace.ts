@@ -16,21 +16,47 @@ const HAIR_COLORS = {
 const LINE_COLOR = '#3A2A2A';
 const SIDE_FRINGE = 'M70 122Q60 46 128 44Q196 46 186 122Q176 100 156 78Q122 102 78 102Z';
 const CENTER_FRINGE = 'M70 124Q62 46 128 46Q194 46 186 124Q170 88 128 74Q86 88 70 124Z';
-const CURL_CENTERS = [[76, 96], [82, 72], [102, 56], [128, 50], [154, 56], [174, 72], [180, 96], [112, 70], [144, 70]];
+const CURL_CENTERS = [
+  [76, 96],
+  [82, 72],
+  [102, 56],
+  [128, 50],
+  [154, 56],
+  [174, 72],
+  [180, 96],
+  [112, 70],
+  [144, 70],
+];
 
 /** SVG shapes drawn behind and in front of the head. */
 const HAIRSTYLES = {
-  short: { back: '', front: '<path d="M72 120Q58 52 112 46Q150 34 170 56Q194 70 184 120L174 90Q128 94 92 78Q78 92 72 120Z"/>' },
-  cropped: { back: '', front: '<path d="M72 116Q68 50 128 50Q188 50 184 116Q178 90 166 80H90Q78 90 72 116Z"/>' },
-  bald: { back: '', front: '<path d="M70 122Q66 96 82 82Q80 104 76 122ZM186 122Q190 96 174 82Q176 104 180 122Z"/>' },
+  short: {
+    back: '',
+    front: '<path d="M72 120Q58 52 112 46Q150 34 170 56Q194 70 184 120L174 90Q128 94 92 78Q78 92 72 120Z"/>',
+  },
+  cropped: {
+    back: '',
+    front: '<path d="M72 116Q68 50 128 50Q188 50 184 116Q178 90 166 80H90Q78 90 72 116Z"/>',
+  },
+  bald: {
+    back: '',
+    front: '<path d="M70 122Q66 96 82 82Q80 104 76 122ZM186 122Q190 96 174 82Q176 104 180 122Z"/>',
+  },
   curly: { back: '', front: CURL_CENTERS.map(([x, y]) => `<circle cx="${x}" cy="${y}" r="18"/>`).join('') },
-  bob: { back: '<path d="M56 172Q46 42 128 40Q210 42 200 172Q128 196 56 172Z"/>', front: `<path d="${SIDE_FRINGE}"/>` },
+  bob: {
+    back: '<path d="M56 172Q46 42 128 40Q210 42 200 172Q128 196 56 172Z"/>',
+    front: `<path d="${SIDE_FRINGE}"/>`,
+  },
   long: { back: '<path d="M50 224Q46 42 128 40Q210 42 206 224Z"/>', front: `<path d="${CENTER_FRINGE}"/>` },
   bun: { back: '<circle cx="128" cy="40" r="24"/>', front: `<path d="${CENTER_FRINGE}"/>` },
-  ponytail: { back: '<path d="M168 58Q222 56 216 128Q214 170 190 186Q194 130 176 104Z"/>', front: `<path d="${SIDE_FRINGE}"/>` },
+  ponytail: {
+    back: '<path d="M168 58Q222 56 216 128Q214 170 190 186Q194 130 176 104Z"/>',
+    front: `<path d="${SIDE_FRINGE}"/>`,
+  },
 };
 
-const BEARD = '<path d="M73 128Q72 194 128 196Q184 194 183 128Q174 152 154 146Q128 136 102 146Q82 152 73 128Z"/>';
+const BEARD =
+  '<path d="M73 128Q72 194 128 196Q184 194 183 128Q174 152 154 146Q128 136 102 146Q82 152 73 128Z"/>';
 const GLASSES = `<g fill="none" stroke="${LINE_COLOR}" stroke-width="3.5">
   <circle cx="105" cy="121" r="16"/><circle cx="151" cy="121" r="16"/><path d="M121 119H135M89 118L75 114M167 118L181 114"/>
 </g>`;

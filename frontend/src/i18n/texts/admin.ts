@@ -109,7 +109,7 @@ export const da: typeof en = {
       citizen:
         '• Gentagelser stopper, og kommende aftaler og åbne opgaver slettes.\n• Bookinger og tilmeldinger frigives.\n• De pårørende mister adgangen, medmindre de har en anden borger her.',
       staff:
-        '• Åbne og gentagne opgaver går tilbage i puljen.\n• Kommende vagter, tilmeldinger, bookinger og egne aftaler fjernes.\n• Medarbejderen er ikke længere ledsager, og borgerne får besked.\n• Enheder, som medarbejderen har parret for borgere, mister adgangen.',
+        '• Åbne og gentagne opgaver går tilbage i puljen.\n• Kommende vagter, tilmeldinger, bookinger og egne aftaler fjernes.\n• Medarbejderen er ikke længere ledsager, og borgerne får besked.\n• Enheder, som medarbejderen har tilknyttet for borgere, mister adgangen.',
       relative: '• Personen forlader pårørendegrupperne og kan ikke længere se det, der deles med pårørende.',
     },
     kept: 'Navnet bliver stående i historikken. Andre tilbud berøres ikke.',

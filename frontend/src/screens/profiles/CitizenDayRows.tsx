@@ -18,7 +18,7 @@ export function CitizenDayRows({ serviceId, citizenId }: { serviceId: string; ci
       <ListRow
         icon="hand-heart-outline"
         tone="pink"
-        title={t('profiles.supportNote')}
+        title={t('dayMenu.supportNote')}
         onPress={() => navigation.navigate('SupportNote', { serviceId, citizenId })}
       />
       <ListRow
@@ -30,7 +30,7 @@ export function CitizenDayRows({ serviceId, citizenId }: { serviceId: string; ci
       <ListRow
         icon="tune-variant"
         tone="sky"
-        title={t('profiles.dayPreferences')}
+        title={t('dayPreferences.title')}
         onPress={() => navigation.navigate('DayPreferences', { userId: citizenId })}
       />
     </RowGroup>

@@ -9,7 +9,7 @@ export function DevicesRow({ serviceId, citizenId }: { serviceId: string; citize
     <ListRow
       icon="tablet-cellphone"
       tone="sky"
-      title={t('profiles.devices')}
+      title={t('devices.title')}
       subtitle={t('profiles.devicesHint')}
       onPress={() => navigation.navigate('Devices', { serviceId, citizenId })}
     />
