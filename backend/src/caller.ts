@@ -14,6 +14,8 @@ export interface Standing extends Place {
   enabledTools: Tool[];
   /** Every series of the service has its occurrences through this date. */
   plannedUntil: string;
+  /** Changes when someone joins the service or one of its members is renamed. */
+  namesRevision: string;
 }
 
 export interface Caller {

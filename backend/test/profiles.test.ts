@@ -59,6 +59,28 @@ describe.for([
   });
 });
 
+describe('the cached sort order', () => {
+  async function listNames({ staff, service }) {
+    return getNames((await staff.call(api.profiles.list, { serviceId: service.id })).items);
+  }
+
+  test('includes a member who joined after the last request', async () => {
+    const home = await addHome(server);
+    await listNames(home);
+    await home.service.add('citizen', { name: 'Lone Madsen' });
+    expect(await listNames(home)).toEqual(['Jonas Lind', 'Lone Madsen', 'Mette Holm']);
+  });
+
+  test('follows a rename made in another service', async () => {
+    const home = await addHome(server);
+    const otherHome = await addHome(server);
+    await otherHome.service.admit(home.citizen, 'citizen');
+    await listNames(home);
+    await updateProfile(otherHome.staff, otherHome.service, home.citizen, { displayName: 'Tobias Lind' });
+    expect(await listNames(home)).toEqual(['Mette Holm', 'Tobias Lind']);
+  });
+});
+
 describe('visibility', () => {
   async function listIds(cast, viewer, role) {
     const { items } = await viewer.call(api.profiles.list, { serviceId: cast.service.id, role });

@@ -30,9 +30,12 @@ function parseEndDate(endDate: string | null, timeZone: string): Date | null {
 
 export const members: Controller<typeof api.members> = {
   list: ownTransactions(async (filter, access) => {
-    const { language, timeZone } = access.to(filter.serviceId);
-    const { items, next } = await listMembers(filter, language);
-    return { items: items.map((item) => ({ ...item, endDate: getEndDate(item.endsAt, timeZone) })), next };
+    const service = access.to(filter.serviceId);
+    const { items, next } = await listMembers(filter, service);
+    return {
+      items: items.map((item) => ({ ...item, endDate: getEndDate(item.endsAt, service.timeZone) })),
+      next,
+    };
   }),
 
   async get(key, access) {

@@ -11,9 +11,9 @@ import { listMembers } from '../services/memberships/listMembers';
 import { findMembers } from '../services/people';
 
 export const profiles: Controller<typeof api.profiles> = {
-  people: ownTransactions((filter, access) => listMembers(filter, access.to(filter.serviceId).language)),
+  people: ownTransactions((filter, access) => listMembers(filter, access.to(filter.serviceId))),
 
-  list: ownTransactions((filter, access) => listMembers(filter, access.to(filter.serviceId).language)),
+  list: ownTransactions((filter, access) => listMembers(filter, access.to(filter.serviceId))),
 
   get: async (key, access) => getProfile(await getMembership(key), access.to(key.serviceId)),
 

@@ -18,7 +18,9 @@ CREATE TABLE services (
   time_zone text NOT NULL,
   language text NOT NULL,
   enabled_tools text[] NOT NULL,
-  planned_until date NOT NULL DEFAULT '2000-01-01'
+  planned_until date NOT NULL DEFAULT '2000-01-01',
+  -- Identifies the current set of member names, whose sort order each server process caches.
+  names_revision uuid NOT NULL DEFAULT gen_random_uuid()
 );
 
 CREATE TABLE departments (
@@ -52,6 +54,21 @@ CREATE TABLE memberships (
 );
 CREATE INDEX ON memberships (user_id);
 CREATE INDEX ON memberships (ends_at) WHERE ends_at IS NOT NULL AND NOT is_offboarded;
+
+CREATE FUNCTION app.renew_names_revision() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$ BEGIN
+  IF TG_TABLE_NAME = 'memberships' THEN
+    UPDATE services SET names_revision = DEFAULT WHERE id = NEW.service_id;
+  ELSE
+    UPDATE services SET names_revision = DEFAULT
+    WHERE id IN (SELECT service_id FROM memberships WHERE user_id = NEW.id);
+  END IF;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER renew_names_revision AFTER INSERT ON memberships
+  FOR EACH ROW EXECUTE FUNCTION app.renew_names_revision();
+CREATE TRIGGER renew_names_revision AFTER UPDATE OF display_name ON users
+  FOR EACH ROW EXECUTE FUNCTION app.renew_names_revision();
 
 CREATE TABLE member_departments (
   service_id uuid,

@@ -75,7 +75,8 @@ LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
         ARRAY(
           SELECT standing FROM (
             SELECT v.id AS "serviceId", x.role, x.is_admin AS "isAdmin", v.time_zone AS "timeZone", v.language,
-              v.enabled_tools AS "enabledTools", v.planned_until AS "plannedUntil"
+              v.enabled_tools AS "enabledTools", v.planned_until AS "plannedUntil",
+              v.names_revision AS "namesRevision"
             FROM app.access_at(moment) x JOIN services v ON v.id = x.service_id
             WHERE x.sign_in_id = s.id ORDER BY v.name) standing) AS standings
       FROM sign_ins s JOIN users u ON u.id = s.user_id LEFT JOIN accounts a ON a.user_id = u.id
