@@ -12,11 +12,13 @@ import { seedNews } from './news';
 import { seedArchive } from './media/archive';
 import { seedGallery } from './media/gallery';
 import { SAMPLE_PASSWORD, SAMPLE_ZONE, seedPeople, signInAllPeople } from './people';
+import { seedProfiles } from './profiles';
 import type { SeedContext } from './seedContext';
 import { seedStaffNotes } from './staffNotes';
 import { seedStaffTasks } from './staffTasks';
 
 const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [
+  seedProfiles,
   seedDayTools,
   seedCitizenPlans,
   seedStaffTasks,
