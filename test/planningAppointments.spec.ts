@@ -2,8 +2,9 @@ import sharp from 'sharp';
 import { addHome } from '../backend/test/support/home';
 import { listAppointments } from '../backend/test/support/planQueries';
 import { expect, test } from './support/fixtures';
-import { getButton, getField, getTab, getText } from './support/locators';
-import { getDialogButton, getRadio, openCitizenDay, openNewForm } from './support/planning';
+import { getButton, getField, getText } from './support/locators';
+import { openCitizenDay, openMyDay } from './support/myDaySteps';
+import { getDialogButton, getRadio, openNewForm } from './support/planning';
 
 /** Runs in the page. */
 function countTaps() {
@@ -12,7 +13,7 @@ function countTaps() {
 }
 
 async function openSwimmingDraft(openApp, home) {
-  const page = await openCitizenDay(openApp, home);
+  const page = await openCitizenDay(openApp, home.staff, home.citizen);
   await openNewForm(page, 'Appointment');
   await getField(page, 'Title').fill('Swimming');
   await getField(page, 'Starts').pressSequentially('8.30');
@@ -38,8 +39,7 @@ const createJpeg = () =>
 
 test('a weekly appointment with a picture takes a title and at most 8 taps', async ({ server, openApp }) => {
   const home = await addHome(server);
-  const page = await openApp(home.staff);
-  await getTab(page, 'My day').click();
+  const page = await openMyDay(openApp, home.staff);
   await page.evaluate(countTaps);
 
   await openNewForm(page, 'Appointment');

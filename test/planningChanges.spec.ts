@@ -2,12 +2,13 @@ import { addHome, titlesOf } from '../backend/test/support/home';
 import { getMyDay, listAppointments, TOMORROW } from '../backend/test/support/planQueries';
 import { expect, test } from './support/fixtures';
 import { getButton, getField, getTab, getText } from './support/locators';
-import { getDialogButton, openCitizenDay, openCopyDay, selectItemAction } from './support/planning';
+import { openCitizenDay } from './support/myDaySteps';
+import { getDialogButton, openCopyDay, selectItemAction } from './support/planning';
 
 /** Opens the citizen's day on the second of three daily appointments. */
 async function openSecondOccurrence(openApp, home) {
   await home.planAppointment({ repeat: { freq: 'daily', until: '2027-02-12' } });
-  const page = await openCitizenDay(openApp, home);
+  const page = await openCitizenDay(openApp, home.staff, home.citizen);
   await getTab(page, 'Thursday 11 February').click();
   return page;
 }
@@ -45,7 +46,7 @@ test('the second editor of a version keeps the draft, and saving again merges it
 }) => {
   const home = await addHome(server);
   const { id } = await home.planAppointment();
-  const page = await openCitizenDay(openApp, home);
+  const page = await openCitizenDay(openApp, home.staff, home.citizen);
   await selectItemAction(page, 'Dentist', 'Edit');
   await getField(page, 'Title').fill('Dentist visit');
   await home.editAppointment(id, { place: 'Main Street 4' });
@@ -63,7 +64,7 @@ test('the second editor of a version keeps the draft, and saving again merges it
 test('the delete dialog offers cancelling with a reason instead', async ({ server, openApp }) => {
   const home = await addHome(server);
   await home.planAppointment();
-  const page = await openCitizenDay(openApp, home);
+  const page = await openCitizenDay(openApp, home.staff, home.citizen);
   await selectItemAction(page, 'Dentist', 'Delete');
   await expect(getText(page, 'Deleting is for mistakes')).toBeVisible();
   await getDialogButton(page, 'Cancel it instead').click();
@@ -81,7 +82,7 @@ test('a day is copied to another date and another citizen', async ({ server, ope
   const otherCitizen = await home.service.add('citizen', { name: 'Lone Berg' });
   await home.planAppointment();
   await home.planTask({ title: 'Make the bed', assigneeUserId: home.citizen.id });
-  const page = await openCitizenDay(openApp, home);
+  const page = await openCitizenDay(openApp, home.staff, home.citizen);
   await openCopyDay(page);
   await page.getByRole('checkbox', { name: 'Thursday 11 February' }).check();
   await getButton(page, 'For these citizens: Jonas Lind').click();

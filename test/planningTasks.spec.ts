@@ -2,8 +2,9 @@ import { api } from '@dagsro/contract';
 import { addHome, stepsCalled, titlesOf } from '../backend/test/support/home';
 import { getMyDay, getOverview } from '../backend/test/support/planQueries';
 import { expect, test } from './support/fixtures';
-import { getButton, getField, getTab, getText } from './support/locators';
-import { getDialogButton, getRadio, openCitizenDay, openNewForm, selectItemAction } from './support/planning';
+import { getButton, getField, getText } from './support/locators';
+import { openCitizenDay, openMyDay } from './support/myDaySteps';
+import { getDialogButton, getRadio, openNewForm, selectItemAction } from './support/planning';
 
 async function selectStepAction(page, stepNumber, action) {
   await getButton(page, `Move or remove step ${stepNumber}`).click();
@@ -12,7 +13,7 @@ async function selectStepAction(page, stepNumber, action) {
 
 test('steps keep their pictures when they are reordered and removed', async ({ server, openApp }) => {
   const home = await addHome(server);
-  const page = await openCitizenDay(openApp, home);
+  const page = await openCitizenDay(openApp, home.staff, home.citizen);
   await openNewForm(page, 'Task');
   await getField(page, 'Title').fill('Morning routine');
   for (const [index, stepTitle] of ['Toilet', 'Brush teeth', 'Shower'].entries()) {
@@ -40,8 +41,7 @@ test("a staff task about two citizens is created in each citizen's department", 
   const firstFloor = await service.addDepartment('First floor');
   const lone = await service.add('citizen', { name: 'Lone Berg', departmentIds: [groundFloor.id] });
   const erik = await service.add('citizen', { name: 'Erik Dahl', departmentIds: [firstFloor.id] });
-  const page = await openApp(staff);
-  await getTab(page, 'My day').click();
+  const page = await openMyDay(openApp, staff);
   await openNewForm(page, 'Task');
   await getField(page, 'Title').fill('Pack lunch');
   await getRadio(page, 'About a citizen').click();
@@ -63,7 +63,7 @@ test('a version conflict keeps the edited list of steps whole', async ({ server,
   const home = await addHome(server);
   const steps = stepsCalled('Toilet', 'Shower', 'Get dressed');
   const { id } = await home.planTask({ title: 'Routine', assigneeUserId: home.citizen.id, steps });
-  const page = await openCitizenDay(openApp, home);
+  const page = await openCitizenDay(openApp, home.staff, home.citizen);
   await selectItemAction(page, 'Routine', 'Edit');
   await selectStepAction(page, 2, 'Remove');
   await home.editTask(id, { dueTime: '09:00', steps: [...steps].reverse() });
@@ -81,7 +81,7 @@ test('a cancelled task can be restored', async ({ server, openApp }) => {
   const home = await addHome(server);
   const { id } = await home.planTask({ title: 'Laundry', assigneeUserId: home.citizen.id });
   await home.staff.call(api.tasks.setStatus, { id, status: 'cancelled' });
-  const page = await openCitizenDay(openApp, home);
+  const page = await openCitizenDay(openApp, home.staff, home.citizen);
   await selectItemAction(page, 'Laundry', 'Restore');
   await expect.poll(() => home.staff.call(api.tasks.get, { id })).toMatchObject({ status: 'open' });
 });
@@ -93,8 +93,7 @@ test('under "All services", the service is asked for unless a citizen decides it
   const { staff, citizen } = await addHome(server, { name: 'Birch House' });
   const workshop = await server.addService({ name: 'Harbour Workshop' });
   await workshop.admit(staff, 'staff');
-  const page = await openApp(staff, { service: 'all' });
-  await getTab(page, 'My day').click();
+  const page = await openMyDay(openApp, staff, { service: 'all' });
   await openNewForm(page, 'Task');
   await getButton(page, 'Harbour Workshop').click();
   await expect(getField(page, 'Title')).toBeVisible();

@@ -2,13 +2,14 @@ import { addHome, stepsCalled } from '../../backend/test/support/home';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getText } from '../support/locators';
-import { getDialogButton, openCitizenDay, openCopyDay, selectItemAction } from '../support/planning';
+import { openCitizenDay } from '../support/myDaySteps';
+import { getDialogButton, openCopyDay, selectItemAction } from '../support/planning';
 
 test('the appointment form and its pickers are accessible', async ({ server, openApp }) => {
   const home = await addHome(server);
   await home.planAppointment({ companionUserId: home.staff.id, repeat: { freq: 'weekly', interval: 2 } });
   await home.planAppointment({ title: 'Swimming' });
-  const page = await openCitizenDay(openApp, home);
+  const page = await openCitizenDay(openApp, home.staff, home.citizen);
   await selectItemAction(page, 'Dentist', 'Edit');
   await expect(getButton(page, /is busy then/)).toBeVisible();
   await expectAccessible(page, 'AppointmentForm');
@@ -26,7 +27,7 @@ test('the task form is accessible', async ({ server, openApp }) => {
   await home.service.addDepartment('Ground floor');
   const steps = stepsCalled('Shower', 'Get dressed');
   await home.planTask({ title: 'Routine', assigneeUserId: home.citizen.id, important: true, steps });
-  const page = await openCitizenDay(openApp, home);
+  const page = await openCitizenDay(openApp, home.staff, home.citizen);
   await selectItemAction(page, 'Routine', 'Edit');
   await getButton(page, 'Add a step').click();
   await getButton(page, 'Save').click();
@@ -37,7 +38,7 @@ test('the task form is accessible', async ({ server, openApp }) => {
 test('Copy day is accessible', async ({ server, openApp }) => {
   const home = await addHome(server);
   await home.planAppointment();
-  const page = await openCitizenDay(openApp, home);
+  const page = await openCitizenDay(openApp, home.staff, home.citizen);
   await openCopyDay(page);
   await expect(getText(page, 'From Wednesday 10 February')).toBeVisible();
   await expectAccessible(page, 'CopyDay');

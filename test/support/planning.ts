@@ -1,16 +1,7 @@
-import { getButton, getTab } from './locators';
+import { getButton } from './locators';
 
 export const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
 export const getDialogButton = (page, name) => getButton(page.getByRole('dialog'), name);
-
-/** Opens the app as `staff`, on the day of `citizen`. */
-export async function openCitizenDay(openApp, { staff, citizen }) {
-  const page = await openApp(staff);
-  await getTab(page, 'My day').click();
-  await getButton(page, 'Citizens').click();
-  await getDialogButton(page, citizen.name).click();
-  return page;
-}
 
 /** `itemType` is 'Appointment' or 'Task'. */
 export async function openNewForm(page, itemType) {
