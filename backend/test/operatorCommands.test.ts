@@ -3,6 +3,8 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { apiClient } from '../../dev/support/apiClient';
+import { createService } from '../src/commands/createService';
+import { requirePasswordChange } from '../src/commands/requirePasswordChange';
 import { Service } from '../src/models';
 import { acceptInvitation, createEmail } from './support/accounts';
 import { addHome } from './support/home';
@@ -37,17 +39,15 @@ function runCommand(args) {
   });
 }
 
-async function createService(overrides = {}) {
-  const options = {
-    name: randomUUID(),
-    municipality: 'Nordby',
-    'time-zone': 'Europe/Copenhagen',
-    'admin-email': createEmail(),
-    ...overrides,
-  };
-  const args = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
-  const result = await runCommand(['create-service', ...args]);
-  return { ...result, name: options.name, code: takeMailedCode(smtp.mails, options['admin-email']) };
+function buildServiceArgs(overrides) {
+  const options = { name: 'Ash House', municipality: 'Nordby', 'time-zone': 'Europe/Copenhagen', 'admin-email': createEmail(), ...overrides };
+  return Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
+}
+
+async function runCreateService({ name = randomUUID(), ...overrides } = {}) {
+  const email = createEmail();
+  const result = await runCommand(['create-service', ...buildServiceArgs({ ...overrides, name, 'admin-email': email })]);
+  return { ...result, name, code: takeMailedCode(smtp.mails, email) };
 }
 
 function expectOneLineError(result, expectedText) {
@@ -58,7 +58,7 @@ const countServices = (name) => server.system(() => Service.count({ where: { nam
 
 describe('create-service', () => {
   test('mails an admin invitation to a service with every tool before it exits', async () => {
-    const { code } = await createService({ 'time-zone': 'america/nuuk' });
+    const { code } = await runCreateService({ 'time-zone': 'america/nuuk' });
     const { body } = await acceptInvitation(server, code);
     expect((await apiClient(server.url, body.token).call(api.auth.me)).memberships).toMatchObject([
       { role: 'staff', isAdmin: true, enabledTools: TOOLS, timeZone: 'America/Nuuk', language: 'da' },
@@ -67,14 +67,14 @@ describe('create-service', () => {
 
   test('saves nothing if the mail is refused', async () => {
     smtp.isRefusing = true;
-    const result = await createService();
+    const result = await runCreateService();
     expectOneLineError(result, 'SMTP_URL');
     expect(await countServices(result.name)).toBe(0);
   });
 
   test('a rerun replaces an invitation that has not been accepted', async () => {
-    const first = await createService();
-    const second = await createService({ name: first.name });
+    const first = await runCreateService();
+    const second = await runCreateService({ name: first.name });
     expect((await acceptInvitation(server, first.code)).body.fields).toEqual({ code: 'revokedCode' });
     expect((await acceptInvitation(server, second.code)).status).toBe(200);
     expect(await countServices(first.name)).toBe(1);
@@ -82,7 +82,7 @@ describe('create-service', () => {
 
   test('refuses the name of a service that has members', async () => {
     await addHome(server, { name: 'Oak House' });
-    expectOneLineError(await createService({ name: 'oak house' }), 'already exists');
+    expectOneLineError(await runCreateService({ name: 'oak house' }), 'already exists');
   });
 
   test.for([
@@ -90,8 +90,8 @@ describe('create-service', () => {
     ['time-zone', '+01:00'],
     ['admin-email', 'hanne'],
     ['colour', 'blue'],
-  ])('refuses --%s %s', async ([name, value]) => {
-    expectOneLineError(await createService({ [name]: value }), `--${name}`);
+  ])('refuses --%s %s', ([name, value]) => {
+    expect(() => createService(buildServiceArgs({ [name]: value }))).toThrow(`--${name}`);
   });
 
   test('names a missing option', async () => {
@@ -123,8 +123,8 @@ describe('require-password-change', () => {
     ]);
   });
 
-  test('refuses to run without --email or --all', async () => {
-    expectOneLineError(await runCommand(['require-password-change']), '--all');
+  test('refuses to run without --email or --all', () => {
+    expect(() => requirePasswordChange([])).toThrow('--all');
   });
 
   test('refuses an unknown address', async () => {
