@@ -1,9 +1,18 @@
 import { addHome } from '../backend/test/support/home';
-import { acceptInvitation, addServiceWithAdmin, openDevices, openInvitations, openMembers, waitForCode } from './support/accounts';
+import {
+  acceptInvitation,
+  addServiceWithAdmin,
+  openDevices,
+  openInvitations,
+  waitForCode,
+} from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { getButton, getField, getHeading, getTab, getText } from './support/locators';
 
-test('acceptance 2: an accepted invitation leads to Home with only the relative tools', async ({ server, openApp }) => {
+test('acceptance 2: an accepted invitation leads to Home with only the relative tools', async ({
+  server,
+  openApp,
+}) => {
   const { inviteRelative } = await addServiceWithAdmin(server);
   const { code } = await inviteRelative();
   const page = await openApp();
@@ -33,7 +42,11 @@ test('a staff member invites a relative and sees the acceptance arrive', async (
   await getButton(page, 'Send invitation').click();
   await expect(getText(page, 'Pending until 24 February')).toBeVisible();
 
-  await acceptInvitation(await openApp(), await waitForCode(server, 'grete.lind@people.example'), 'Grete Lind');
+  await acceptInvitation(
+    await openApp(),
+    await waitForCode(server, 'grete.lind@people.example'),
+    'Grete Lind',
+  );
   await expect(getText(page, 'Accepted')).toBeVisible();
 });
 
@@ -67,13 +80,12 @@ test('a forgotten password is replaced with a mailed code', async ({ server, ope
 });
 
 test('removing a device signs its open app out', async ({ server, openApp }) => {
-  const { admin, pairDevice } = await addServiceWithAdmin(server);
+  const { admin, citizen, pairDevice } = await addServiceWithAdmin(server);
   const devicePage = await openApp(await pairDevice());
   await expect(getHeading(devicePage, 'Good morning, Erik')).toBeVisible();
 
   const adminPage = await openApp(admin);
-  await openMembers(adminPage);
-  await openDevices(adminPage, 'Erik Dam');
+  await openDevices(adminPage, citizen);
   await getButton(adminPage, 'Remove iPad').click();
   await getButton(adminPage, 'Remove').click();
   await expect(getText(devicePage, 'You have been signed out')).toBeVisible();
@@ -83,8 +95,7 @@ test('a citizen joins a second service by a code mailed between admins', async (
   const home = await addServiceWithAdmin(server);
   const workshop = await addServiceWithAdmin(server, 'Harbour Workshop');
   const homePage = await openApp(home.admin);
-  await openMembers(homePage);
-  await openDevices(homePage, 'Erik Dam');
+  await openDevices(homePage, home.citizen);
   await getButton(homePage, /^Join another service/).click();
   await getField(homePage, "The other administrator's email").fill(workshop.admin.email);
   await getButton(homePage, 'Send code').click();

@@ -7,9 +7,11 @@ import { promisify } from 'node:util';
 import { startSmtpServer } from '../backend/test/support/smtpServer';
 import { createTestDatabase } from '../backend/test/support/templateDatabase';
 import { startServerProcess } from '../dev/support/serverProcess';
-import { acceptInvitation, openDevices, openMembers, waitForCode } from './support/accounts';
+import { acceptInvitation, waitForCode } from './support/accounts';
+import { openAdministration } from './support/adminSteps';
 import { test as base, expect } from './support/fixtures';
 import { getButton, getField, getTab, getText } from './support/locators';
+import { getDialogButton, getRadio, openNewForm } from './support/planning';
 
 /** Replaces the test server with the production build, on an empty database and the system clock. */
 const test = base.extend({
@@ -25,10 +27,16 @@ const test = base.extend({
         MEDIA_DIR: await mkdtemp(join(tmpdir(), 'dagsro-media-')),
         SIGNING_SECRET: randomUUID(),
       };
-      const runScript = (...args) => promisify(execFile)('npm', ['run', ...args], { env: { ...process.env, ...settings } });
+      const runScript = (...args) =>
+        promisify(execFile)('npm', ['run', ...args], { env: { ...process.env, ...settings } });
       await runScript('build');
       const serverProcess = await startServerProcess(settings);
-      await use({ url: serverProcess.url, mails: smtp.mails, clock: { set() {}, now: () => new Date() }, runScript });
+      await use({
+        url: serverProcess.url,
+        mails: smtp.mails,
+        clock: { set() {}, now: () => new Date() },
+        runScript,
+      });
       await serverProcess.stop();
       await Promise.all([smtp.stop(), database.drop(), rm(settings.MEDIA_DIR, { recursive: true })]);
     },
@@ -40,7 +48,8 @@ const test = base.extend({
 const pickTimeZone = () => (new Date().getUTCHours() < 18 ? 'Europe/Copenhagen' : 'America/Vancouver');
 
 async function addCitizen(page, name) {
-  await openMembers(page);
+  await openAdministration(page);
+  await getButton(page, /^Members/).click();
   await getButton(page, 'Add member').click();
   await getButton(page, /^Citizen without email/).click();
   await getField(page, 'Name').fill(name);
@@ -49,16 +58,18 @@ async function addCitizen(page, name) {
 
 async function planOwnTask(page, citizenName, title) {
   await getTab(page, 'My day').click();
-  await getButton(page, 'Add').click();
-  await getButton(page.getByRole('dialog'), /task/i).click();
+  await openNewForm(page, 'Task');
   await getField(page, 'Title').fill(title);
-  await page.getByRole('radio', { name: "Citizen's own" }).click();
+  await getRadio(page, "Citizen's own").click();
   await getButton(page, /^Citizen/).click();
-  await getButton(page, new RegExp(`^${citizenName}`)).click();
+  await getDialogButton(page, new RegExp(`^${citizenName}`)).click();
   await getButton(page, 'Save').click();
 }
 
-test('a municipality gets from an empty database to a paired citizen ticking a task', async ({ server, openApp }) => {
+test('a municipality gets from an empty database to a paired citizen ticking a task', async ({
+  server,
+  openApp,
+}) => {
   const adminEmail = 'hanne@people.example';
   const options = ['--name', 'Birch House', '--municipality', 'Nordby', '--time-zone', pickTimeZone()];
   await server.runScript('admin', '--', 'create-service', ...options, '--admin-email', adminEmail);
@@ -66,7 +77,8 @@ test('a municipality gets from an empty database to a paired citizen ticking a t
   const adminPage = await openApp();
   await acceptInvitation(adminPage, await waitForCode(server, adminEmail), 'Hanne Krog');
   await addCitizen(adminPage, 'Erik Dam');
-  await openDevices(adminPage, 'Erik Dam');
+  await getButton(adminPage, /^Erik Dam,/).click();
+  await getButton(adminPage, /^Devices/).click();
   await getButton(adminPage, 'Pair a device').click();
   await getButton(adminPage, 'Send code').click();
   await planOwnTask(adminPage, 'Erik Dam', 'Water the plants');

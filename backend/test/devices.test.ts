@@ -157,7 +157,7 @@ describe('ending access', () => {
     expect((await device.attempt(api.auth.me)).status).toBe(401);
   });
 
-  test('admins are notified when a leaver takes a device with them', async () => {
+  test('admins are notified of a device that is signed out because its staff member left', async () => {
     await pairIn(home);
     await removeMember(home, home.staff);
     const [newest] = await listNotifications(home.admin);

@@ -29,24 +29,29 @@ function runCommand(args) {
     MEDIA_DIR: server.mediaDir,
   };
   return new Promise((resolve) => {
-    execFile(
-      'node',
-      ['--import', 'tsx', 'backend/src/admin.ts', ...args],
-      { env },
-      (error, _stdout, stderr) =>
-        resolve({ exitCode: error?.code ?? 0, errorLines: stderr.split('\n').filter(Boolean) }),
+    execFile('node', ['backend/dist/admin.js', ...args], { env }, (error, _stdout, stderr) =>
+      resolve({ exitCode: error?.code ?? 0, errorLines: stderr.split('\n').filter(Boolean) }),
     );
   });
 }
 
 function buildServiceArgs(overrides) {
-  const options = { name: 'Ash House', municipality: 'Nordby', 'time-zone': 'Europe/Copenhagen', 'admin-email': createEmail(), ...overrides };
+  const options = {
+    name: 'Ash House',
+    municipality: 'Nordby',
+    'time-zone': 'Europe/Copenhagen',
+    'admin-email': createEmail(),
+    ...overrides,
+  };
   return Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
 }
 
 async function runCreateService({ name = randomUUID(), ...overrides } = {}) {
   const email = createEmail();
-  const result = await runCommand(['create-service', ...buildServiceArgs({ ...overrides, name, 'admin-email': email })]);
+  const result = await runCommand([
+    'create-service',
+    ...buildServiceArgs({ ...overrides, name, 'admin-email': email }),
+  ]);
   return { ...result, name, code: takeMailedCode(smtp.mails, email) };
 }
 
@@ -113,7 +118,7 @@ describe('require-password-change', () => {
     await expect.poll(() => socket.connected).toBe(false);
   });
 
-  test('--all spares citizens without a password', async () => {
+  test('--all skips citizens without a password', async () => {
     const { service, staff } = await addHome(server);
     const citizen = await service.add('citizen', { email: null });
     await runCommand(['require-password-change', '--all']);

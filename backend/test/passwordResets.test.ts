@@ -35,6 +35,12 @@ test('a reset replaces the password', async () => {
   expect([await getSignInStatus(staff.password), await getSignInStatus(NEW_PASSWORD)]).toEqual([401, 200]);
 });
 
+test('the current password is refused without using up the code', async () => {
+  const { body } = await completeReset({ newPassword: staff.password });
+  expect(body.fields).toEqual({ newPassword: 'samePassword' });
+  expect((await completeReset()).status).toBe(200);
+});
+
 test('a reset ends the other sign-ins', async () => {
   await completeReset();
   expect((await staff.attempt(api.auth.me)).status).toBe(401);

@@ -1,5 +1,5 @@
 import { expectAccessible } from '../support/accessibility';
-import { acceptInvitation, addServiceWithAdmin, openDevices, openInvitations, openMembers } from '../support/accounts';
+import { acceptInvitation, addServiceWithAdmin, openDevices, openInvitations } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getTab, getText } from '../support/locators';
 
@@ -43,11 +43,10 @@ test('the invitation screens are accessible', async ({ server, openApp }) => {
 });
 
 test("a citizen's devices are accessible", async ({ server, openApp }) => {
-  const { admin, pairDevice } = await addServiceWithAdmin(server);
+  const { admin, citizen, pairDevice } = await addServiceWithAdmin(server);
   await pairDevice();
   const page = await openApp(admin);
-  await openMembers(page);
-  await openDevices(page, 'Erik Dam');
+  await openDevices(page, citizen);
   await expect(getText(page, 'Paired by Hanne Krog')).toBeVisible();
   await expectAccessible(page, 'Devices');
 

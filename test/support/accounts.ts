@@ -2,6 +2,7 @@ import { api } from '@dagsro/contract';
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { takeMailedCode } from '../../backend/test/support/mailedCodes';
+import { openMember } from './adminSteps';
 import { getButton, getField, getTab } from './locators';
 
 export async function waitForCode({ mails }, email) {
@@ -45,14 +46,7 @@ export async function openInvitations(page) {
   await getButton(page, 'Invitations').click();
 }
 
-export async function openMembers(page) {
-  await getTab(page, 'Settings').click();
-  await getButton(page, 'Administration').click();
-  await getButton(page, /^Members/).click();
-}
-
-/** Starts from the Members screen. */
-export async function openDevices(page, citizenName) {
-  await getButton(page, new RegExp(`^${citizenName},`)).click();
+export async function openDevices(page, citizen) {
+  await openMember(page, citizen);
   await getButton(page, /^Devices/).click();
 }

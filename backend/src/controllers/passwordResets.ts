@@ -7,7 +7,7 @@ import { limitAttempts } from '../services/attempts';
 import { hashCode, issueCode } from '../services/codes/issueCode';
 import { consumeCode } from '../services/codes/redeemCode';
 import { enqueueMail } from '../services/mail/mailQueue';
-import { setPassword } from '../services/passwords';
+import { isCurrentPassword, setPassword } from '../services/passwords';
 import { startSignIn } from '../services/signIns';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
@@ -54,6 +54,8 @@ export const passwordResets: Controller<typeof api.passwordResets> = {
     const userId = found(storedCode.userId);
     return asSystem(async () => {
       await consumeCode(storedCode);
+      // Otherwise a reset would satisfy a required password change without changing the password.
+      if (await isCurrentPassword(userId, newPassword)) throw invalid({ newPassword: 'samePassword' });
       await setPassword(userId, newPassword);
       const { token } = await startSignIn(userId);
       return { token, mustChangePassword: false };

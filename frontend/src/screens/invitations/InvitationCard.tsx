@@ -46,7 +46,7 @@ function InvitationMenu({ invitation: { id, email } }: { invitation: Invitation 
   return (
     <>
       <IconButton
-        icon="dots-horizontal"
+        icon="dots-vertical"
         label={t('invitations.actions', { email })}
         onPress={() => setIsOpen(true)}
       />
