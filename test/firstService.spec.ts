@@ -10,7 +10,7 @@ import { startServerProcess } from '../dev/support/serverProcess';
 import { acceptInvitation, waitForCode } from './support/accounts';
 import { openAdministration } from './support/adminSteps';
 import { test as base, expect } from './support/fixtures';
-import { getButton, getField, getTab, getText } from './support/locators';
+import { getButton, getField, getTab } from './support/locators';
 import { getDialogButton, getRadio, openNewForm } from './support/planning';
 
 /** Replaces the test server with the production build, on an empty database and the system clock. */
@@ -90,5 +90,7 @@ test('a municipality gets from an empty database to a paired citizen ticking a t
   await getTab(citizenPage, 'My day').click();
   await citizenPage.getByRole('checkbox', { name: /Water the plants/ }).click();
 
-  await expect(getText(adminPage, '1 done')).toBeVisible();
+  await getButton(adminPage, 'Citizens').click();
+  await getDialogButton(adminPage, /^Erik Dam/).click();
+  await expect(adminPage.getByRole('checkbox', { name: /Water the plants/ })).toBeChecked();
 });

@@ -8,6 +8,7 @@ import { openWorld } from '../support/world';
 import { seedCitizenPlans } from './citizenPlans';
 import { seedDayTools } from './dayTools';
 import { seedGroups } from './groups';
+import { seedInvitations } from './invitations';
 import { seedNews } from './news';
 import { seedArchive } from './media/archive';
 import { seedGallery } from './media/gallery';
@@ -19,6 +20,7 @@ import { seedStaffTasks } from './staffTasks';
 
 const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [
   seedProfiles,
+  seedInvitations,
   seedDayTools,
   seedCitizenPlans,
   seedStaffTasks,
