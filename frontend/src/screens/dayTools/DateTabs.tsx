@@ -9,29 +9,12 @@ import { space } from '../../theme/metrics';
 import { capitalised, dateText } from '../../utils/dateText';
 import type { DateSelection } from './useDateSelection';
 
-/** The selected date as a heading, buttons that move it by a week, and a tab for each date of its page. */
+/** Seven date tabs above the selected date, with buttons that move the selection by a week. */
 export function DateTabs({ today, date, firstDate, selectDate }: DateSelection) {
   const { t, i18n } = useTranslation();
   const { weekdayColours } = useMe().preferences;
   return (
-    <View style={styles.tabs}>
-      <View style={styles.headingRow}>
-        <Text role="heading" aria-level={2} variant="subheading" style={styles.heading}>
-          {capitalised(dateText(date, 'long', i18n.language))}
-        </Text>
-        <IconButton
-          icon="chevron-double-left"
-          color="primary"
-          label={t('dayTools.previousWeek')}
-          onPress={() => selectDate(addDays(date, -WEEK_PAGE_DAYS))}
-        />
-        <IconButton
-          icon="chevron-double-right"
-          color="primary"
-          label={t('dayTools.nextWeek')}
-          onPress={() => selectDate(addDays(date, WEEK_PAGE_DAYS))}
-        />
-      </View>
+    <View>
       <WeekStrip
         dates={datesFrom(firstDate, WEEK_PAGE_DAYS)}
         selected={date}
@@ -39,12 +22,28 @@ export function DateTabs({ today, date, firstDate, selectDate }: DateSelection) 
         palette={weekdayColours}
         onSelect={selectDate}
       />
+      <View style={styles.headingRow}>
+        <IconButton
+          icon="chevron-double-left"
+          color="primary"
+          label={t('dayTools.previousWeek')}
+          onPress={() => selectDate(addDays(date, -WEEK_PAGE_DAYS))}
+        />
+        <Text role="heading" aria-level={2} weight="semibold" center style={styles.heading}>
+          {capitalised(dateText(date, 'long', i18n.language))}
+        </Text>
+        <IconButton
+          icon="chevron-double-right"
+          color="primary"
+          label={t('dayTools.nextWeek')}
+          onPress={() => selectDate(addDays(date, WEEK_PAGE_DAYS))}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { gap: space.xs },
-  headingRow: { flexDirection: 'row', alignItems: 'center' },
+  headingRow: { flexDirection: 'row', alignItems: 'center', marginBottom: -space.sm },
   heading: { flex: 1 },
 });

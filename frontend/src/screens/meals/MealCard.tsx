@@ -41,7 +41,7 @@ function SignupSwitch({ meal, timeZone }: { meal: Meal; timeZone: string }) {
   return (
     <SwitchRow
       label={t(meal.signedUp ? 'signup.signedUp' : 'signup.signUp')}
-      hint={`${t('signup.count', { count: meal.signupCount })}\n${deadlineText}`}
+      hint={deadlineText}
       value={meal.signedUp}
       disabled={offline || isPending}
       onChange={(signedUp) => setSignup({ id: meal.id, signedUp })}
@@ -61,7 +61,10 @@ export function MealCard({ meal }: { meal: Meal }) {
         <ItemSummary
           image={<Picture picture={meal.picture} />}
           title={name}
-          details={[t('meals.servedAt', { time: clockTimeIn(meal.servedAt, timeZone) })]}
+          details={[
+            t('meals.servedAt', { time: clockTimeIn(meal.servedAt, timeZone) }),
+            t('signup.count', { count: meal.signupCount }),
+          ]}
           trailing={
             isStaff && (
               <ItemMenu
