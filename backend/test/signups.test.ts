@@ -1,5 +1,5 @@
 // The sign-up rules that meals and activities share.
-import { api } from '@dagsro/contract';
+import { addDays, api } from '@dagsro/contract';
 import { describe, expect, test } from 'vitest';
 import { buildActivityInput, buildMealInput, signUp, toInstant } from './support/dayTools';
 import { addHome } from './support/home';
@@ -140,6 +140,17 @@ describe.for([
       { itemType, kind: 'moved', before: { date: TODAY }, after: { date: TOMORROW } },
     ]);
     expect((await getMyDay(otherCitizen)).changes).toEqual([]);
+  });
+
+  test('a second move is told to each citizen from the date that they last saw', async () => {
+    const { service, citizen, item, updateItem } = await createHomeWithItem();
+    const laterCitizen = await service.add('citizen');
+    await signUp(citizen, subjectApi, item);
+    await updateItem({ date: TOMORROW });
+    await signUp(laterCitizen, subjectApi, item);
+    await updateItem({ version: 2, date: addDays(TOMORROW, 1) });
+    expect((await getMyDay(citizen)).changes).toMatchObject([{ before: { date: TODAY } }]);
+    expect((await getMyDay(laterCitizen)).changes).toMatchObject([{ before: { date: TOMORROW } }]);
   });
 
   test('a deletion replaces the item on My day with a told change', async () => {

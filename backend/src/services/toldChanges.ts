@@ -63,19 +63,53 @@ function sumUp(items: ItemChange[]) {
   return kind && { ...arriving, before, kind };
 }
 
-async function tell(place: Place, citizenId: string, { key, reach }: Subject, changes: ItemChange[]) {
-  const { serviceId, timeZone } = place;
-  const unseen = await PlanChange.findOne({ where: { serviceId, citizenId, key, seenAt: null }, lock: true });
+/** Citizens with equal `unseenItems` get equal notices, which are written in one batch. */
+interface RecipientGroup {
+  citizenIds: string[];
+  unseenItems: ItemChange[];
+}
+
+/** Locks the unseen changes of `citizenIds` about `key`, and groups the citizens by their content. */
+async function groupRecipients(
+  serviceId: string,
+  citizenIds: string[],
+  key: string,
+): Promise<RecipientGroup[]> {
+  const unseenChanges = await PlanChange.findAll({
+    where: { serviceId, citizenId: citizenIds, key, seenAt: null },
+    order: ['id'],
+    lock: true,
+  });
+  const groups = new Map<string, RecipientGroup>();
+  for (const citizenId of citizenIds) {
+    const unseenItems = unseenChanges.find((change) => change.citizenId === citizenId)?.items ?? [];
+    const groupKey = JSON.stringify(unseenItems);
+    const group = groups.get(groupKey) ?? { citizenIds: [], unseenItems };
+    group.citizenIds.push(citizenId);
+    groups.set(groupKey, group);
+  }
+  return [...groups.values()];
+}
+
+async function tellGroup(
+  { serviceId, timeZone }: Place,
+  { citizenIds, unseenItems }: RecipientGroup,
+  { key, reach }: Subject,
+  changes: ItemChange[],
+): Promise<void> {
   const isCurrent = ({ before, after }: ItemChange) =>
     [before, after].some((state) => state && state.date >= todayIn(timeZone));
-  const items = merge(unseen?.items.filter(isCurrent) ?? [], changes, timeZone);
+  const items = merge(unseenItems.filter(isCurrent), changes, timeZone);
   const summary = sumUp(items);
-  if (!unseen && !summary) return;
+  if (unseenItems.length === 0 && !summary) return;
 
-  await unseen?.destroy();
-  announce('planChanges', [key], { serviceId, roles: ['staff'], userIds: [citizenId] });
+  await PlanChange.destroy({ where: { serviceId, citizenId: citizenIds, key, seenAt: null } });
+  announce('planChanges', [key], { serviceId, roles: ['staff'], userIds: citizenIds });
   const state = summary?.after ?? summary?.before;
-  if (!summary || !state) return settleNotification({ serviceId, userId: citizenId, key }, 'withdrawn');
+  if (!summary || !state) {
+    for (const userId of citizenIds) await settleNotification({ serviceId, userId, key }, 'withdrawn');
+    return;
+  }
 
   const lastDate = latest(
     state.date,
@@ -84,11 +118,10 @@ async function tell(place: Place, citizenId: string, { key, reach }: Subject, ch
   );
   const count = items.length;
   const expiresAt = endOfDay(lastDate, timeZone);
+  const notice = { serviceId, key, reach, items, count, expiresAt, ...summary };
   // The notice keeps a deleted item's photo, which by now the caller cannot read.
-  await asSystem(() =>
-    PlanChange.create({ serviceId, citizenId, key, reach, items, count, expiresAt, ...summary }),
-  );
-  await notify([citizenId], {
+  await asSystem(() => PlanChange.bulkCreate(citizenIds.map((citizenId) => ({ ...notice, citizenId }))));
+  await notify(citizenIds, {
     serviceId,
     kind: 'planChanged',
     params: { title: state.title, date: state.date, change: summary.kind, itemType: summary.itemType, count },
@@ -105,13 +138,11 @@ export async function tellChanges(
   changes: ItemChange[],
 ): Promise<void> {
   const others = userIds.filter((userId) => userId !== work().caller?.userId);
-  for (const { userId } of await findMembers({
-    serviceId: place.serviceId,
-    userId: others,
-    role: 'citizen',
-  })) {
-    await tell(place, userId, subject, changes);
-  }
+  const citizens = await findMembers({ serviceId: place.serviceId, userId: others, role: 'citizen' });
+  if (citizens.length === 0) return;
+  const citizenIds = citizens.map(({ userId }) => userId);
+  for (const group of await groupRecipients(place.serviceId, citizenIds, subject.key))
+    await tellGroup(place, group, subject, changes);
 }
 
 /** Marks `change` and its notification as seen. `userId` is the citizen, or the staff member who told them. */

@@ -1,4 +1,4 @@
-import { clockTimeIn, dateIn, type Clash } from '@dagsro/contract';
+import { dateIn, type Clash } from '@dagsro/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -8,6 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { usePeople } from '../../hooks/usePeople';
 import { useMembership } from '../../hooks/useServices';
 import { capitalised, dateText } from '../../utils/dateText';
+import { formatTimeRange } from '../../utils/timeRangeText';
 
 /** A notice that names who is busy, and opens the list of `clashes`, which must not be empty. */
 export function ClashWarning({ serviceId, clashes }: { serviceId: string; clashes: Clash[] }) {
@@ -20,7 +21,7 @@ export function ClashWarning({ serviceId, clashes }: { serviceId: string; clashe
 
   function formatPeriod({ startsAt, endsAt }: Clash): string {
     const date = capitalised(dateText(dateIn(startsAt, timeZone), 'long', i18n.language));
-    return `${date}, ${clockTimeIn(startsAt, timeZone)}–${clockTimeIn(endsAt, timeZone)}`;
+    return `${date}, ${formatTimeRange({ startsAt, endsAt }, timeZone)}`;
   }
 
   return (
