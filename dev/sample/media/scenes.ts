@@ -23,7 +23,7 @@ function drawScene(variant: number, foreground: string): string {
     <linearGradient id="sky" x2="0" y2="1"><stop stop-color="${topColor}"/><stop offset=".7" stop-color="${bottomColor}"/></linearGradient>
     <rect width="400" height="300" fill="url(#sky)"/>
     <circle cx="${300 - ((variant * 70) % 220)}" cy="${variant % 2 ? 140 : 62}" r="28" fill="#fff3b0"/>
-    ${translateShape(70 + ((variant * 90) % 220), 78, cloud)}${foreground}</svg>`;
+    ${translateShape(70 + ((variant * 115) % 220), 78, cloud)}${foreground}</svg>`;
 }
 
 export function drawBeach(variant: number): string {

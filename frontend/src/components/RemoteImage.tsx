@@ -44,7 +44,7 @@ export function RemoteImage({ path, variant = 'thumbnail', label, contentFit, fa
               source={{ uri, cacheKey: `${path}/${variant}` }}
               cachePolicy="memory-disk"
               recyclingKey={path}
-              alt={label ?? ''}
+              accessibilityLabel={label ?? ''}
               accessible={Boolean(label)}
               contentFit={contentFit}
               onError={() => setFailedAttemptKey(attemptKey)}

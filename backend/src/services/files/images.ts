@@ -8,6 +8,9 @@ const MAX_THUMBNAIL_EDGE = 640;
 /** HEIC is decoded whole in memory, whereas sharp streams the other formats. */
 const MAX_HEIC_MEGAPIXELS = 50;
 
+// Each upload is read once, and the cache would keep its file open after deletion.
+sharp.cache(false);
+
 function rejectDamagedImage(): never {
   throw invalid({ file: 'damagedFile' });
 }

@@ -42,7 +42,7 @@ export function ViewerPager({ items, index, onIndexChange, width, height }: Prop
       // A single PDF needs horizontal gestures for panning.
       scrollEnabled={items.length > 1}
       showsHorizontalScrollIndicator={false}
-      initialScrollIndex={initialIndex}
+      initialScrollIndex={index}
       initialNumToRender={1}
       windowSize={3}
       getItemLayout={(_items, itemIndex) => ({ index: itemIndex, length: width, offset: itemIndex * width })}
