@@ -6,7 +6,7 @@ export const USER_ID = 'mette';
 /** The instant of `time` in Copenhagen in winter. */
 export const toInstant = (time, date = TODAY) => new Date(`${date}T${time}+01:00`).toISOString();
 
-const CLOCK = { now: Date.parse(toInstant('10:00')), getTimeZone: () => 'Europe/Copenhagen' };
+export const CLOCK = { now: Date.parse(toInstant('10:00')), getTimeZone: () => 'Europe/Copenhagen' };
 
 export const createTask = (id, fields) => ({
   id,

@@ -24,6 +24,7 @@ function createRowBuilder({ countFilter = null, ...options } = {}) {
       isFiltering: countFilter !== null,
       toggledIds: [],
       compareNames: alphabetical('da'),
+      ownDepartmentIds: [],
       placements,
       ...options,
     });
@@ -45,6 +46,21 @@ describe('grouping', () => {
     expect(getRowIds({ tasks }).join(' ')).toBe(
       'home home/first walk home/ground fridge home/wholeService doors workshop workshop/kitchen bus',
     );
+  });
+
+  test("by department: the user's own departments are first", () => {
+    const tasks = [createTask('walk', { departmentId: 'first' }), createTask('fridge')];
+    expect(getTaskIds(createRowBuilder({ ownDepartmentIds: ['ground'] })({ tasks }))).toEqual([
+      'fridge',
+      'walk',
+    ]);
+  });
+
+  test('by time: collapses appointments that have ended', () => {
+    const appointments = [
+      createAppointment('bus', { startsAt: toInstant('08:30'), endsAt: toInstant('09:00') }),
+    ];
+    expect(getRowIds({ appointments }, { grouping: 'time' })).toEqual(['all/morning', 'all/morning/closed']);
   });
 
   test("by department: omits citizens' appointments and own tasks", () => {

@@ -1,7 +1,7 @@
 export const en = {
   handover: {
     title: 'Handover',
-    since: 'Starting {{when}}',
+    since: 'Since {{date}} at {{time}}',
     scope: 'Handover for',
     allDepartments: 'All departments',
     sections: {
@@ -65,7 +65,7 @@ export const en = {
 export const da: typeof en = {
   handover: {
     title: 'Overlevering',
-    since: 'Siden {{when}}',
+    since: 'Siden {{date}} kl. {{time}}',
     scope: 'Overlevering for',
     allDepartments: 'Alle afdelinger',
     sections: {

@@ -1,13 +1,9 @@
 import type { PlanChange } from '@dagsro/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Aside } from '../../components/Aside';
-import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useNow';
 import { getChangeTitle, listChangeDetails } from '../myDay/model/planChanges';
-import { describeTaskEvent } from '../overview/task/describeTaskEvent';
-import { EventByline } from '../overview/task/EventByline';
+import { joinDetails } from '../overview/model/taskText';
 import { LinkRow } from '../overview/task/LinkRow';
 import { TaskLinkRow } from '../overview/task/TaskLinkRow';
 import type { HandoverItem } from './handoverSections';
@@ -31,11 +27,10 @@ function PlanChangeRow({ change, citizenName, today, timeZone }: PlanChangeProps
       title={getChangeTitle(change)}
       citizenName={citizenName}
       onPress={() => navigation.navigate('CitizenDay', { userId: change.citizenId, date: state.date })}
-    >
-      <Aside>
-        {details.map(({ before, after }) => (before ? `${before} → ${after}` : after)).join(' · ')}
-      </Aside>
-    </LinkRow>
+      summary={{
+        text: joinDetails(details.map(({ before, after }) => (before ? `${before} → ${after}` : after))),
+      }}
+    />
   );
 }
 
@@ -46,18 +41,11 @@ export const HandoverItemRow = memo(function HandoverItemRow({
   item: HandoverItem;
   timeZone: string;
 }) {
-  const { t } = useTranslation();
   const today = useToday(timeZone);
   if (item.kind === 'note') return <NoteRow note={item.note} timeZone={timeZone} />;
   if (item.kind === 'planChange')
     return (
       <PlanChangeRow change={item.change} citizenName={item.citizenName} today={today} timeZone={timeZone} />
     );
-  if (!item.event) return <TaskLinkRow task={item.task} listDate={today} />;
-  return (
-    <TaskLinkRow task={item.task}>
-      <Text variant="small">{describeTaskEvent(item.event, t)}</Text>
-      <EventByline event={item.event} timeZone={timeZone} />
-    </TaskLinkRow>
-  );
+  return <TaskLinkRow task={item.task} event={item.event} listDate={today} />;
 });

@@ -1,4 +1,4 @@
-import { api, type Membership } from '@dagsro/contract';
+import { api, clockTimeIn, dateIn, type Membership } from '@dagsro/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +13,8 @@ import { QueryFallback } from '../../layouts/QueryFallback';
 import { Screen } from '../../layouts/Screen';
 import { useScrollProps } from '../../layouts/useScrollProps';
 import { space } from '../../theme/metrics';
+import { dateText } from '../../utils/dateText';
 import { CardSegment } from '../overview/CardSegment';
-import { useInstantText } from '../overview/useInstantText';
 import { useClock, usePickedServiceId } from '../overview/useOverview';
 import { HandoverItemRow } from './HandoverItemRow';
 import { buildHandoverSections } from './handoverSections';
@@ -22,13 +22,12 @@ import { ScopePicker } from './ScopePicker';
 import { getDefaultScope } from './scopes';
 
 function HandoverList({ initialService }: { initialService: Membership }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useOffline();
   const clock = useClock();
   const [scope, setScope] = useState(getDefaultScope(initialService));
   const { timeZone } = useMembership(scope.serviceId);
-  const formatInstant = useInstantText(timeZone);
   const query = useApiQuery(api.handover.get, scope);
   const handover = query.data;
   const sections = useMemo(() => (handover ? buildHandoverSections(handover, clock) : []), [handover, clock]);
@@ -36,7 +35,13 @@ function HandoverList({ initialService }: { initialService: Membership }) {
   return (
     <Screen
       title={t('handover.title')}
-      subtitle={handover && t('handover.since', { when: formatInstant(handover.since) })}
+      subtitle={
+        handover &&
+        t('handover.since', {
+          date: dateText(dateIn(handover.since, timeZone), 'short', i18n.language),
+          time: clockTimeIn(handover.since, timeZone),
+        })
+      }
       query={query}
       floating={
         <CreateButton

@@ -11,17 +11,18 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useMe } from '../../contexts/me';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useNow } from '../../hooks/useNow';
 import { useOffline } from '../../hooks/useOffline';
 import { space } from '../../theme/metrics';
 import { capitalised } from '../../utils/dateText';
-import { useInstantText } from '../overview/useInstantText';
+import { formatInstant } from '../overview/model/instantText';
 
 export function NoteRow({ note, timeZone }: { note: HandoverNote; timeZone: string }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const isOffline = useOffline();
   const userId = useMe().user.id;
-  const formatInstant = useInstantText(timeZone);
+  const now = useNow();
   const markRead = useApiMutation(api.handover.markNotesRead);
   const removeNote = useApiMutation(api.handover.removeNote).mutate;
   const isAuthor = note.authorId === userId;
@@ -43,7 +44,7 @@ export function NoteRow({ note, timeZone }: { note: HandoverNote; timeZone: stri
         flush
         leading={<Initials name={note.authorName} size={40} />}
         title={note.authorName}
-        subtitle={capitalised(formatInstant(note.createdAt))}
+        subtitle={capitalised(formatInstant(note.createdAt, timeZone, now))}
         trailing={
           isAuthor && (
             <IconButton

@@ -8,17 +8,19 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useNow } from '../../hooks/useNow';
 import { useOffline } from '../../hooks/useOffline';
 import { useMembership } from '../../hooks/useServices';
 import { QueryScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
-import { useInstantText } from '../overview/useInstantText';
+import { formatInstant } from '../overview/model/instantText';
 import { useCitizenSubtitle } from './useCitizenSubtitle';
 
 export function SupportNoteScreen({ route: { params } }: RouteProps<'SupportNote'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatInstant = useInstantText(useMembership(params.serviceId).timeZone);
+  const now = useNow();
+  const { timeZone } = useMembership(params.serviceId);
   const editButton = {
     icon: 'pencil-outline',
     disabled: useOffline(),
@@ -41,7 +43,10 @@ export function SupportNoteScreen({ route: { params } }: RouteProps<'SupportNote
             </Card>
             {updatedAt && (
               <Aside>
-                {t('supportNote.updated', { name: updatedByName, when: formatInstant(updatedAt) })}
+                {t('supportNote.updated', {
+                  name: updatedByName,
+                  when: formatInstant(updatedAt, timeZone, now),
+                })}
               </Aside>
             )}
             <Button {...editButton} kind="outline" label={t('common.edit')} />

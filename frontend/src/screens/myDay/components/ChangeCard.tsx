@@ -46,7 +46,13 @@ function DetailLine({ before, after }: ChangeDetail) {
   );
 }
 
-function NewCompanion({ change: { before, after }, day }: { change: PlanChange; day: MyDay }) {
+function NewCompanion({
+  change: { before, after },
+  day,
+}: {
+  change: PlanChange;
+  day: Pick<MyDay, 'people'>;
+}) {
   const companion = after?.companion;
   if (!companion || companion.id === before?.companion?.id) return null;
   // `day.people` lacks a companion who appears only on another date.
@@ -55,7 +61,7 @@ function NewCompanion({ change: { before, after }, day }: { change: PlanChange; 
 }
 
 interface Props {
-  day: MyDay;
+  day: Pick<MyDay, 'userId' | 'changes' | 'people'>;
   filter?: (change: PlanChange) => boolean;
 }
 

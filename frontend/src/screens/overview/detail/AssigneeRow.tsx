@@ -22,7 +22,7 @@ export function AssigneeRow({ task, isEditable }: { task: TaskEntry; isEditable:
         icon={assigneeName ? undefined : 'account-question-outline'}
         tone="sky"
         title={assigneeName ?? t('overview.counts.notTaken')}
-        subtitle={t('staffTask.assignee')}
+        subtitle={assigneeName ? t('staffTask.assignee') : isEditable && t('staffTask.notTakenHint')}
         disabled={isOffline}
         onPress={isEditable ? () => setSheetOpen(true) : undefined}
       />

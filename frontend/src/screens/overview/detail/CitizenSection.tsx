@@ -1,9 +1,12 @@
 import { api, type Person } from '@dagsro/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
+import { Text } from '../../../components/Text';
 import { useApiQuery } from '../../../hooks/useApiQuery';
+import { space } from '../../../theme/metrics';
 import { getFirstName } from '../../../utils/names';
 
 interface Props {
@@ -20,13 +23,16 @@ export function CitizenSection({ serviceId, citizen, date }: Props) {
   const supportNote = useApiQuery(api.supportNotes.get, params).data;
   return (
     <RowGroup title={citizen.displayName}>
-      <ListRow
-        icon="hand-heart"
-        tone="pink"
-        title={t('supportNote.title')}
-        subtitle={supportNote && (supportNote.body || t('supportNote.empty'))}
-        onPress={() => navigation.navigate('SupportNote', params)}
-      />
+      <View>
+        <ListRow
+          icon="hand-heart"
+          tone="pink"
+          title={t('supportNote.title')}
+          subtitle={supportNote?.body === '' && t('supportNote.empty')}
+          onPress={() => navigation.navigate('SupportNote', params)}
+        />
+        {supportNote?.body ? <Text style={styles.supportNote}>{supportNote.body}</Text> : null}
+      </View>
       <ListRow
         icon="calendar-check"
         title={t('overview.openDayOf', { name: getFirstName(citizen.displayName) })}
@@ -41,3 +47,5 @@ export function CitizenSection({ serviceId, citizen, date }: Props) {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ supportNote: { paddingHorizontal: space.lg, paddingBottom: space.md } });

@@ -12,10 +12,10 @@ import { Text } from '../../../components/Text';
 import { useDayServices } from '../../../hooks/useServices';
 import { space } from '../../../theme/metrics';
 import { createTaskEntryMapper } from '../model/entries';
+import { getEventDetails, getEventTitle } from '../model/eventText';
 import { isAssigneeOffShift } from '../model/shifts';
-import { describeTaskEvent } from '../task/describeTaskEvent';
-import { EventByline } from '../task/EventByline';
-import { TaskSummary } from '../task/TaskSummary';
+import { joinDetails, summarizeTask } from '../model/taskText';
+import { SummaryLine } from '../task/RowText';
 import { useClock, useOverviewQuery, useOverviewToday } from '../useOverview';
 import { AssigneeRow } from './AssigneeRow';
 import { CitizenSection } from './CitizenSection';
@@ -25,6 +25,7 @@ import { TaskSteps } from './TaskSteps';
 export function TaskDetailContent({ task }: { task: TaskDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const clock = useClock();
   const today = useOverviewToday();
   const { serviceId, seriesId, deletedAt, history = [] } = task;
   const service = useDayServices('staff').find((membership) => membership.serviceId === serviceId);
@@ -34,7 +35,7 @@ export function TaskDetailContent({ task }: { task: TaskDetail }) {
   // The overview is usually cached, and has the shifts and missed counts that the task lacks.
   const overview = useOverviewQuery(latest(today, task.date)).data;
   const missedCount = overview?.missed.find((series) => series.seriesId === seriesId)?.count;
-  const toTaskEntry = createTaskEntryMapper(task.people, useClock());
+  const toTaskEntry = createTaskEntryMapper(task.people, clock);
   const entry = { ...toTaskEntry(task), isOffShift: overview && isAssigneeOffShift(task, overview) };
 
   return (
@@ -47,12 +48,10 @@ export function TaskDetailContent({ task }: { task: TaskDetail }) {
             <Text role="heading" aria-level={2} variant="heading">
               {task.title}
             </Text>
-            <Aside>
-              {[citizen?.displayName, department?.name, service?.serviceName].filter(Boolean).join(' · ')}
-            </Aside>
+            <Aside>{joinDetails([citizen?.displayName, department?.name, service?.serviceName])}</Aside>
           </View>
         </View>
-        {!deletedAt && <TaskSummary task={entry} />}
+        {!deletedAt && <SummaryLine {...summarizeTask(entry, { now: clock.now })} />}
         {!deletedAt && <OutcomeButtons task={task} />}
       </Card>
 
@@ -82,8 +81,8 @@ export function TaskDetailContent({ task }: { task: TaskDetail }) {
         {[...history].reverse().map((event) => (
           <ListRow
             key={event.sequence}
-            title={describeTaskEvent(event, t)}
-            subtitle={<EventByline event={event} timeZone={entry.timeZone} />}
+            title={getEventTitle(event)}
+            subtitle={getEventDetails(event, entry.timeZone, clock.now)}
           />
         ))}
       </RowGroup>

@@ -13,6 +13,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { space } from '../../../theme/metrics';
 import { getShortNames } from '../model/entries';
+import { joinDetails } from '../model/taskText';
 import { useClock } from '../useOverview';
 
 const PICTURE_SIZE = 44;
@@ -37,7 +38,7 @@ export const OwnTimeline = memo(function OwnTimeline({ date }: { date: string })
   function getSubtitle({ cancelled, endsAt, serviceId, place }: TimelineItem): string {
     if (cancelled) return t('overview.cancelled');
     const end = endsAt && t('overview.untilTime', { time: clockTimeIn(endsAt, getTimeZone(serviceId)) });
-    return [end, place].filter(Boolean).join(' · ');
+    return joinDetails([end, place]);
   }
 
   const rows = timeline.map((item) => (
@@ -53,17 +54,22 @@ export const OwnTimeline = memo(function OwnTimeline({ date }: { date: string })
 
   const nextItem = timeline.find((item) => !item.cancelled && Date.parse(item.endsAt ?? item.startsAt) > now);
   const previewItem = isExpanded ? undefined : nextItem;
+  const title = previewItem ? getTitle(previewItem) : t('overview.timeline');
+  const subtitle = previewItem
+    ? t('overview.timelineMore', { count: timeline.length - 1 })
+    : t('overview.timelineCount', { count: timeline.length });
   return (
     <RowGroup>
-      <Touchable aria-expanded={isExpanded} onPress={() => setExpanded(!isExpanded)} style={styles.toggle}>
+      <Touchable
+        label={`${title}, ${subtitle}`}
+        aria-expanded={isExpanded}
+        onPress={() => setExpanded(!isExpanded)}
+        style={styles.toggle}
+      >
         <Picture picture={previewItem?.picture ?? 'appointment'} size={PICTURE_SIZE} />
         <View style={styles.textColumn}>
-          <Text weight="bold">{previewItem ? getTitle(previewItem) : t('overview.timeline')}</Text>
-          <Aside>
-            {previewItem
-              ? t('overview.timelineMore', { count: timeline.length - 1 })
-              : t('overview.timelineCount', { count: timeline.length })}
-          </Aside>
+          <Text weight="bold">{title}</Text>
+          <Aside>{subtitle}</Aside>
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
       </Touchable>

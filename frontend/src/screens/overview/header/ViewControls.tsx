@@ -59,13 +59,7 @@ export const ViewControls = memo(function ViewControls({ missedCount, onToggleSe
             onPress={() => navigation.navigate('MissedTasks')}
           />
         )}
-        <Button
-          kind="text"
-          size="small"
-          icon="checkbox-multiple-marked-circle-outline"
-          label={t('overview.select')}
-          onPress={onToggleSelection}
-        />
+        <Button kind="text" size="small" label={t('overview.select')} onPress={onToggleSelection} />
       </View>
       {isSheetOpen && <DepartmentSheet onClose={() => setSheetOpen(false)} />}
     </View>
@@ -74,5 +68,10 @@ export const ViewControls = memo(function ViewControls({ missedCount, onToggleSe
 
 const styles = StyleSheet.create({
   controls: { gap: space.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -space.xs,
+  },
 });

@@ -45,9 +45,9 @@ export function OverviewList({ date, query, search, highlightedTaskId, onOpenTas
     useDeferredValue(search?.trim() ?? ''),
   );
 
-  // Ticked rows collapse when the user leaves the tab or refreshes, never while they work down the list.
+  // Ticked rows collapse when the user returns to the tab or refreshes, never while they work down the list.
   useEffect(
-    () => navigation.getParent()?.addListener('blur', resetPlacements),
+    () => navigation.getParent()?.addListener('focus', resetPlacements),
     [navigation, resetPlacements],
   );
   const scrollProps = useScrollProps(

@@ -30,21 +30,20 @@ export const OverviewRow = memo(function OverviewRow(props: Props) {
   if (row.kind === 'group') return <GroupHeader row={row} date={date} />;
   if (row.kind === 'closedToggle') return <ClosedToggle row={row} onToggle={onToggle} />;
 
-  const names = { serviceName: row.serviceName, hideCitizenName };
+  const textProps = { listDate: date, serviceName: row.serviceName, hideCitizenName };
   if (row.kind === 'appointment') {
     return (
       <CardSegment isLast={row.isLast}>
-        <AppointmentRow appointment={row} {...names} />
+        <AppointmentRow appointment={row} {...textProps} />
       </CardSegment>
     );
   }
-  const text = { task: row, listDate: date, ...names };
   return (
     <CardSegment isLast={row.isLast}>
       {isSelected === undefined ? (
-        <TaskListRow {...text} {...taskProps} />
+        <TaskListRow task={row} {...textProps} {...taskProps} />
       ) : (
-        <SelectableTaskRow {...text} isSelected={isSelected} onSelect={taskProps.onSelect} />
+        <SelectableTaskRow task={row} {...textProps} isSelected={isSelected} onSelect={taskProps.onSelect} />
       )}
     </CardSegment>
   );

@@ -14,7 +14,7 @@ import { CardSegment } from '../CardSegment';
 import type { ClosedToggleRow, GroupRow, ServiceRow } from '../model/rows';
 
 const SERVICE_TONES = ['lilac', 'sky', 'amber', 'pink'] as const;
-const CLOSED_STATUSES = ['done', 'skipped', 'cancelled'] as const;
+const CLOSED_STATUSES = ['done', 'skipped', 'cancelled', 'ended'] as const;
 
 interface ToggleProps<Row> {
   row: Row;
@@ -24,17 +24,22 @@ interface ToggleProps<Row> {
 export function ServiceHeader({ row, onToggle }: ToggleProps<ServiceRow>) {
   const { t } = useTranslation();
   const { id, name, index, isExpanded, openCount, overdueCount } = row;
+  const openText = t('overview.openCount', { count: openCount });
+  const overdueText = overdueCount > 0 && t('overview.overdueCount', { count: overdueCount });
   return (
-    <Touchable aria-expanded={isExpanded} onPress={() => onToggle(id)} style={[styles.row, styles.service]}>
+    <Touchable
+      label={[name, openText, overdueText].filter(Boolean).join(', ')}
+      aria-expanded={isExpanded}
+      onPress={() => onToggle(id)}
+      style={[styles.row, styles.service]}
+    >
       <IconTile icon="home-heart" tone={SERVICE_TONES[index % SERVICE_TONES.length]} size={36} />
       <View style={styles.wrappingRow}>
         <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
           {name}
         </Text>
-        {(!isExpanded || openCount === 0) && <Chip label={t('overview.openCount', { count: openCount })} />}
-        {overdueCount > 0 && (
-          <Chip tone="error" label={t('overview.overdueCount', { count: overdueCount })} />
-        )}
+        {(!isExpanded || openCount === 0) && <Chip label={openText} />}
+        {overdueText && <Chip tone="error" label={overdueText} />}
       </View>
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
     </Touchable>
@@ -81,17 +86,19 @@ export function GroupHeader({ row, date }: { row: GroupRow; date: string }) {
 
 export function ClosedToggle({ row, onToggle }: ToggleProps<ClosedToggleRow>) {
   const { t } = useTranslation();
-  const label = CLOSED_STATUSES.filter((status) => row[status] > 0)
+  const countsText = CLOSED_STATUSES.filter((status) => row[status] > 0)
     .map((status) => t(`overview.closedCounts.${status}`, { count: row[status] }))
     .join(', ');
+  const label = countsText || t('overview.reopened');
   return (
     <CardSegment isLast={!row.isExpanded}>
       <Touchable
+        label={label}
         aria-expanded={row.isExpanded}
         onPress={() => onToggle(row.id)}
         style={[styles.row, styles.cardRow]}
       >
-        <Aside style={styles.title}>{label || t('overview.reopened')}</Aside>
+        <Aside style={styles.title}>{label}</Aside>
         <Icon name={row.isExpanded ? 'chevron-up' : 'chevron-down'} color="secondary" />
       </Touchable>
     </CardSegment>

@@ -18,7 +18,8 @@ const NO_TOGGLED_IDS: string[] = [];
  * `search` changes, or until `resetPlacements` is called.
  */
 export function useOverviewRows(overview: TaskOverview | undefined, search: string) {
-  const userId = useMe().user.id;
+  const { user, memberships } = useMe();
+  const userId = user.id;
   const language = useSelectedServices().selected[0]?.language ?? 'en';
   const pickedServiceId = usePickedServiceId();
   const clock = useClock();
@@ -43,10 +44,23 @@ export function useOverviewRows(overview: TaskOverview | undefined, search: stri
 
   const isFiltering = countFilter !== null || search !== '' || departmentIds.length > 0;
   const rows = useMemo(() => {
-    const compareNames = alphabetical(language);
-    const options = { grouping, pickedServiceId, isFiltering, toggledIds, placements, compareNames };
+    const order = {
+      compareNames: alphabetical(language),
+      ownDepartmentIds: memberships.flatMap((membership) => membership.departmentIds),
+    };
+    const options = { grouping, pickedServiceId, isFiltering, toggledIds, placements, ...order };
     return overview && buildRows(overview, entries, options);
-  }, [overview, entries, grouping, pickedServiceId, isFiltering, toggledIds, placements, language]);
+  }, [
+    overview,
+    entries,
+    grouping,
+    pickedServiceId,
+    isFiltering,
+    toggledIds,
+    placements,
+    language,
+    memberships,
+  ]);
 
   const toggleRow = useCallback(
     (rowId: string) =>

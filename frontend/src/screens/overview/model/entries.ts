@@ -34,6 +34,7 @@ export interface AppointmentEntry extends TimelineItem, EntryFields {
   departmentId: null;
   date: string;
   companionName?: string;
+  state: 'open' | 'ended';
 }
 
 export type Entry = TaskEntry | AppointmentEntry;
@@ -115,6 +116,7 @@ export function buildEntries(overview: TaskOverview, clock: Clock): Entry[] {
       date: dateIn(appointment.startsAt, timeZone),
       citizenId: appointment.ownerUserId,
       departmentId: null,
+      state: Date.parse(appointment.endsAt ?? appointment.startsAt) <= clock.now ? 'ended' : 'open',
       citizenName: shortNames.get(appointment.ownerUserId),
       citizenFullName: peopleById.get(appointment.ownerUserId)?.displayName,
       companionName: shortNames.get(appointment.companionUserId),

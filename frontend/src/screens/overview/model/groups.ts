@@ -17,14 +17,20 @@ export interface Group {
   entries: Entry[];
 }
 
-export type CompareNames = (a: string, b: string) => number;
-type GroupEntries = (entries: Entry[], overview: TaskOverview, compareNames: CompareNames) => Group[];
+export interface GroupOrder {
+  compareNames(a: string, b: string): number;
+  /** The user's own departments, which are listed first. */
+  ownDepartmentIds: string[];
+}
 
-const groupByDepartment: GroupEntries = (entries, { services }, compareNames) => {
+type GroupEntries = (entries: Entry[], overview: TaskOverview, order: GroupOrder) => Group[];
+
+const groupByDepartment: GroupEntries = (entries, { services }, { compareNames, ownDepartmentIds }) => {
   const entriesByDepartment = groupBy(entries, (entry) => entry.departmentId);
+  const getRank = (departmentId: string) => (ownDepartmentIds.includes(departmentId) ? 0 : 1);
   const departmentGroups = services
     .flatMap((service) => service.departments)
-    .sort((a, b) => compareNames(a.name, b.name))
+    .sort((a, b) => getRank(a.id) - getRank(b.id) || compareNames(a.name, b.name))
     .map(({ id, name }) => ({ key: id, name, entries: entriesByDepartment.get(id) ?? [] }));
   return [
     ...departmentGroups,
@@ -43,7 +49,7 @@ const groupByTime: GroupEntries = (entries, { date }) => {
   const getFormatter = memoizeByKey((timeZone) => memoizeByKey((instant) => clockTimeIn(instant, timeZone)));
 
   function getPeriod(entry: Entry): Period {
-    if (entry.date < date) return 'earlier';
+    if (entry.date < date) return entry.kind === 'task' ? 'earlier' : 'night';
     if (entry.date > date) return 'afterMidnight';
     const instant = getStartInstant(entry);
     return instant ? getPeriodOfTime(getFormatter(entry.timeZone)(instant)) : 'anyTime';
@@ -57,7 +63,7 @@ const groupByTime: GroupEntries = (entries, { date }) => {
   }));
 };
 
-const groupByCitizen: GroupEntries = (entries, { people }, compareNames) => {
+const groupByCitizen: GroupEntries = (entries, { people }, { compareNames }) => {
   const entriesByCitizen = groupBy(entries, (entry) => entry.citizenId);
   const citizenGroups = people
     .filter(({ id }) => entriesByCitizen.has(id))

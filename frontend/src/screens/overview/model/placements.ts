@@ -3,15 +3,16 @@ import type { Entry } from './entries';
 import { matchesCountFilter } from './filters';
 
 /**
- * Where a row renders within its group. `closed` is the collapsible section of closed tasks. A `reopened`
- * row stays in that section while it is expanded, and is otherwise listed.
+ * Where a row renders within its group. `closed` is the collapsible section of closed tasks and ended
+ * appointments. A `reopened` row stays in that section while it is expanded, and is otherwise listed.
  */
 type Placement = 'listed' | 'closed' | 'reopened';
 
 /** By entry id. An entry without a placement is not rendered. */
 export type Placements = ReadonlyMap<string, Placement>;
 
-const isClosed = (entry: Entry) => entry.kind === 'task' && entry.status !== 'open';
+const isClosed = (entry: Entry) =>
+  entry.kind === 'task' ? entry.status !== 'open' : entry.state === 'ended';
 
 /**
  * Adds placements for new entries and keeps the existing ones, so a row stays in position after it is ticked

@@ -3,7 +3,7 @@ import type { Grouping } from '../../../store/overviewView';
 import { groupBy } from './collections';
 import type { Entry, TaskEntry } from './entries';
 import { isStaffTask } from './filters';
-import { GROUP_FUNCTIONS, type CompareNames, type Group, type GroupTitleKey } from './groups';
+import { GROUP_FUNCTIONS, type Group, type GroupOrder, type GroupTitleKey } from './groups';
 import type { Placements } from './placements';
 
 export interface ServiceRow {
@@ -34,15 +34,16 @@ export interface ClosedToggleRow {
   done: number;
   skipped: number;
   cancelled: number;
+  ended: number;
   isExpanded: boolean;
 }
 
-/** `serviceName` is set where a group mixes services. */
+/** `serviceName` is set where no header implies the service. */
 type EntryRow = Entry & { isLast: boolean; serviceName?: string };
 
 export type Row = ServiceRow | GroupRow | ClosedToggleRow | EntryRow;
 
-interface RowOptions {
+interface RowOptions extends GroupOrder {
   grouping: Grouping;
   /** Null under "All services". */
   pickedServiceId: string | null;
@@ -51,7 +52,6 @@ interface RowOptions {
   /** The ids of service and closed-section rows that the user toggled from their default. */
   toggledIds: readonly string[];
   placements: Placements;
-  compareNames: CompareNames;
 }
 
 const countByStatus = (entries: Entry[], ...statuses: TaskStatus[]) =>
@@ -75,10 +75,11 @@ function buildGroupRows(
   if (listed.length + closed.length === 0) return [];
 
   const lastEntry = closed.at(-1) ?? listed.at(-1);
+  const needsServiceName = !citizen || new Set(entries.map(({ serviceId }) => serviceId)).size > 1;
   const toRow = (entry: Entry): EntryRow => ({
     ...entry,
     isLast: entry === lastEntry,
-    serviceName: serviceNames?.get(entry.serviceId),
+    serviceName: needsServiceName ? serviceNames?.get(entry.serviceId) : undefined,
   });
   const header: GroupRow = {
     kind: 'group',
@@ -99,6 +100,7 @@ function buildGroupRows(
     done: countByStatus(closed, 'done'),
     skipped: countByStatus(closed, 'skipped'),
     cancelled: countByStatus(closed, 'cancelled'),
+    ended: closed.filter(({ state }) => state === 'ended').length,
   };
   return [header, ...listed.map(toRow), toggle, ...(isExpanded ? closed.map(toRow) : [])];
 }
@@ -116,7 +118,7 @@ export function buildRows(overview: TaskOverview, entries: Entry[], options: Row
   const groupedEntries = grouping === 'department' ? entries.filter(isStaffTask) : entries;
 
   function buildSection(sectionId: string, sectionEntries: Entry[], serviceNames?: Map<string, string>) {
-    return GROUP_FUNCTIONS[grouping](sectionEntries, overview, compareNames).flatMap((group) =>
+    return GROUP_FUNCTIONS[grouping](sectionEntries, overview, options).flatMap((group) =>
       buildGroupRows(`${sectionId}/${group.key}`, group, options, serviceNames),
     );
   }

@@ -1,4 +1,5 @@
-import { clockTimeIn, isOwnTask, type DayShift, type TaskOverview, type TaskRow } from '@dagsro/contract';
+import { isOwnTask, type DayShift, type TaskOverview, type TaskRow } from '@dagsro/contract';
+import { formatTimeRange } from '../../../utils/timeRangeText';
 
 export function findShifts(shifts: DayShift[], serviceId: string, userId: string): DayShift[] {
   return shifts.filter((shift) => shift.serviceId === serviceId && shift.staffUserId === userId);
@@ -28,9 +29,7 @@ export function isAssigneeOffShift(
 export function formatShifts(shifts: DayShift[], getTimeZone: (serviceId: string) => string): string {
   const spans = [...shifts]
     .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt))
-    .map(({ serviceId, startsAt, endsAt }) =>
-      [startsAt, endsAt].map((instant) => clockTimeIn(instant, getTimeZone(serviceId))).join('–'),
-    );
+    .map((shift) => formatTimeRange(shift, getTimeZone(shift.serviceId)));
   // Consecutive night shifts overlap the same date and have equal times.
   return [...new Set(spans)].join(', ');
 }

@@ -7,16 +7,17 @@ import { IconTile } from '../../../components/IconTile';
 import { TickBox } from '../../../components/TickBox';
 import { Touchable } from '../../../components/Touchable';
 import { useCramped } from '../../../hooks/useCramped';
+import { useNow } from '../../../hooks/useNow';
 import { useOffline } from '../../../hooks/useOffline';
 import type { useTaskTicks } from '../../../hooks/useTaskTicks';
 import { makeStyles } from '../../../theme/makeStyles';
 import { radius, space } from '../../../theme/metrics';
 import type { TaskEntry } from '../model/entries';
+import { summarizeTask } from '../model/taskText';
 import { HeightLock } from './HeightLock';
 import { rowStyles } from './rowStyles';
-import { RowTitle } from './RowTitle';
+import { getRowLabel, RowText, type RowTextProps } from './RowText';
 import { TaskRowAction } from './TaskRowAction';
-import { TaskSummary } from './TaskSummary';
 
 export type SetTaskStatus = ReturnType<typeof useTaskTicks>['setStatus'];
 
@@ -27,18 +28,16 @@ interface TextProps {
   hideCitizenName?: boolean;
 }
 
-function TaskText({ task, listDate, serviceName, hideCitizenName }: TextProps) {
-  return (
-    <>
-      <RowTitle
-        title={task.title}
-        citizenName={hideCitizenName ? undefined : task.citizenName}
-        isClosed={task.status !== 'open'}
-        isCancelled={task.status === 'cancelled'}
-      />
-      <TaskSummary task={task} listDate={listDate} extraDetail={serviceName} />
-    </>
-  );
+function useRowText({ task, listDate, serviceName, hideCitizenName }: TextProps): RowTextProps {
+  // Subscribes the memoised row to language changes.
+  useTranslation();
+  return {
+    title: task.title,
+    citizenName: hideCitizenName ? undefined : task.citizenName,
+    summary: summarizeTask(task, { now: useNow(), listDate, extraDetail: serviceName }),
+    isClosed: task.status !== 'open',
+    isCancelled: task.status === 'cancelled',
+  };
 }
 
 interface Props extends TextProps {
@@ -52,8 +51,9 @@ interface Props extends TextProps {
 
 const isAssignable = (task: TaskEntry) => task.status === 'open' && !isOwnTask(task);
 
-export function TaskListRow({ isHighlighted, onSetStatus, onOpen, onSelect, ...text }: Props) {
-  const { task } = text;
+export function TaskListRow({ isHighlighted, onSetStatus, onOpen, onSelect, ...props }: Props) {
+  const { task } = props;
+  const text = useRowText(props);
   const styles = useStyles();
   const isOffline = useOffline();
   const isStacked = useCramped();
@@ -81,11 +81,12 @@ export function TaskListRow({ isHighlighted, onSetStatus, onOpen, onSelect, ...t
           </View>
         )}
         <Touchable
+          label={getRowLabel(text)}
           onPress={() => onOpen(task.id)}
           onLongPress={onSelect && isAssignable(task) ? () => onSelect(task.id) : undefined}
           style={[rowStyles.textColumn, isStacked && styles.stackedTextColumn]}
         >
-          <TaskText {...text} />
+          <RowText {...text} />
         </Touchable>
         <View style={styles.action}>
           <TaskRowAction
@@ -106,16 +107,17 @@ interface SelectableProps extends TextProps {
 }
 
 /** A task's row in selection mode, where the whole row is one checkbox. */
-export function SelectableTaskRow({ isSelected, onSelect, ...text }: SelectableProps) {
+export function SelectableTaskRow({ isSelected, onSelect, ...props }: SelectableProps) {
   const { t } = useTranslation();
-  const { task } = text;
+  const { task } = props;
+  const text = useRowText(props);
   const styles = useStyles();
   const { assigneeName, assigneePhotoPath = null } = task;
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      accessibilityHint={assigneeName ?? t('overview.counts.notTaken')}
+      label={`${getRowLabel(text)}, ${assigneeName ?? t('overview.counts.notTaken')}`}
       disabled={!isAssignable(task)}
       onPress={() => onSelect(task.id)}
       style={rowStyles.row}
@@ -124,7 +126,7 @@ export function SelectableTaskRow({ isSelected, onSelect, ...text }: SelectableP
         <Icon name={isSelected ? 'check-circle' : 'circle-outline'} size={28} color="primary" />
       </View>
       <View style={rowStyles.textColumn}>
-        <TaskText {...text} />
+        <RowText {...text} />
       </View>
       <View style={styles.action}>
         {assigneeName && !isOwnTask(task) ? (
