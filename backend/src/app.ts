@@ -8,6 +8,7 @@ import { startJobs } from './jobs/runner';
 import { createRoutes } from './routes';
 import type { Parts, Runtime } from './runtime';
 import { ADAPTER_POOL_SIZE } from './sockets/adapter';
+import { serveCalls } from './sockets/calls';
 import { admitSockets, createSocketServer } from './sockets/server';
 
 /** Migrates and connects, without serving anything. */
@@ -29,6 +30,7 @@ export async function startServer(parts: Parts, address: { port: number; host?: 
   const http = createServer({ requestTimeout: 2 * HOUR_MS }, createRoutes(runtime));
   runtime.io.attach(http);
   admitSockets(runtime);
+  const callHandlers = serveCalls(runtime);
   await once(http.listen(address), 'listening');
   const jobs = await startJobs(runtime);
 
@@ -40,6 +42,7 @@ export async function startServer(parts: Parts, address: { port: number; host?: 
       const closingIdle = setInterval(() => http.closeIdleConnections(), 50);
       await Promise.all([runtime.io.close(), jobs.stop()]);
       clearInterval(closingIdle);
+      await callHandlers.drain();
       await closeRuntime(runtime);
     },
   };

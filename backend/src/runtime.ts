@@ -2,7 +2,8 @@ import type { FileVariant, ServerEvents } from '@dagsro/contract';
 import type { Readable } from 'node:stream';
 import type { Pool } from 'pg';
 import type { Sequelize } from 'sequelize';
-import type { Server } from 'socket.io';
+import type { DefaultEventsMap, Server, Socket } from 'socket.io';
+import type { Caller } from './caller';
 import type { Settings } from './config/settings';
 
 export interface Clock {
@@ -52,11 +53,22 @@ export interface Parts {
   log: Log;
 }
 
+/** A client can send any arguments, so they are unknown until validated. */
+type UnvalidatedEvents = Record<string, (payload: unknown, acknowledge: unknown) => void>;
+
+interface SocketData {
+  handshakeCaller: Caller;
+  /** The call that this socket last started or accepted. */
+  callId?: string;
+}
+
+export type ClientSocket = Socket<UnvalidatedEvents, ServerEvents, DefaultEventsMap, SocketData>;
+
 export interface Runtime extends Parts {
   /** Its connections are under the row rules. */
   sequelize: Sequelize;
   /** For the libraries that keep tables of their own: jobs and attempt limits. */
   libraryPool: Pool;
   adapterPool: Pool;
-  io: Server<Record<string, never>, ServerEvents>;
+  io: Server<UnvalidatedEvents, ServerEvents, DefaultEventsMap, SocketData>;
 }

@@ -1,10 +1,13 @@
 import { api } from '@dagsro/contract';
 import { randomUUID } from 'node:crypto';
+import { Pool } from 'pg';
 import { expect, test } from 'vitest';
 import { createEmail } from './support/accounts';
+import { getMissedCallNotifications, ringUser, sendEvent } from './support/calls';
 import { addHomeWithGroup, sendMessage } from './support/community';
 import { connectTo, getFutureDate, prepareDeployment } from './support/deployment';
 import { listen } from './support/listen';
+import { hurryJobs } from './support/testServer';
 
 async function startTwoProcesses() {
   const deployment = await prepareDeployment(addHomeWithGroup);
@@ -26,6 +29,51 @@ test('a message sent to one process reaches a socket on the other', async () => 
   const listener = await listen(second, staff);
   await sendMessage(connectTo(first, citizen), groupId, 'Hello');
   await expect.poll(() => listener.heard('message:new')).toHaveLength(1);
+});
+
+/** The citizen's socket is on the first process and the staff member's on the second. */
+async function startCallAcrossProcesses() {
+  const deployment = await startTwoProcesses();
+  const { first, second, service, staff, citizen } = deployment;
+  const citizenDevice = await listen(first, citizen);
+  const staffDevice = await listen(second, staff);
+  const { id } = await ringUser(citizenDevice, service, staff);
+  await expect.poll(() => staffDevice.heard('call:ring')).not.toEqual([]);
+  await sendEvent(staffDevice, 'call:accept', { id });
+  await expect.poll(() => citizenDevice.heard('call:accept')).toEqual([{ id }]);
+  return { ...deployment, id, citizenDevice, staffDevice };
+}
+
+test('a call and a signal larger than 8,000 bytes cross between processes', async () => {
+  const { id, citizenDevice, staffDevice } = await startCallAcrossProcesses();
+  const event = { id, signal: { type: 'offer', sdp: 'x'.repeat(20_000) } };
+  await sendEvent(citizenDevice, 'call:signal', event);
+  await expect.poll(() => staffDevice.heard('call:signal')).toEqual([event]);
+});
+
+test('a process that stops ends its calls', async () => {
+  const { id, first, staffDevice } = await startCallAcrossProcesses();
+  await first.stop();
+  await expect.poll(() => staffDevice.heard('call:end')).toEqual([{ id, status: 'ended' }]);
+});
+
+test('a device whose process was killed can end its call on the other', async () => {
+  const { id, first, second, citizen, staffDevice } = await startCallAcrossProcesses();
+  await first.stop('SIGKILL');
+  await sendEvent(await listen(second, citizen), 'call:end', { id });
+  await expect.poll(() => staffDevice.heard('call:end')).toEqual([{ id, status: 'ended' }]);
+});
+
+test('a call that was ringing when its process was killed is missed after the restart', async () => {
+  const { service, staff, citizen, database, startProcess } = await prepareDeployment(addHomeWithGroup);
+  const first = await startProcess();
+  await ringUser(await listen(first, citizen), service, staff);
+  await first.stop('SIGKILL');
+  const pool = new Pool({ connectionString: database.url });
+  await hurryJobs(pool);
+  await pool.end();
+  const restarted = await startProcess();
+  await expect.poll(() => getMissedCallNotifications(connectTo(restarted, staff))).toHaveLength(1);
 });
 
 test('a sign-out on one process closes its socket on the other', async () => {

@@ -1,3 +1,5 @@
+import type { ServerCallEvents } from './callEvents';
+
 export const TOPICS = [
   'access',
   'members',
@@ -42,7 +44,7 @@ export interface MessageChanged {
 }
 
 /** What the server sends over Socket.IO. */
-export interface ServerEvents {
+export interface ServerEvents extends ServerCallEvents {
   changed: (event: Changed) => void;
   'message:new': (event: MessageChanged) => void;
   'message:deleted': (event: MessageChanged) => void;

@@ -2,6 +2,7 @@ export * as api from './api';
 export * as field from './fields';
 export type { FileKind } from './fields';
 export * from './access';
+export * from './callEvents';
 export * from './endpoint';
 export * from './events';
 export * from './limits';

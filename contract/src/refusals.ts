@@ -18,6 +18,8 @@ export const REFUSALS = {
   FULL: { status: 409, message: 'Full' },
   TAKEN: { status: 409, message: 'That time is taken' },
   LIMIT: { status: 409, message: 'You have reached the limit of bookings for this week' },
+  BUSY: { status: 409, message: 'This person is in another call' },
+  ALREADY_IN_CALL: { status: 409, message: 'You are already in a call' },
   LAST_ADMIN: {
     status: 409,
     message: 'The service needs an administrator with no end date. Make someone else one first',

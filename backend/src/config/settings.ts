@@ -1,11 +1,5 @@
+import { iceServer } from '@dagsro/contract';
 import { z } from 'zod';
-
-const iceServer = z.object({
-  urls: z.union([z.string(), z.array(z.string())]),
-  username: z.string().optional(),
-  credential: z.string().optional(),
-});
-export type IceServer = z.infer<typeof iceServer>;
 
 function parseJson(text: unknown): unknown {
   try {

@@ -1,9 +1,11 @@
 import { toggleTool, type api } from '@dagsro/contract';
 import { Transaction } from 'sequelize';
 import { createOnce } from '../database/rows';
+import { asSystem } from '../database/work';
 import { Department, Service } from '../models';
 import { found, invalid } from '../refusal';
 import type { Controller } from '../routes/controller';
+import { endCalls } from '../services/calls/closeCalls';
 import { announceMemberChange } from '../services/memberships/announceMemberChange';
 import { lockMemberships } from '../services/memberships/lockMemberships';
 import { clearFromSeries } from '../services/plans/leaving';
@@ -23,6 +25,7 @@ export const services: Controller<typeof api.services> = {
   async setTool({ serviceId, tool, enabled }) {
     const service = found(await Service.findByPk(serviceId, { lock: Transaction.LOCK.NO_KEY_UPDATE }));
     await service.update({ enabledTools: toggleTool(service.enabledTools, tool, enabled) });
+    if (tool === 'calls' && !enabled) await asSystem(() => endCalls({ serviceId }));
     announceMemberChange(serviceId);
   },
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@dagsro/contract';
 import { Op } from 'sequelize';
 import { now } from '../database/work';
-import { Invitation, Notification, OneTimeCode, PlanChange, SignIn } from '../models';
+import { CallSession, Invitation, Notification, OneTimeCode, PlanChange, SignIn } from '../models';
 import type { Job } from './queue';
 
 const KEPT_DAYS = 90;
@@ -14,6 +14,7 @@ export const forgetExpired: Job = {
     await Notification.destroy({ where: { createdAt: old } });
     await Invitation.destroy({ where: { expiresAt: old } });
     await OneTimeCode.destroy({ where: { expiresAt: old } });
+    await CallSession.destroy({ where: { endedAt: old } });
     await PlanChange.destroy({ where: { expiresAt: old } });
   },
 };

@@ -3,6 +3,7 @@ import { select } from '../database/work';
 /** Each job that a request can add, with what it needs to know. */
 export interface Payloads {
   endExpiredMembership: { serviceId: string; userId: string };
+  markCallMissed: { id: string };
   removeFileIfUnused: { path: string };
   disconnectUsers: { userIds: string[] };
   sendMail: { encryptedMail: string; expiresAt: string };

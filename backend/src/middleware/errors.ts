@@ -29,7 +29,7 @@ function fieldHolding(value: unknown, input: unknown): string | undefined {
   }
 }
 
-function toRefusal(error: unknown, body: unknown): Refusal {
+export function toRefusal(error: unknown, body: unknown): Refusal {
   if (error instanceof Refusal) return error;
   const code = errorCode(error);
   if (error instanceof DatabaseError && code === UNREADABLE_FILE) {

@@ -6,6 +6,7 @@ export { Appointment } from './Appointment';
 export { AppointmentStaffNote } from './AppointmentStaffNote';
 export { AwayPeriod } from './AwayPeriod';
 export { Booking } from './Booking';
+export { CallSession } from './CallSession';
 export { Credential } from './Credential';
 export { Department } from './Department';
 export { DeviceToken } from './DeviceToken';

@@ -17,11 +17,14 @@ export function createSocketServer(pool: Pool, log: Log): Runtime['io'] {
   return io;
 }
 
-/** A socket sits in its sign-in's room and no other. Who gets an event is worked out when it is sent. */
+/** Each socket joins its sign-in's room. An event's recipients are resolved when it is sent. */
 export function admitSockets(runtime: Runtime): void {
   runtime.io.use((socket, next) => {
     authenticate(runtime, socket.handshake.headers.authorization, 'signedIn')
-      .then((caller) => socket.join(caller.signInId))
+      .then((caller) => {
+        socket.data.handshakeCaller = caller;
+        return socket.join(caller.signInId);
+      })
       .then(
         () => next(),
         (error: unknown) => next(new Error(error instanceof Refusal ? error.code : 'UNAVAILABLE')),

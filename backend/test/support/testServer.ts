@@ -14,6 +14,10 @@ import { createTestDatabase } from './templateDatabase';
 export const TODAY = '2027-02-10';
 export const NOW = '2027-02-10T07:00:00.000Z';
 
+/** Reschedules every job in the database of `pool` to run now. */
+export const hurryJobs = (pool) =>
+  pool.query('SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), now())');
+
 /** The real server on loopback, with a database of its own, a clock that tests move and a mailer that keeps. */
 export async function startTestServer({ now = NOW, ...otherParts } = {}) {
   const database = await createTestDatabase();
@@ -56,11 +60,7 @@ export async function startTestServer({ now = NOW, ...otherParts } = {}) {
     mediaDir,
     asPerson,
     queryAs: (person, sql, bind) => asPerson(person, () => select(sql, bind)),
-    /** Lets the jobs that wait for a later time run now. */
-    hurryJobs: () =>
-      runtime.libraryPool.query(
-        'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), now())',
-      ),
+    hurryJobs: () => hurryJobs(runtime.libraryPool),
     stopListening: server.stop,
     deleteData,
     async stop() {

@@ -8,6 +8,7 @@ import { signedOutScreens } from '../screens/auth';
 import { RequiredPasswordScreen } from '../screens/auth/RequiredPasswordScreen';
 import { StartupScreen } from '../screens/auth/StartupScreen';
 import { UnlockScreen } from '../screens/auth/UnlockScreen';
+import { CallOverlay } from '../screens/calls/CallOverlay';
 import { ServicePickerScreen } from '../screens/home/ServicePickerScreen';
 import { useAppDispatch, useAppSelector } from '../store';
 import { serviceSelected } from '../store/service';
@@ -62,6 +63,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <PhaseNavigator />
+      <CallOverlay />
     </NavigationContainer>
   );
 }

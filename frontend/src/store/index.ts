@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import type { z } from 'zod';
 import { appearance, appearanceSchema } from './appearance';
 import { biometricUnlock, biometricUnlockSchema } from './biometricUnlock';
+import { call } from './call';
 import { chatDrafts } from './chatDrafts';
 import { connection } from './connection';
 import { outbox, outboxSchema } from './outbox';
@@ -15,6 +16,7 @@ const slices = combineSlices(
   appearance,
   auth,
   biometricUnlock,
+  call,
   chatDrafts,
   connection,
   outbox,

@@ -22,6 +22,11 @@ const light = {
   white: '#FFFFFF',
   /** Behind calls, videos and photos in full screen. */
   stage: '#000000',
+  /** People who cannot read know the call buttons by colour, so these are the same in light and dark. */
+  callAccept: '#15803D',
+  callEnd: '#DC2626',
+  callControl: '#4A4A4A',
+  callPanel: 'rgba(30, 30, 30, 0.85)',
   pictureTile: '#FFFFFF',
   weekStrip: '#FAF5FF',
   weekStripBorder: '#E9D5FF',

@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { asSystem, now } from '../../database/work';
 import { Membership, Notification, RelativeLink, Service, StaffAssignment } from '../../models';
+import { endCalls, filterByParticipants } from '../calls/closeCalls';
 import { unpairMemberDevices } from '../devices/unpair';
 import { revokeMemberInvitations } from '../invitations/revoke';
 import { leavePlans } from '../plans/leaving';
@@ -42,6 +43,7 @@ export function endMembership(serviceId: string, userId: string): Promise<void> 
     });
     await leavePlans({ serviceId, timeZone }, membership);
     await releaseReservations({ serviceId, timeZone }, userId);
+    await endCalls({ serviceId, ...filterByParticipants([userId]) });
     await deleteRelativeLinks(serviceId, userId);
     await unpairMemberDevices(serviceId, userId);
     await revokeMemberInvitations(serviceId, userId);

@@ -23,11 +23,16 @@ const readMemberPage = preparedRead(
       FROM page JOIN users u ON u.id = page.user_id ORDER BY sort_index`)} AS items`,
 );
 
-/** One page of the members of `service` that the caller may see, in alphabetical order. */
-export async function listMembers({ serviceId, role, search, ...paging }: MemberFilter, service: Standing) {
+/** One page of the members of `service` that the caller may see, in alphabetical order with `priorityIds` first. */
+export async function listMembers(
+  { serviceId, role, search, ...paging }: MemberFilter,
+  service: Standing,
+  priorityIds = new Set<string>(),
+) {
   const matchesSearch = searchFor(search);
   const names = await getSortedNames(service);
   const sortedIds = names.filter(({ displayName }) => matchesSearch(displayName)).map(({ id }) => id);
+  sortedIds.sort((a, b) => Number(priorityIds.has(b)) - Number(priorityIds.has(a)));
   return pageByOffset(paging, async (range) => {
     const json = await readMemberPage({ serviceId, sortedIds, role: role ?? null, ...range });
     return (JSON.parse(json) as { items: MemberRow[] }).items;

@@ -1,3 +1,87 @@
-export const en = {};
+export const en = {
+  calls: {
+    call: 'Call {{name}}',
+    onShiftUntil: 'On shift until {{time}}',
+    empty: 'Nobody to call yet',
+    emptyHint: 'You can call the staff here when they have joined the service.',
+    emptyStaffHint: 'You can call the citizens here when an admin has added them.',
+    incoming: '{{name}} is calling',
+    sayName: 'Say who is calling',
+    accept: 'Accept',
+    decline: 'Decline',
+    title: 'Call with {{name}}',
+    peerVideo: 'Video of {{name}}',
+    ownVideo: 'Your video',
+    peerMuted: 'Microphone off',
+    mute: 'Mute',
+    camera: 'Camera',
+    loudspeaker: 'Speaker',
+    hangUp: 'Hang up',
+    ok: 'OK',
+    phase: {
+      preparing: 'Getting ready…',
+      ringing: 'Calling…',
+      connecting: 'Connecting…',
+      connected: 'Connected',
+      reconnecting: 'Weak connection. Please wait…',
+    },
+    endReason: {
+      ended: 'The call has ended',
+      missed: 'The call was not answered',
+      declined: '{{name}} cannot talk right now',
+      busy: '{{name}} is in another call. Try again soon',
+      alreadyInCall: 'You are already in a call. End it, or try again in a minute',
+      connectionLost: 'The connection was lost. Check your internet and call again',
+      failed: 'The call could not be connected. Try again',
+    },
+    microphoneDenied:
+      '{{name}} cannot hear you, because Dagsro may not use the microphone. You can allow it in Settings.',
+    cameraDenied:
+      '{{name}} cannot see you, because Dagsro may not use the camera. You can allow it in Settings.',
+    audioOnly: 'Use audio only',
+  },
+};
 
-export const da: typeof en = {};
+export const da: typeof en = {
+  calls: {
+    call: 'Ring til {{name}}',
+    onShiftUntil: 'På vagt til {{time}}',
+    empty: 'Ingen at ringe til endnu',
+    emptyHint: 'Her kan du ringe til personalet, når de er kommet med i tilbuddet.',
+    emptyStaffHint: 'Her kan du ringe til borgerne, når en administrator har tilføjet dem.',
+    incoming: '{{name}} ringer',
+    sayName: 'Sig, hvem der ringer',
+    accept: 'Svar',
+    decline: 'Afvis',
+    title: 'Opkald med {{name}}',
+    peerVideo: 'Video af {{name}}',
+    ownVideo: 'Din video',
+    peerMuted: 'Mikrofon slukket',
+    mute: 'Lyd fra',
+    camera: 'Kamera',
+    loudspeaker: 'Højttaler',
+    hangUp: 'Læg på',
+    ok: 'OK',
+    phase: {
+      preparing: 'Gør klar…',
+      ringing: 'Ringer op…',
+      connecting: 'Forbinder…',
+      connected: 'Forbundet',
+      reconnecting: 'Svag forbindelse. Vent lidt…',
+    },
+    endReason: {
+      ended: 'Opkaldet er slut',
+      missed: 'Opkaldet blev ikke besvaret',
+      declined: '{{name}} kan ikke tale lige nu',
+      busy: '{{name}} taler med en anden. Prøv igen om lidt',
+      alreadyInCall: 'Du er allerede i et opkald. Afslut det, eller prøv igen om et minut',
+      connectionLost: 'Forbindelsen blev afbrudt. Tjek dit internet, og ring igen',
+      failed: 'Opkaldet kunne ikke gå igennem. Prøv igen',
+    },
+    microphoneDenied:
+      '{{name}} kan ikke høre dig, fordi Dagsro ikke må bruge mikrofonen. Du kan give lov i Indstillinger.',
+    cameraDenied:
+      '{{name}} kan ikke se dig, fordi Dagsro ikke må bruge kameraet. Du kan give lov i Indstillinger.',
+    audioOnly: 'Brug kun lyd',
+  },
+};

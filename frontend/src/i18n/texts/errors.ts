@@ -28,6 +28,8 @@ export const da: typeof en = {
     FULL: 'Fuldt booket',
     TAKEN: 'Tiden er optaget',
     LIMIT: 'Du har nået grænsen for bookinger i denne uge',
+    BUSY: 'Personen er i et andet opkald',
+    ALREADY_IN_CALL: 'Du er allerede i et opkald',
     LAST_ADMIN: 'Tilbuddet skal have en administrator uden slutdato. Gør først en anden til administrator',
     OTHER_ROLE: 'Personen har allerede en anden rolle i tilbuddet',
     TOO_LARGE: 'Dette er for stort',

@@ -1,3 +1,4 @@
 import type { ToolScreens } from '../../navigation/routes';
+import { CallsScreen } from './CallsScreen';
 
-export const calls: ToolScreens = {};
+export const calls: ToolScreens = { pages: { Calls: CallsScreen } };

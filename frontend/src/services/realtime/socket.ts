@@ -1,7 +1,7 @@
-import type { ServerEvents } from '@dagsro/contract';
+import type { ClientCallEvents, ServerEvents } from '@dagsro/contract';
 import { io, type Socket } from 'socket.io-client';
 
-export type AppSocket = Socket<ServerEvents>;
+export type AppSocket = Socket<ServerEvents, ClientCallEvents>;
 
 const RECONNECT_DELAY_MS = 3_000;
 

@@ -5,7 +5,10 @@ import { reachabilityChanged } from '../../store/connection';
 import { createId } from '../../utils/createId';
 import { createClient } from '../api/client';
 import { createSignedUrlLoader } from '../api/signedUrlLoader';
+import { createCallManager } from '../calls/callManager';
+import { createSocketSignalling } from '../calls/socketSignalling';
 import { startOutboxSender } from '../chat/outboxSender';
+import type { Device } from '../device/types';
 import { createInvalidator } from '../realtime/invalidator';
 import { createSocket } from '../realtime/socket';
 
@@ -14,9 +17,9 @@ const HEALTH_CHECK_TIMEOUT_MS = 4_000;
 
 export type Session = ReturnType<typeof openSession>;
 
-/** Creates the HTTP client, query cache and socket for one token. `close` disposes all three. */
+/** Creates the HTTP client, query cache, socket and call manager for one token. `close` disposes them. */
 export function openSession(
-  serverUrl: string,
+  device: Device,
   token: string | null,
   store: AppStore,
   onRefusal: (code: RefusalCode) => void,
@@ -34,7 +37,7 @@ export function openSession(
   });
   const invalidateQueries = createInvalidator(queryClient);
 
-  const client = createClient(serverUrl, token, signal, {
+  const client = createClient(device.serverUrl, token, signal, {
     onRefusal,
     onReachability(reachable) {
       const wasReachable = !isOffline();
@@ -54,7 +57,7 @@ export function openSession(
     if (isOffline()) checkHealth();
   }, HEALTH_CHECK_INTERVAL_MS);
 
-  const socket = createSocket(serverUrl, token, signal, () => invalidateQueries({ topic: 'access' }));
+  const socket = createSocket(device.serverUrl, token, signal, () => invalidateQueries({ topic: 'access' }));
   socket.on('changed', invalidateQueries);
   socket.on('message:new', ({ serviceId }) => invalidateQueries({ topic: 'messages', serviceId }));
   socket.on('message:deleted', ({ serviceId }) => invalidateQueries({ topic: 'messages', serviceId }));
@@ -63,6 +66,8 @@ export function openSession(
   socket.on('disconnect', checkHealth);
 
   startOutboxSender(store, { client, queryClient }, signal);
+  const signalling = createSocketSignalling(socket, client);
+  const callManager = createCallManager({ device, signalling, store }, signal);
 
   function close(): void {
     abortController.abort();
@@ -76,6 +81,7 @@ export function openSession(
     client,
     queryClient,
     socket,
+    callManager,
     invalidateQueries,
     loadSignedUrls,
     signal,

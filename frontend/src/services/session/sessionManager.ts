@@ -17,11 +17,11 @@ export type SessionManager = ReturnType<typeof createSessionManager>;
 /** Owns the current session and replaces it on sign-in and sign-out, so no data crosses between users. */
 export function createSessionManager(device: Device, store: AppStore) {
   const listeners = new Set<() => void>();
-  let session = openSession(device.serverUrl, null, store, handleRefusal);
+  let session = openSession(device, null, store, handleRefusal);
 
   function replaceSession(token: string | null): void {
     session.close();
-    session = openSession(device.serverUrl, token, store, handleRefusal);
+    session = openSession(device, token, store, handleRefusal);
     listeners.forEach((listener) => listener());
   }
 

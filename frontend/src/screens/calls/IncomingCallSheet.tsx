@@ -1,0 +1,78 @@
+import type { Person } from '@dagsro/contract';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar } from '../../components/Avatar';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { useDevice } from '../../contexts/device';
+import { useSession } from '../../contexts/session';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { makeStyles } from '../../theme/makeStyles';
+import { radius, space } from '../../theme/metrics';
+import { CallButton } from './CallButton';
+import { CallModal } from './CallModal';
+
+export function IncomingCallSheet({ caller }: { caller: Person }) {
+  const { t, i18n } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { speech } = useDevice();
+  const { callManager } = useSession();
+  const title = t('calls.incoming', { name: caller.displayName });
+  useAnnouncement(title);
+  useEffect(() => () => speech.stop(), [speech]);
+
+  return (
+    <CallModal label={title} style={[styles.sheet, { marginTop: insets.top, paddingBottom: insets.bottom }]}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.caller}>
+        <Avatar person={caller} size={144} />
+        <Text role="heading" aria-level={2} variant="display" maxScale={1.5} center>
+          {title}
+        </Text>
+        <View style={styles.speakButton}>
+          <IconButton
+            tone="lilac"
+            icon="volume-high"
+            label={t('calls.sayName')}
+            onPress={() => void speech.speak(title, i18n.language)}
+          />
+        </View>
+      </ScrollView>
+      <View style={styles.buttons}>
+        <CallButton
+          size="large"
+          icon="phone-hangup"
+          background="callEnd"
+          labelColor="text"
+          label={t('calls.decline')}
+          onPress={callManager.closeCall}
+        />
+        <CallButton
+          size="large"
+          icon="video"
+          background="callAccept"
+          labelColor="text"
+          label={t('calls.accept')}
+          onPress={() => callManager.joinCall({ video: true })}
+        />
+      </View>
+    </CallModal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 600,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  caller: { alignItems: 'center', gap: space.lg, paddingTop: space.xxl, paddingHorizontal: space.lg },
+  speakButton: { position: 'absolute', top: space.lg, right: space.lg },
+  buttons: { flexDirection: 'row', justifyContent: 'center', gap: space.xl, padding: space.xl },
+}));
