@@ -1,27 +1,11 @@
 import type { api } from '@dagsro/contract';
-import { literal, type FindAttributeOptions } from 'sequelize';
-import { createOnce, nextVersion, pageBySequence } from '../database/rows';
+import { createOnce, nextVersion } from '../database/rows';
 import { Album, AlbumItem } from '../models';
 import { found } from '../refusal';
-import type { Controller } from '../routes/controller';
+import { ownTransactions, type Controller } from '../routes/controller';
+import { loadAlbum, loadAlbumPage, loadItemPage } from '../services/albumReads';
 import { getReaderRoles } from '../services/visibility';
 import { announce } from '../sockets/announce';
-
-const FROM_ALBUM_ITEMS = 'FROM media_items WHERE album_id = "Album".id';
-/** The subqueries run under the caller's row rules, so a hidden item is never counted or used as the cover. */
-const SUMMARY_ATTRIBUTES: FindAttributeOptions = {
-  include: [
-    [literal(`(SELECT count(*)::integer ${FROM_ALBUM_ITEMS})`), 'itemCount'],
-    [
-      literal(`(SELECT path ${FROM_ALBUM_ITEMS} AND kind = 'image' ORDER BY sequence DESC LIMIT 1)`),
-      'coverPath',
-    ],
-  ],
-};
-
-async function loadAlbumSummary(id: string): Promise<Album> {
-  return found(await Album.findByPk(id, { attributes: SUMMARY_ATTRIBUTES }));
-}
 
 function announceAlbum({ id, serviceId, visibility }: Album, previousVisibility = visibility): void {
   announce('gallery', [id], { serviceId, roles: getReaderRoles(visibility, previousVisibility) });
@@ -40,18 +24,17 @@ async function announceItem(
 }
 
 export const gallery: Controller<typeof api.gallery> = {
-  listAlbums: ({ serviceId, ...paging }) =>
-    pageBySequence(Album, paging, { where: { serviceId }, attributes: SUMMARY_ATTRIBUTES }),
+  listAlbums: ownTransactions(({ serviceId, ...paging }) => loadAlbumPage(serviceId, paging)),
 
-  async getAlbum({ id }, access) {
-    const album = await loadAlbumSummary(id);
+  getAlbum: ownTransactions(async ({ id }, access) => {
+    const album = await loadAlbum(id);
     access.to(album.serviceId);
     return album;
-  },
+  }),
 
   async createAlbum(input) {
     announceAlbum(await createOnce(Album, input.id, () => Album.create(input)));
-    return loadAlbumSummary(input.id);
+    return loadAlbum(input.id);
   },
 
   async updateAlbum({ id, version, ...fields }, access) {
@@ -59,7 +42,7 @@ export const gallery: Controller<typeof api.gallery> = {
     const previousVisibility = album.visibility;
     await album.update({ ...fields, version: nextVersion(album, version) });
     announceAlbum(album, previousVisibility);
-    return loadAlbumSummary(id);
+    return loadAlbum(id);
   },
 
   async removeAlbum({ id }, access) {
@@ -68,10 +51,11 @@ export const gallery: Controller<typeof api.gallery> = {
     announceAlbum(album);
   },
 
-  async listItems({ albumId, ...paging }, access) {
-    await access.load(Album, albumId);
-    return pageBySequence(AlbumItem, paging, { where: { albumId } });
-  },
+  listItems: ownTransactions(async ({ albumId, ...paging }, access) => {
+    const { serviceId, ...page } = await loadItemPage(albumId, paging);
+    access.to(serviceId);
+    return page;
+  }),
 
   async getItem({ id }, access) {
     const [item] = await access.load(AlbumItem, id);

@@ -1,5 +1,5 @@
 import type { ServiceVisibility } from '@dagsro/contract';
-import { DataTypes, type CreationOptional } from 'sequelize';
+import type { CreationOptional } from 'sequelize';
 import { INTEGER, primaryId, sequence, stamp, Table, TEXT, UUID } from './Table';
 
 export class Album extends Table<Album> {
@@ -10,9 +10,6 @@ export class Album extends Table<Album> {
   declare visibility: ServiceVisibility;
   declare version: CreationOptional<number>;
   declare createdAt: CreationOptional<Date>;
-  /** Computed by the query, like `coverPath`. */
-  declare itemCount: CreationOptional<number>;
-  declare coverPath: string | null;
 
   static override table = 'albums';
   static override columns = {
@@ -23,7 +20,5 @@ export class Album extends Table<Album> {
     visibility: TEXT,
     version: INTEGER,
     createdAt: stamp(),
-    itemCount: DataTypes.VIRTUAL,
-    coverPath: DataTypes.VIRTUAL,
   };
 }
