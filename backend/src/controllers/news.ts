@@ -1,6 +1,5 @@
 import type { api } from '@dagsro/contract';
-import { Op } from 'sequelize';
-import { createOnce, nextVersion, toPage } from '../database/rows';
+import { createOnce, nextVersion, pageBySequence } from '../database/rows';
 import { NewsPost } from '../models';
 import type { Controller } from '../routes/controller';
 import { sanitizeNewsBody } from '../services/newsHtml';
@@ -13,14 +12,7 @@ function announcePost({ id, serviceId, visibility }: NewsPost, previousVisibilit
 }
 
 export const news: Controller<typeof api.news> = {
-  async list({ serviceId, cursor, limit }) {
-    const posts = await NewsPost.findAll({
-      where: { serviceId, ...(cursor !== undefined && { sequence: { [Op.lt]: cursor } }) },
-      order: [['sequence', 'DESC']],
-      limit: limit + 1,
-    });
-    return toPage(posts, limit, (last) => last.sequence);
-  },
+  list: ({ serviceId, ...paging }) => pageBySequence(NewsPost, paging, { where: { serviceId } }),
 
   async get({ id }, access) {
     const [post] = await access.load(NewsPost, id);

@@ -23,7 +23,8 @@ const readAlbum = preparedRead('album', { id: 'uuid' }, ({ id }) => `${SELECT_AL
 const readAlbumPage = preparedRead(
   'album_page',
   PAGE_PARAMS,
-  ({ parentId, ...page }) => `SELECT ${buildPageSql(`${SELECT_ALBUMS} WHERE service_id = ${parentId}`, page)} AS rows`,
+  ({ parentId, ...page }) =>
+    `SELECT ${buildPageSql(`${SELECT_ALBUMS} WHERE service_id = ${parentId}`, page)} AS rows`,
 );
 
 const readItemPage = preparedRead('album_item_page', PAGE_PARAMS, ({ parentId, ...page }) => {

@@ -4,9 +4,6 @@ export const en = {
     nextWeek: 'Next week',
     name: 'Name',
     description: 'Description',
-    actionsFor: 'Edit or delete {{title}}',
-    deleteTitle: 'Delete “{{title}}”?',
-    deleted: '“{{title}}” is deleted',
     savedFor: 'Saved for {{date}}',
   },
   signup: {
@@ -35,9 +32,6 @@ export const da: typeof en = {
     nextWeek: 'Næste uge',
     name: 'Navn',
     description: 'Beskrivelse',
-    actionsFor: 'Rediger eller slet {{title}}',
-    deleteTitle: 'Vil du slette “{{title}}”?',
-    deleted: '“{{title}}” er slettet',
     savedFor: 'Gemt til {{date}}',
   },
   signup: {

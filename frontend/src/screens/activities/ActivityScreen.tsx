@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { EditDeleteMenu } from '../../components/EditDeleteMenu';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Picture } from '../../components/Picture';
@@ -15,7 +16,6 @@ import { useMembership } from '../../hooks/useServices';
 import { QueryScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
-import { ItemMenu } from '../dayTools/ItemMenu';
 import { useDeadlineText } from '../dayTools/useDeadlineText';
 import { useActivityQuery } from './useActivityQuery';
 import { useActivityText } from './useActivityText';
@@ -26,7 +26,7 @@ function ActivityMenu({ activity: { id, serviceId, title } }: { activity: Activi
   const { role } = useMembership(serviceId);
   if (role !== 'staff') return null;
   return (
-    <ItemMenu
+    <EditDeleteMenu
       id={id}
       title={title}
       deleteEndpoint={api.activities.remove}

@@ -1,6 +1,7 @@
 import { api, type Slot } from '@dagsro/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { EditDeleteMenu } from '../../components/EditDeleteMenu';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useCramped } from '../../hooks/useCramped';
 import { useNow } from '../../hooks/useNow';
@@ -10,7 +11,6 @@ import { QueryFallback } from '../../layouts/QueryFallback';
 import { ScrollScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { DateTabs } from '../dayTools/DateTabs';
-import { ItemMenu } from '../dayTools/ItemMenu';
 import { useDateSelection } from '../dayTools/useDateSelection';
 import { ResourceCard } from './ResourceCard';
 import { SlotButton } from './SlotButton';
@@ -48,7 +48,7 @@ export function SlotsScreen({ route }: RouteProps<'Slots'>) {
       title={title}
       actions={
         role === 'staff' && (
-          <ItemMenu
+          <EditDeleteMenu
             id={id}
             title={resource.name}
             deleteEndpoint={api.resources.remove}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Divider } from '../../components/Divider';
+import { EditDeleteMenu } from '../../components/EditDeleteMenu';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Picture } from '../../components/Picture';
@@ -14,7 +15,6 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useOffline } from '../../hooks/useOffline';
 import { useMembership } from '../../hooks/useServices';
 import { space } from '../../theme/metrics';
-import { ItemMenu } from '../dayTools/ItemMenu';
 import { ItemSummary } from '../dayTools/ItemSummary';
 import { useDeadlineText } from '../dayTools/useDeadlineText';
 
@@ -67,7 +67,7 @@ export function MealCard({ meal }: { meal: Meal }) {
           ]}
           trailing={
             isStaff && (
-              <ItemMenu
+              <EditDeleteMenu
                 id={id}
                 title={name}
                 deleteEndpoint={api.meals.remove}

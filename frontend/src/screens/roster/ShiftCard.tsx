@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { EditDeleteMenu } from '../../components/EditDeleteMenu';
 import { Text } from '../../components/Text';
 import { useMembership } from '../../hooks/useServices';
 import { dateText } from '../../utils/dateText';
 import { formatTimeRange } from '../../utils/timeRangeText';
-import { ItemMenu } from '../dayTools/ItemMenu';
 import { ItemSummary } from '../dayTools/ItemSummary';
 
 interface Props {
@@ -41,7 +41,7 @@ export function ShiftCard({ shift, selectedDate }: Props) {
         details={[[staff.jobTitle ?? t('role.staff'), departmentName].filter(Boolean).join(' · ')]}
         trailing={
           role === 'staff' && (
-            <ItemMenu
+            <EditDeleteMenu
               id={id}
               title={t('roster.shiftTitle', { name: staff.displayName, time: timeText })}
               deleteEndpoint={api.shifts.remove}
