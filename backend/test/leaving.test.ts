@@ -124,6 +124,14 @@ describe('a staff member who has left', () => {
     expect(history).toContainEqual(expect.objectContaining({ kind: 'done', actorName: 'Mette Holm' }));
   });
 
+  test('loses a closed task to the pool when it is reopened', async () => {
+    const home = await addHomeWithAdmin(server);
+    const { id } = await home.planTask({ assigneeUserId: home.staff.id });
+    await home.staff.call(api.tasks.setStatus, { id, status: 'done' });
+    await removeMember(home, home.staff);
+    expect((await home.admin.call(api.tasks.setStatus, { id, status: 'open' })).assigneeUserId).toBeNull();
+  });
+
   test('is in no community group', async () => {
     const home = await addHomeWithAdmin(server);
     const id = await createGroup(home, [home.staff, home.citizen]);

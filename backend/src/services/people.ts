@@ -10,7 +10,8 @@ export function distinctIds(ids: (string | null | undefined)[]): string[] {
 
 /** Memberships that have not ended. The row rules hide the others too, but the system sees past those. */
 export function findMembers(where: WhereOptions<Membership>): Promise<Membership[]> {
-  const current = { [Op.or]: [{ endsAt: null }, { endsAt: { [Op.gt]: now() } }] };
+  // A request that waited for a lock can have an earlier now() than the request that ended a membership.
+  const current = { isOffboarded: false, [Op.or]: [{ endsAt: null }, { endsAt: { [Op.gt]: now() } }] };
   return Membership.findAll({ where: { [Op.and]: [where, current] } });
 }
 

@@ -1,10 +1,11 @@
-import { taskState, type SkipReason, type TaskStatus } from '@dagsro/contract';
+import { isOwnTask, taskState, type SkipReason, type TaskStatus } from '@dagsro/contract';
 import type { Place } from '../../caller';
 import { now, work } from '../../database/work';
 import type { Task } from '../../models';
 import { found, Refusal } from '../../refusal';
 import { endOfDay, todayIn } from '../localTime';
-import { recordEvent } from './history';
+import { findMembers } from '../people';
+import { recordAssignee, recordEvent } from './history';
 
 interface Outcome {
   status: TaskStatus;
@@ -14,6 +15,15 @@ interface Outcome {
 
 // The database counts the steps, so each update reads the row back.
 const READ_BACK = { returning: true };
+
+/** Leaving releases only open tasks, so a closed task can still be assigned to a former staff member. */
+async function unassignFormerStaff(task: Task): Promise<void> {
+  const { serviceId, assigneeUserId } = task;
+  if (!assigneeUserId || isOwnTask(task)) return;
+  if ((await findMembers({ serviceId, userId: assigneeUserId })).length > 0) return;
+  await task.update({ assigneeUserId: null, version: task.version + 1 });
+  await recordAssignee(task);
+}
 
 async function reopen(task: Task): Promise<void> {
   // A routine that its last step completed goes back to that step.
@@ -29,6 +39,7 @@ async function reopen(task: Task): Promise<void> {
   };
   await task.update({ status: 'open', steps, ...unclosed }, READ_BACK);
   await recordEvent(task, 'reopened');
+  await unassignFormerStaff(task);
 }
 
 async function close(
