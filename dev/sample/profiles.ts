@@ -10,7 +10,7 @@ const PROFILES: Record<PersonKey, { about: string; face: Face }> = {
     face: { skin: 'light', hairstyle: 'short', hair: 'brown', shirt: '#3B82C4' },
   },
   lone: {
-    about: 'Lone likes flowers, cats and quiet mornings. Show her one thing at a time.',
+    about: 'Lone likes flowers, cats and quiet mornings.',
     face: { skin: 'rosy', hairstyle: 'bob', hair: 'brown', shirt: '#4FA06B', hasGlasses: true },
   },
   soren: {

@@ -46,10 +46,10 @@ export const en = {
     accessEndsAfter: 'Access ends at midnight after {{date}}.',
     consequences: {
       citizen:
-        '• Repeating plans stop, and coming appointments and open tasks are deleted.\n• Bookings and sign-ups are freed.\n• Their relatives lose access, unless they have another citizen here.',
+        'Repeating plans stop, and coming appointments and open tasks are deleted. Bookings and sign-ups are freed. Their relatives lose access, unless they have another citizen here.',
       staff:
-        '• Open and repeating tasks go back to the pool.\n• Future shifts, sign-ups, bookings and own appointments are removed.\n• They stop going along to appointments, and the citizens are told.\n• Devices they have paired for citizens lose access.',
-      relative: '• They leave the relatives groups and no longer see what is shared with relatives.',
+        'Open and repeating tasks go back to the pool. Future shifts, sign-ups, bookings and own appointments are removed. They stop going along to appointments, and the citizens are told. Devices they have paired for citizens lose access, and their pending invitations are revoked.',
+      relative: 'They leave the relatives groups and no longer see what is shared with relatives.',
     },
     kept: 'History keeps their name. Their other services are not affected.',
     confirm: 'End membership now',
@@ -107,10 +107,10 @@ export const da: typeof en = {
     accessEndsAfter: 'Adgangen ophører ved midnat efter {{date}}.',
     consequences: {
       citizen:
-        '• Gentagelser stopper, og kommende aftaler og åbne opgaver slettes.\n• Bookinger og tilmeldinger frigives.\n• De pårørende mister adgangen, medmindre de har en anden borger her.',
+        'Gentagelser stopper, og kommende aftaler og åbne opgaver slettes. Bookinger og tilmeldinger frigives. De pårørende mister adgangen, medmindre de har en anden borger her.',
       staff:
-        '• Åbne og gentagne opgaver går tilbage i puljen.\n• Kommende vagter, tilmeldinger, bookinger og egne aftaler fjernes.\n• Medarbejderen er ikke længere ledsager, og borgerne får besked.\n• Enheder, som medarbejderen har tilknyttet for borgere, mister adgangen.',
-      relative: '• Personen forlader pårørendegrupperne og kan ikke længere se det, der deles med pårørende.',
+        'Åbne og gentagne opgaver går tilbage i puljen. Kommende vagter, tilmeldinger, bookinger og egne aftaler fjernes. Medarbejderen er ikke længere ledsager, og borgerne får besked. Enheder, som medarbejderen har tilknyttet for borgere, mister adgangen, og afventende invitationer trækkes tilbage.',
+      relative: 'Personen forlader pårørendegrupperne og kan ikke længere se det, der deles med pårørende.',
     },
     kept: 'Navnet bliver stående i historikken. Andre tilbud berøres ikke.',
     confirm: 'Afslut medlemskab nu',

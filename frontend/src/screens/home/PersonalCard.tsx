@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useMe } from '../../contexts/me';
+import { useCramped } from '../../hooks/useCramped';
 import { useNow } from '../../hooks/useNow';
 import { useTimeZoneLookup } from '../../hooks/useServices';
 import { space } from '../../theme/metrics';
 import { getFirstName } from '../../utils/names';
+import { useOpenOwnProfile } from '../profiles/useOpenOwnProfile';
 import { ServiceSwitch } from './ServiceSwitch';
 
 function getPartOfDay(time: string) {
@@ -20,6 +23,8 @@ export function PersonalCard() {
   const { t } = useTranslation();
   const { user } = useMe();
   const time = clockTimeIn(useNow(), useTimeZoneLookup()());
+  const openOwnProfile = useOpenOwnProfile();
+  const isNarrow = useCramped();
   return (
     <Card padded={false} style={styles.card}>
       <Avatar person={user} size={52} />
@@ -29,6 +34,14 @@ export function PersonalCard() {
         </Text>
         <ServiceSwitch color="lilac" weight="semibold" />
       </View>
+      {openOwnProfile && !isNarrow && (
+        <IconButton
+          icon="account-outline"
+          tone="amber"
+          label={t('settings.myProfile')}
+          onPress={openOwnProfile}
+        />
+      )}
     </Card>
   );
 }

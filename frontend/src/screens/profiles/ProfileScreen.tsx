@@ -14,6 +14,7 @@ import { QueryScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
 import { getFirstName } from '../../utils/names';
+import { SpeakButton } from '../myDay/components/SpeakButton';
 import { CitizenDayRows } from './CitizenDayRows';
 import { DevicesRow } from './DevicesRow';
 import { ProfileCard } from './ProfileCard';
@@ -21,9 +22,13 @@ import { RelatedMembers } from './RelatedMembers';
 
 function AboutCard({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
+  const spokenText = [profile.displayName, profile.jobTitle, profile.about].filter(Boolean).join('. ');
   return (
     <Card style={styles.aboutCard}>
-      <SectionHeading title={t('profiles.about', { name: getFirstName(profile.displayName) })} />
+      <SectionHeading
+        title={t('profiles.about', { name: getFirstName(profile.displayName) })}
+        trailing={<SpeakButton text={spokenText} label={t('profiles.readAloud')} />}
+      />
       <Text color={profile.about ? 'text' : 'hint'}>{profile.about ?? t('profiles.noAbout')}</Text>
     </Card>
   );

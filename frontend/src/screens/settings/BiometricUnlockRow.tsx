@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { showToast } from '../../components/Toasts';
 import { useDevice } from '../../contexts/device';
@@ -31,12 +32,22 @@ export function BiometricUnlockRow({ email }: { email: string }) {
     setIsSaving(false);
   }
 
+  if (isAvailable === false && !isEnabled) {
+    return (
+      <ListRow
+        icon="fingerprint"
+        tone="neutral"
+        title={t('biometrics.title')}
+        subtitle={t('biometrics.unavailable')}
+      />
+    );
+  }
   return (
     <SwitchRow
       icon="fingerprint"
       tone="lilac"
       label={t('biometrics.title')}
-      hint={t(isAvailable === false ? 'biometrics.unavailable' : 'biometrics.hint')}
+      hint={t('biometrics.hint')}
       value={isEnabled}
       disabled={isSaving || !(isAvailable || isEnabled)}
       onChange={setEnabled}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { SectionHeading } from '../../components/SectionHeading';
 import { useMe } from '../../contexts/me';
 import { ScrollScreen } from '../../layouts/ScrollScreen';
 import { useConfirmSignOut } from '../auth/useConfirmSignOut';
@@ -22,6 +23,7 @@ export function SettingsScreen() {
     <ScrollScreen title={t('tabs.settings')} subtitle={user.email ?? user.displayName}>
       <OwnProfileCard />
       <ServiceRows />
+      <SectionHeading title={t('settings.preferences')} />
       <DayPreferencesRow />
       <AppearanceCard />
       <NotificationSwitches />
