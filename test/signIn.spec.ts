@@ -2,6 +2,7 @@ import { api } from '@dagsro/contract';
 import { expect, test } from './support/fixtures';
 import { getButton, getField, getHeading, getTab, getText } from './support/locators';
 import { signIn } from './support/steps';
+import { readLocalStorage, waitUntilPersisted } from './support/storage';
 
 async function addCitizen(server, options) {
   const service = await server.addService();
@@ -63,15 +64,14 @@ test('a sign-in without a connection can be retried without retyping', async ({ 
 test('signing out revokes the token and clears personal data', async ({ server, openApp }) => {
   const citizen = await addCitizen(server);
   const page = await openApp(citizen);
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(readStorage).toContain('Jonas Lind');
+  await waitUntilPersisted(page, 'Jonas Lind');
 
   await getTab(page, 'Settings').click();
   await signOut(page);
   await expect(getButton(page, 'Sign in')).toBeVisible();
 
   expect((await citizen.attempt(api.auth.me)).status).toBe(401);
-  await expect.poll(readStorage).not.toMatch(new RegExp(`Jonas|${citizen.id}|dagsro.token`));
+  await expect.poll(() => readLocalStorage(page)).not.toMatch(new RegExp(`Jonas|${citizen.id}|dagsro.token`));
 });
 
 test('the language persists across sign-out and restart', async ({ server, openApp }) => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ROLES } from '../access';
+import { ROLES, SERVICE_VISIBILITIES } from '../access';
 import type { Endpoints } from '../endpoint';
 import {
   byId,
@@ -16,9 +16,6 @@ import {
 } from '../fields';
 import { LIMITS } from '../limits';
 
-/** `relatives` adds the service's relatives to its citizens and staff. */
-export const NEWS_VISIBILITIES = ['members', 'relatives'] as const;
-
 /** The server keeps, and the app opens, only links that pass this check. */
 export const isAllowedLink = (url: string) => /^(https?:\/\/|mailto:|tel:)\S+$/i.test(url);
 
@@ -28,7 +25,7 @@ const newsPost = z.object({
   title: z.string(),
   bodyHtml: z.string(),
   imagePath: z.string().nullable(),
-  visibility: z.enum(NEWS_VISIBILITIES),
+  visibility: z.enum(SERVICE_VISIBILITIES),
   authorName: z.string(),
   publishedAt: instant,
   version: z.number(),
@@ -39,7 +36,7 @@ const postFields = {
   title,
   bodyHtml: text(LIMITS.newsBodyLength).min(1),
   imagePath: orNull(imagePath),
-  visibility: z.enum(NEWS_VISIBILITIES).default('members'),
+  visibility: z.enum(SERVICE_VISIBILITIES).default('members'),
 };
 
 const forReaders = { who: ROLES, tool: 'news', topics: ['news'] } as const;

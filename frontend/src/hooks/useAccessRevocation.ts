@@ -2,6 +2,8 @@ import { api, toolsFor, type Me } from '@dagsro/contract';
 import { useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { parseQueryKey } from '../services/api/queryKeys';
+import { useAppDispatch } from '../store';
+import { outboxRestricted } from '../store/outbox';
 
 function listMemberships(me: Me | null): string[] {
   return (me?.memberships ?? []).map(({ serviceId, role }) => `${serviceId} ${role}`);
@@ -32,6 +34,7 @@ function clearCachedData(queryClient: QueryClient): void {
 /** Clears cached and persisted data when `me` loses a permission. Returns the count of revoked memberships. */
 export function useAccessRevocation(me: Me | null): number {
   const queryClient = useQueryClient();
+  const dispatch = useAppDispatch();
   const [revoked, setRevoked] = useState({ previousMe: me, membershipCount: 0, permissionCount: 0 });
   const { previousMe, membershipCount, permissionCount } = revoked;
   if (previousMe !== me) {
@@ -45,6 +48,10 @@ export function useAccessRevocation(me: Me | null): number {
   useEffect(() => {
     if (permissionCount > 0) clearCachedData(queryClient);
   }, [permissionCount, queryClient]);
+
+  useEffect(() => {
+    if (me) dispatch(outboxRestricted(me.memberships.map(({ serviceId }) => serviceId)));
+  }, [me, dispatch]);
 
   return membershipCount;
 }

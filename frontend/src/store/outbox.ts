@@ -26,10 +26,14 @@ export const outbox = createSlice({
       const message = state.messages.find(({ id }) => id === payload.id);
       if (message) message.status = payload.status;
     },
+    /** Drops the messages of every service that is not in `serviceIds`. */
+    outboxRestricted(state, { payload: serviceIds }: PayloadAction<string[]>) {
+      state.messages = state.messages.filter(({ serviceId }) => serviceIds.includes(serviceId));
+    },
     messageDequeued(state, { payload: messageId }: PayloadAction<string>) {
       state.messages = state.messages.filter(({ id }) => id !== messageId);
     },
   },
 });
 
-export const { messageQueued, messageStatusChanged, messageDequeued } = outbox.actions;
+export const { messageQueued, messageStatusChanged, messageDequeued, outboxRestricted } = outbox.actions;

@@ -16,7 +16,7 @@ export const en = {
     linkFailed: 'The link could not be opened',
     editor: {
       toolbar: 'Formatting',
-      hint: 'Select text and tap a button. Preview shows how it will look.',
+      hint: 'Select text, then tap a button to format it.',
       heading: 'Heading',
       bold: 'Bold',
       list: 'List',
@@ -48,7 +48,7 @@ export const da: typeof en = {
     linkFailed: 'Linket kunne ikke åbnes',
     editor: {
       toolbar: 'Formatering',
-      hint: 'Markér tekst, og tryk på en knap. Se resultatet under Forhåndsvis.',
+      hint: 'Markér tekst, og tryk på en knap for at formatere den.',
       heading: 'Overskrift',
       bold: 'Fed',
       list: 'Liste',

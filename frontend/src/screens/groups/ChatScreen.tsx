@@ -1,22 +1,24 @@
 import { api } from '@dagsro/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { IconButton } from '../../components/IconButton';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useMarkGroupRead } from '../../hooks/useUnread';
 import { QueryFallback } from '../../layouts/QueryFallback';
 import { Screen } from '../../layouts/Screen';
-import { ScrollScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
+import { isRefusal } from '../../services/api/ApiError';
 import { useAppSelector } from '../../store';
+import { space } from '../../theme/metrics';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 import { QueuedMessage } from './QueuedMessage';
 import { useMessages } from './useMessages';
 
 export function ChatScreen({ route }: RouteProps<'Chat'>) {
-  const { groupId } = route.params;
+  const { groupId, summary } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const groupQuery = useApiQuery(api.groups.get, { id: groupId });
@@ -26,48 +28,54 @@ export function ChatScreen({ route }: RouteProps<'Chat'>) {
     shallowEqual,
   );
   const group = groupQuery.data;
+  const { serviceId, name = t('chat.title') } = group ?? summary ?? {};
   useMarkGroupRead(groupId, messagesQuery.data?.syncedThrough);
 
-  if (!group || !messagesQuery.data) {
-    return (
-      <ScrollScreen title={group?.name ?? t('chat.title')}>
-        {queuedMessages.map((message) => (
-          <QueuedMessage key={message.id} message={message} />
-        ))}
-        <QueryFallback query={group ? messagesQuery : groupQuery} />
-      </ScrollScreen>
-    );
+  function getSubtitle(): string | undefined {
+    if (group?.kind === 'relatives') return t('chat.relativesGroup');
+    return group && t('groups.memberCount', { count: group.members.length });
   }
 
   return (
     <Screen
       key={groupId}
-      title={group.name}
-      subtitle={
-        group.kind === 'relatives'
-          ? t('chat.relativesGroup')
-          : t('groups.memberCount', { count: group.members.length })
-      }
+      title={name}
+      subtitle={getSubtitle()}
       offlineHint={t('chat.offlineHint')}
       query={messagesQuery}
       actions={
-        <IconButton
-          icon="account-multiple"
-          tone="pink"
-          size={44}
-          label={t('groups.members')}
-          onPress={() => navigation.navigate('GroupMembers', { serviceId: group.serviceId, groupId })}
-        />
+        group && (
+          <IconButton
+            icon="account-multiple"
+            tone="pink"
+            size={44}
+            label={t('groups.members')}
+            onPress={() => navigation.navigate('GroupMembers', { serviceId: group.serviceId, groupId })}
+          />
+        )
       }
     >
-      <MessageList
-        group={group}
-        page={messagesQuery.data}
-        queuedMessages={queuedMessages}
-        isLoadingOlder={messagesQuery.isLoadingOlder}
-        onLoadOlder={messagesQuery.loadOlder}
-      />
-      <MessageComposer serviceId={group.serviceId} groupId={groupId} />
+      {group && messagesQuery.data ? (
+        <MessageList
+          group={group}
+          page={messagesQuery.data}
+          queuedMessages={queuedMessages}
+          isLoadingOlder={messagesQuery.isLoadingOlder}
+          onLoadOlder={messagesQuery.loadOlder}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={styles.fallback}>
+          {queuedMessages.map((message) => (
+            <QueuedMessage key={message.id} message={message} />
+          ))}
+          <QueryFallback query={group ? messagesQuery : groupQuery} />
+        </ScrollView>
+      )}
+      {serviceId && !isRefusal(messagesQuery.error) && (
+        <MessageComposer serviceId={serviceId} groupId={groupId} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fallback: { paddingHorizontal: space.lg } });

@@ -15,7 +15,6 @@ function GroupList({ serviceId, kind }: { serviceId: string; kind: GroupKind }) 
   const { role, serviceName } = useMembership(serviceId);
   const query = usePagedQuery(api.groups.list, { serviceId, kind });
   const isStaff = role === 'staff';
-  const openChat = (groupId: string) => navigation.navigate('Chat', { groupId });
   // Its group may no longer be in the list, so it gets a notice instead of a mark on the group's card.
   const failedMessage = useAppSelector(({ outbox }) =>
     outbox.messages.find((message) => message.serviceId === serviceId && message.status === 'failed'),
@@ -33,11 +32,18 @@ function GroupList({ serviceId, kind }: { serviceId: string; kind: GroupKind }) 
           <Notice
             tone="error"
             text={t('chat.failedNotice')}
-            onPress={() => openChat(failedMessage.groupId)}
+            onPress={() => navigation.navigate('Chat', { groupId: failedMessage.groupId })}
           />
         )
       }
-      renderItem={(group) => <GroupCard group={group} onPress={() => openChat(group.id)} />}
+      renderItem={(group) => (
+        <GroupCard
+          group={group}
+          onPress={() =>
+            navigation.navigate('Chat', { groupId: group.id, summary: { serviceId, name: group.name } })
+          }
+        />
+      )}
       empty={{
         icon: kind === 'community' ? 'forum-outline' : 'account-heart-outline',
         title: t(`groups.${kind}.emptyTitle`),

@@ -26,7 +26,7 @@ function StaffActions({ group }: { group: GroupDetail }) {
 
   async function deleteGroup(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t('groups.deleteTitle', { name: group.name }),
+      title: t('controls.deleteTitle', { title: group.name }),
       message: t('groups.deleteMessage'),
       choices: [{ value: true, label: t('common.delete'), danger: true }],
     });
@@ -45,7 +45,7 @@ function StaffActions({ group }: { group: GroupDetail }) {
       />
       <ListRow
         danger
-        icon="delete-outline"
+        icon="trash-can-outline"
         title={t('groups.delete')}
         disabled={isOffline || removal.isPending}
         onPress={deleteGroup}

@@ -49,6 +49,6 @@ export function QueuedMessage({ message }: { message: OutboxMessage }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: space.xs },
+  row: { paddingTop: space.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.sm },
 });

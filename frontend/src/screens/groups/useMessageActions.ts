@@ -35,7 +35,7 @@ export function useMessageActions(
   if (canDelete)
     actions.push({
       label: t('chat.delete'),
-      icon: 'delete-outline',
+      icon: 'trash-can-outline',
       danger: true,
       disabled: isOffline,
       onPress: deleteMessage,

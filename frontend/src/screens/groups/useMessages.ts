@@ -20,6 +20,8 @@ export function useMessages(groupId: string) {
     queryFn: () => syncMessages(session, groupId),
     // A manual cache update clears the query's invalidated flag, so every mount must sync.
     staleTime: 0,
+    // It compares by index, so a new message would copy, and rerender, every other one.
+    structuralSharing: false,
   });
   const olderPage = useMutation({
     mutationFn: (cursor: number) => loadOlderMessages(session, groupId, cursor),

@@ -1,4 +1,4 @@
-import { api, NEWS_VISIBILITIES, type NewsPost } from '@dagsro/contract';
+import { api, SERVICE_VISIBILITIES, type NewsPost } from '@dagsro/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, TextField } from '../../components/form/fields';
@@ -55,7 +55,7 @@ function NewsForm({ serviceId, post }: { serviceId: string; post?: NewsPost }) {
         form={form}
         name="visibility"
         label={t('news.visibilityLabel')}
-        options={NEWS_VISIBILITIES.map((value) => ({ value, label: t(`news.visibility.${value}`) }))}
+        options={SERVICE_VISIBILITIES.map((value) => ({ value, label: t(`news.visibility.${value}`) }))}
       />
       <PhotoField form={form} name="imagePath" label={t('news.image')} />
       {previewValues && (

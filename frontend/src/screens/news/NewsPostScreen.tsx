@@ -1,7 +1,9 @@
+import { api } from '@dagsro/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
+import { EditDeleteMenu } from '../../components/EditDeleteMenu';
 import { RemoteImage } from '../../components/RemoteImage';
 import { Touchable } from '../../components/Touchable';
 import { useMembership } from '../../hooks/useServices';
@@ -12,7 +14,6 @@ import { ScrollScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
 import { NewsArticle } from './NewsArticle';
-import { NewsPostMenu } from './NewsPostMenu';
 import { useNewsPost } from './useNewsFeed';
 
 export function NewsPostScreen({ route }: RouteProps<'NewsPost'>) {
@@ -36,7 +37,18 @@ export function NewsPostScreen({ route }: RouteProps<'NewsPost'>) {
     <Screen
       title={t('tool.news')}
       query={query}
-      actions={role === 'staff' && <NewsPostMenu post={query.data} />}
+      actions={
+        role === 'staff' && (
+          <EditDeleteMenu
+            id={postId}
+            title={title}
+            deleteEndpoint={api.news.remove}
+            deleteMessage={t('news.deleteMessage')}
+            onEdit={() => navigation.navigate('EditNewsPost', { postId })}
+            onDeleted={navigation.goBack}
+          />
+        )
+      }
     >
       <Card padded={false} style={styles.card}>
         {imagePath && (
