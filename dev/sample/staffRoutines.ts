@@ -20,7 +20,7 @@ export interface Routine extends SampleTask {
   closedBy: PersonKey;
   /** Offsets from today of the occurrences that stay open, and so become overdue or missed. */
   openOffsets?: number[];
-  /** Today's occurrence is skipped for this reason. */
+  /** Yesterday's and today's occurrences are skipped for this reason. */
   skipReason?: SkipReason;
 }
 

@@ -38,7 +38,7 @@ async function closePastRoutines(
     const task = tasks.find((row) => row.title === title && row.date === date && row.status === 'open');
     if (!task || openOffsets.includes(dayOffset) || !setPastTime(date, dueTime)) continue;
     const outcome =
-      skipReason && dayOffset === 0
+      skipReason && dayOffset >= -1
         ? ({ status: 'skipped', skipReason } as const)
         : ({ status: 'done' } as const);
     await people[closedBy].call(api.tasks.setStatus, { id: task.id, ...outcome });

@@ -83,6 +83,11 @@ describe('grouping', () => {
     );
   });
 
+  test('by citizen: keeps a task whose citizen is missing from `people`', () => {
+    const tasks = [createTask('keys', { citizenId: 'unknown' })];
+    expect(getRowIds({ tasks }, { grouping: 'citizen' })).toEqual(['all/noCitizen', 'keys']);
+  });
+
   test('by citizen: names in Danish order, house tasks last', () => {
     const tasks = [createTask('fridge'), createTask('taxi', { citizenId: 'aase' }), createOwnTask('teeth')];
     expect(getRowIds({ tasks }, { grouping: 'citizen' }).join(' ')).toBe(

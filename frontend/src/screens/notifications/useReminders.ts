@@ -1,5 +1,5 @@
 import { toolsFor } from '@dagsro/contract';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device';
 import { useMe } from '../../contexts/me';
@@ -13,7 +13,10 @@ export function useReminders(): void {
   const { reminders } = useDevice();
   const { memberships, preferences } = useMe();
   const getTimeZone = useTimeZoneLookup();
-  const { data: week, updatedAt } = useOwnWeekQuery();
+  const weekQuery = useOwnWeekQuery();
+  // Deferred, so that an optimistic tick is displayed before the reminders are rescheduled.
+  const week = useDeferredValue(weekQuery.data);
+  const updatedAt = useDeferredValue(weekQuery.updatedAt);
   const hasMyDay = memberships.some((membership) => toolsFor(membership).includes('myDay'));
   const leadMinutes = hasMyDay ? preferences.reminderLeadMinutes : null;
 

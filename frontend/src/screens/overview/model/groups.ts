@@ -64,7 +64,9 @@ const groupByTime: GroupEntries = (entries, { date }) => {
 };
 
 const groupByCitizen: GroupEntries = (entries, { people }, { compareNames }) => {
-  const entriesByCitizen = groupBy(entries, (entry) => entry.citizenId);
+  const personIds = new Set<string | null>(people.map(({ id }) => id));
+  // `people` lacks a citizen whose membership has ended.
+  const entriesByCitizen = groupBy(entries, ({ citizenId }) => (personIds.has(citizenId) ? citizenId : null));
   const citizenGroups = people
     .filter(({ id }) => entriesByCitizen.has(id))
     .sort((a, b) => compareNames(a.displayName, b.displayName) || compareNames(a.id, b.id))
