@@ -48,7 +48,7 @@ export const APPOINTMENT_SERIES: SampleAppointment[] = [
   { ...defineHomeSeries('Sleep', 'sleep', ['jonas', 'lone', 'erik', 'aase']), times: ['22:00', '07:00'] },
   {
     ...defineHomeSeries('Shower', 'shower', ['jonas']),
-    times: ['07:30', '08:00'],
+    times: ['08:00', '08:30'],
     companion: 'mette',
     staffNote: 'Let Jonas set the water temperature himself.',
   },

@@ -23,7 +23,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
 import { WeekdaySwatch } from './components/WeekdaySwatch';
 import { useDayQuery } from './hooks/useDayQuery';
-import { useEditablePreferences } from './hooks/useEditablePreferences';
+import { useOptimisticPreferences } from './hooks/useOptimisticPreferences';
 import { useLocalToday } from './hooks/useLocalToday';
 import { getOwnerName } from './model/dayEntries';
 import { formatDateHeading } from './model/entryText';
@@ -59,7 +59,7 @@ function PreferenceFields({
 }) {
   const { t } = useTranslation();
   const disabled = useOffline();
-  const { preferences, updatePreferences } = useEditablePreferences(userId, saved);
+  const { preferences, updatePreferences } = useOptimisticPreferences(userId, saved);
   return (
     <>
       <Card style={styles.card}>

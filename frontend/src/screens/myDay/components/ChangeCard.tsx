@@ -16,7 +16,8 @@ import { radius, space } from '../../../theme/metrics';
 import { useLocalToday } from '../hooks/useLocalToday';
 import { getChangeTitle, isExpired, listChangeDetails, type ChangeDetail } from '../model/planChanges';
 import { getChangeSpeech } from '../model/speechText';
-import { MarkedPicture, type PictureBadge } from './MarkedPicture';
+import type { PictureBadge } from './CornerBadge';
+import { MarkedPicture } from './MarkedPicture';
 import { SpeakButton } from './SpeakButton';
 
 const BADGES: Partial<Record<ChangeKind, PictureBadge>> = {

@@ -25,10 +25,10 @@ export function CitizenMenuButton({ day }: { day: MyDay }) {
     }));
 
   const actions: SheetAction[] = [
-    ...buildServiceActions('SupportNote', { label: t('dayMenu.supportNote'), icon: 'hand-heart-outline' }),
-    ...buildServiceActions('Away', { label: t('dayMenu.away'), icon: 'bag-suitcase-outline' }),
+    ...buildServiceActions('SupportNote', { label: t('supportNote.title'), icon: 'hand-heart-outline' }),
+    ...buildServiceActions('Away', { label: t('away.periods'), icon: 'bag-suitcase-outline' }),
     {
-      label: t('dayMenu.copyDay'),
+      label: t('myDay.copyDay'),
       icon: 'content-copy',
       disabled: isOffline,
       onPress: () => navigation.navigate('CopyDay', { userId, date }),

@@ -5,7 +5,7 @@ import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/metrics';
 import type { DayEntry } from '../model/dayEntries';
-import { formatCompanion, formatTimeRange } from '../model/entryText';
+import { formatCompanion, formatEntryTime } from '../model/entryText';
 import { getEntrySpeech, joinSentences } from '../model/speechText';
 import { EntryChips } from './EntryChips';
 import { FocusCard } from './FocusCard';
@@ -49,7 +49,7 @@ export function EntryFocus({ entry, countdown, speech }: Props) {
         <View style={[styles.details, styles.shrink]}>
           <DetailRow
             leading={<IconTile icon="clock-outline" size={DETAIL_ICON_SIZE} />}
-            text={formatTimeRange(entry)}
+            text={formatEntryTime(entry)}
           />
           {companion && (
             <DetailRow

@@ -1,21 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Icon, type IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Picture } from '../../../components/Picture';
-import type { Tone } from '../../../theme/colors';
-import { roundedSquare, space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
 import type { DayEntry } from '../model/dayEntries';
-
-export interface PictureBadge {
-  icon: IconName;
-  tone: Tone;
-}
+import { CornerBadge, type PictureBadge } from './CornerBadge';
 
 export const DONE_BADGE: PictureBadge = { icon: 'check-bold', tone: 'success' };
 const AWAY_BADGE: PictureBadge = { icon: 'bag-suitcase', tone: 'sky' };
-const MIN_BADGE_SIZE = 22;
 
 interface Props {
   picture: string;
@@ -28,7 +20,6 @@ interface Props {
 /** A picture whose state is recognisable without text. */
 export function MarkedPicture({ picture, size = 64, crossedOut, dimmed, badge }: Props) {
   const { colors } = useTheme();
-  const badgeSize = Math.max(MIN_BADGE_SIZE, Math.round(size * 0.38));
   return (
     <View aria-hidden testID={`picture-${picture}`}>
       <View style={dimmed && styles.dimmed}>
@@ -39,13 +30,7 @@ export function MarkedPicture({ picture, size = 64, crossedOut, dimmed, badge }:
           <Path d="M14 14 86 86M86 14 14 86" stroke={colors.badge} strokeWidth={7} strokeLinecap="round" />
         </Svg>
       )}
-      {badge && (
-        <View
-          style={[roundedSquare(badgeSize), styles.badge, { backgroundColor: colors.tones[badge.tone].ink }]}
-        >
-          <Icon name={badge.icon} size={Math.round(badgeSize * 0.72)} color="onPrimary" />
-        </View>
-      )}
+      {badge && <CornerBadge {...badge} parentSize={size} />}
     </View>
   );
 }
@@ -72,7 +57,4 @@ export function EntryPicture({
   );
 }
 
-const styles = StyleSheet.create({
-  dimmed: { opacity: 0.45 },
-  badge: { position: 'absolute', right: -space.xs, bottom: -space.xs },
-});
+const styles = StyleSheet.create({ dimmed: { opacity: 0.45 } });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
 import { useCramped } from '../../../hooks/useCramped';
@@ -12,22 +11,33 @@ import { useTimeZoneLookup } from '../../../hooks/useServices';
 import { space } from '../../../theme/metrics';
 import { dateText } from '../../../utils/dateText';
 import { getFirstName } from '../../../utils/names';
+import { useCompactLayout } from '../hooks/useCompactLayout';
 import { useLocalToday } from '../hooks/useLocalToday';
 import { getPresenceLabel } from '../model/entryText';
 import { listStaffPresence } from '../model/staffPresence';
+import { CornerBadge } from './CornerBadge';
 
-const PERIOD_STYLES = {
-  now: { icon: 'hand-wave', color: 'success' },
-  later: { icon: 'clock-outline', color: 'secondary' },
-  night: { icon: 'weather-night', color: 'lilac' },
+const AVATAR_SIZE = 64;
+const PERIOD_BADGES = {
+  now: { icon: 'hand-wave', tone: 'success' },
+  later: { icon: 'clock-outline', tone: 'neutral' },
+  night: { icon: 'weather-night', tone: 'lilac' },
 } as const;
+
+function useColumnCount(staffCount: number): number {
+  const isCramped = useCramped();
+  const isCompact = useCompactLayout();
+  if (isCramped) return 2;
+  const savesRow = Math.ceil(staffCount / 4) < Math.ceil(staffCount / 3);
+  return savesRow && !isCompact ? 4 : 3;
+}
 
 export function StaffOnShift({ day }: { day: MyDay }) {
   const { t, i18n } = useTranslation();
   const now = useNow();
   const isToday = useLocalToday() === day.date;
-  const columnCount = useCramped() ? 2 : 3;
   const staff = listStaffPresence(day, now, useTimeZoneLookup());
+  const columnCount = useColumnCount(staff.length);
   if (staff.length === 0) return null;
 
   const weekday = dateText(day.date, 'weekday', i18n.language);
@@ -36,20 +46,20 @@ export function StaffOnShift({ day }: { day: MyDay }) {
       <SectionHeading title={isToday ? t('dayStaff.hereToday') : t('dayStaff.hereOn', { weekday })} />
       <View style={styles.grid}>
         {staff.map((presence) => {
-          const { icon, color } = PERIOD_STYLES[presence.period];
+          const badge = PERIOD_BADGES[presence.period];
           return (
             <View key={presence.person.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
               <Card padded={false} style={styles.card}>
-                <Avatar person={presence.person} size={64} />
+                <View style={styles.portrait}>
+                  <Avatar person={presence.person} size={AVATAR_SIZE} />
+                  <CornerBadge {...badge} parentSize={AVATAR_SIZE} />
+                </View>
                 <Text weight="bold" center>
                   {getFirstName(presence.person.displayName)}
                 </Text>
-                <View style={styles.period}>
-                  <Icon name={icon} size={18} color={color} />
-                  <Text variant="small" color={color} center style={styles.periodText}>
-                    {getPresenceLabel(presence, now)}
-                  </Text>
-                </View>
+                <Text variant="caption" color={badge.tone} center>
+                  {getPresenceLabel(presence, now)}
+                </Text>
               </Card>
             </View>
           );
@@ -63,14 +73,6 @@ const styles = StyleSheet.create({
   section: { gap: space.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { padding: space.xs },
-  card: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 10, paddingHorizontal: space.xs },
-  period: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: space.xs,
-  },
-  periodText: { flexShrink: 1 },
+  card: { flexGrow: 1, alignItems: 'center', paddingVertical: 10, paddingHorizontal: 2 },
+  portrait: { marginBottom: space.sm },
 });

@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { space } from '../../../theme/metrics';
 import { useTaskActions } from '../hooks/useTaskActions';
 import type { TaskEntry } from '../model/dayEntries';
-import { formatTimeRange } from '../model/entryText';
+import { formatEntryTime } from '../model/entryText';
 import { getEntrySpeech, joinSentences } from '../model/speechText';
 import { EntryFocus } from './EntryFocus';
 import { FocusCard } from './FocusCard';
@@ -96,7 +96,7 @@ export function TaskFocus({ entry, onTick, onContinue, footer }: Props) {
       >
         {task.steps.length === 0 && (
           <Text color="secondary" center>
-            {isDone ? t('ticks.done', { title: task.title }) : formatTimeRange(entry)}
+            {isDone ? t('ticks.done', { title: task.title }) : formatEntryTime(entry)}
           </Text>
         )}
       </FocusCard>

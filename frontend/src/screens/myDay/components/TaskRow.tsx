@@ -1,7 +1,9 @@
 import type { MyDay } from '@dagsro/contract';
 import { StyleSheet, View } from 'react-native';
 import { TickBox } from '../../../components/TickBox';
+import { useCramped } from '../../../hooks/useCramped';
 import { space } from '../../../theme/metrics';
+import { useCompactLayout } from '../hooks/useCompactLayout';
 import { useTaskActions } from '../hooks/useTaskActions';
 import type { TaskEntry } from '../model/dayEntries';
 import { getTaskSubtitle } from '../model/entryText';
@@ -11,8 +13,11 @@ import { EntryCard } from './EntryCard';
 export function TaskRow({ day, entry }: { day: MyDay; entry: TaskEntry }) {
   const { status, title } = entry.task;
   const { canTick, completeTask, undoLastTick } = useTaskActions(entry.task);
+  const isCompact = useCompactLayout();
+  // A cramped card already puts the controls above its text.
+  const isCramped = useCramped();
   const controls = (
-    <View style={styles.controls}>
+    <View style={isCompact && !isCramped ? styles.column : styles.row}>
       <EntryActionsButton entry={entry} />
       {(status === 'open' || status === 'done') && (
         <TickBox
@@ -30,4 +35,7 @@ export function TaskRow({ day, entry }: { day: MyDay; entry: TaskEntry }) {
   );
 }
 
-const styles = StyleSheet.create({ controls: { flexDirection: 'row', paddingRight: space.sm } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingRight: space.sm },
+  column: { flexDirection: 'column-reverse', padding: space.xs },
+});

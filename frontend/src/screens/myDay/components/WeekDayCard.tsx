@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Aside } from '../../../components/Aside';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { QueryResult } from '../../../hooks/useApiQuery';
@@ -16,7 +17,7 @@ import { useCachedDay } from '../hooks/useCachedDay';
 import { useLocalToday } from '../hooks/useLocalToday';
 import { useOpenEntry } from '../hooks/useOpenEntry';
 import { buildDayEntries } from '../model/dayEntries';
-import { formatDateHeading, formatTimeRange } from '../model/entryText';
+import { formatDateHeading, formatEntryTime } from '../model/entryText';
 import { getEntrySpeech } from '../model/speechText';
 import { EntryPicture } from './MarkedPicture';
 import { WeekdaySwatch } from './WeekdaySwatch';
@@ -56,7 +57,7 @@ function DayContent({ day, tilesPerRow }: { day: MyDay; tilesPerRow: number }) {
             {entry.title}
           </Text>
           <Text variant="caption" color="secondary" center>
-            {formatTimeRange(entry)}
+            {formatEntryTime(entry)}
           </Text>
         </Touchable>
       ))}
@@ -79,8 +80,9 @@ export function WeekDayCard({ weekQuery, userId, date, palette, tilesPerRow }: P
   const navigation = useNavigation();
   const today = useLocalToday();
   const isToday = date === today;
+  const isStacked = tilesPerRow > 1;
   // Where days are stacked, this week's past days would push today off the screen.
-  const isCollapsed = tilesPerRow > 1 && date < today && date >= mondayOf(today);
+  const isCollapsed = isStacked && date < today && date >= mondayOf(today);
   const isLoading = !useOffline() && !weekQuery.error;
   const day = useCachedDay(weekQuery, userId, date).data;
   const longDate = formatDateHeading(date, 'long');
@@ -89,14 +91,15 @@ export function WeekDayCard({ weekQuery, userId, date, palette, tilesPerRow }: P
       <Touchable
         label={isToday ? t('controls.todayIs', { date: longDate }) : longDate}
         onPress={() => navigation.navigate('CitizenDay', { userId, date }, { pop: true })}
-        style={[styles.heading, tilesPerRow > 1 && styles.headingRow, isToday && styles.todayHeading]}
+        style={[styles.heading, isStacked && styles.headingRow, isToday && styles.todayHeading]}
       >
-        <Text weight="bold" color={isToday ? 'onPrimary' : 'text'}>
-          {formatDateHeading(date, tilesPerRow > 1 ? 'weekday' : 'weekdayShort')}
+        <Text weight="bold" color={isToday ? 'onPrimary' : 'text'} style={isStacked && styles.grow}>
+          {formatDateHeading(date, isStacked ? 'weekday' : 'weekdayShort')}
         </Text>
         <Text variant="caption" color={isToday ? 'onPrimary' : 'secondary'} center>
           {isToday ? t('common.today') : formatDateHeading(date, 'dayMonth')}
         </Text>
+        {isStacked && <Icon name="chevron-right" color={isToday ? 'onPrimary' : 'hint'} />}
       </Touchable>
       <WeekdaySwatch date={date} palette={palette} />
       {day && !isCollapsed && <DayContent day={day} tilesPerRow={tilesPerRow} />}
@@ -120,9 +123,9 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
-    justifyContent: 'space-between',
     paddingHorizontal: space.md,
   },
+  grow: { flexGrow: 1 },
   todayHeading: { backgroundColor: colors.primary },
   status: { width: '100%', alignItems: 'center', gap: space.xs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap' },

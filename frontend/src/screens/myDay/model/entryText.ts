@@ -16,7 +16,7 @@ export const formatDateHeading = (date: string, style: DateStyle) =>
 export const formatCompanion = ({ displayName }: { displayName: string }) =>
   i18n.t('myDay.withPerson', { name: getFirstName(displayName) });
 
-export function formatTimeRange({ start, end, timeZone }: DayEntry): string {
+export function formatEntryTime({ start, end, timeZone }: DayEntry): string {
   if (start === null) return i18n.t('myDay.anyTime');
   const startTime = clockTimeIn(start, timeZone);
   return end === null ? startTime : `${startTime}–${clockTimeIn(end, timeZone)}`;
@@ -46,7 +46,7 @@ export function getTaskSubtitle(entry: TaskEntry, date: string): string {
   return joinParts([
     task.date < date
       ? i18n.t('dayTasks.from', { date: dateText(task.date, 'short', i18n.language) })
-      : formatTimeRange(entry),
+      : formatEntryTime(entry),
     task.stepCount > 1 && i18n.t('dayTasks.stepCount', { done: task.stepsDone, total: task.stepCount }),
   ]);
 }

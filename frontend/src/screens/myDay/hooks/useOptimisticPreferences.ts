@@ -5,7 +5,7 @@ import { useApiMutation } from '../../../hooks/useApiMutation';
 import { buildQueryKey } from '../../../services/api/queryKeys';
 
 /** Returns `saved` with the pending updates applied. A failed update is reverted and shows an error toast. */
-export function useEditablePreferences(userId: string, saved: Preferences) {
+export function useOptimisticPreferences(userId: string, saved: Preferences) {
   const queryClient = useQueryClient();
   const { mutate } = useApiMutation(api.preferences.update);
   const [preferences, applyOptimistically] = useOptimistic(
