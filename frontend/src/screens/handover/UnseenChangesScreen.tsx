@@ -42,7 +42,7 @@ export function UnseenChangesScreen() {
             label={t('overview.openDayOf', { name: citizen.displayName })}
             onPress={() => navigation.navigate('CitizenDay', { userId: citizen.id })}
           />
-          <ChangeCard day={{ userId: citizen.id, changes, people }} />
+          <ChangeCard changes={changes} people={people} />
         </View>
       )}
     />

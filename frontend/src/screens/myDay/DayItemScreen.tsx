@@ -79,7 +79,7 @@ export function DayItemScreen({ route }: RouteProps<'DayItem'>) {
       >
         {(day) => (
           <>
-            <ChangeCard day={day} filter={({ itemId }) => itemId === id} />
+            <ChangeCard changes={day.changes.filter(({ itemId }) => itemId === id)} people={day.people} />
             {entry ? (
               <EntryDetails day={day} entries={entries} entry={entry} />
             ) : (

@@ -69,7 +69,7 @@ export function DayScreen({ userId, date: dateParam }: { userId: string; date?: 
   };
   const notices = day && (
     <>
-      <ChangeCard day={day} />
+      <ChangeCard changes={day.changes} people={day.people} />
       <AwayNotices day={day} />
     </>
   );

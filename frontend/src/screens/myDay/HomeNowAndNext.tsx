@@ -15,7 +15,7 @@ export function HomeNowAndNext() {
   if (!isCitizen || !day) return null;
   return (
     <>
-      <ChangeCard day={day} filter={(change) => affectsDate(change, today)} />
+      <ChangeCard changes={day.changes.filter((change) => affectsDate(change, today))} people={day.people} />
       {day.timeline.length + day.tasks.length > 0 && <NowAndNextCard day={day} />}
     </>
   );

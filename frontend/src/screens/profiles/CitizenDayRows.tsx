@@ -18,7 +18,7 @@ export function CitizenDayRows({ serviceId, citizenId }: { serviceId: string; ci
       <ListRow
         icon="hand-heart-outline"
         tone="pink"
-        title={t('dayMenu.supportNote')}
+        title={t('supportNote.title')}
         onPress={() => navigation.navigate('SupportNote', { serviceId, citizenId })}
       />
       <ListRow

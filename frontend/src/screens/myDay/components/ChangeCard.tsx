@@ -1,4 +1,4 @@
-import { api, type ChangeKind, type MyDay, type PlanChange } from '@dagsro/contract';
+import { api, type ChangeKind, type Person, type PlanChange } from '@dagsro/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -47,34 +47,23 @@ function DetailLine({ before, after }: ChangeDetail) {
   );
 }
 
-function NewCompanion({
-  change: { before, after },
-  day,
-}: {
-  change: PlanChange;
-  day: Pick<MyDay, 'people'>;
-}) {
+function NewCompanion({ change: { before, after }, people }: { change: PlanChange; people: Person[] }) {
   const companion = after?.companion;
   if (!companion || companion.id === before?.companion?.id) return null;
-  // `day.people` lacks a companion who appears only on another date.
-  const person = day.people.find(({ id }) => id === companion.id) ?? { ...companion, photoPath: null };
+  // `people` lacks a companion who appears only on another date.
+  const person = people.find(({ id }) => id === companion.id) ?? { ...companion, photoPath: null };
   return <Avatar person={person} />;
 }
 
-interface Props {
-  day: Pick<MyDay, 'userId' | 'changes' | 'people'>;
-  filter?: (change: PlanChange) => boolean;
-}
-
-/** Shows the oldest unseen change that matches `filter`. OK marks only that one as seen. */
-export function ChangeCard({ day, filter = () => true }: Props) {
+/** Shows the oldest of the unseen `changes`. OK marks only that one as seen. */
+export function ChangeCard({ changes, people }: { changes: PlanChange[]; people: Person[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isSelf = useMe().user.id === day.userId;
+  const { user } = useMe();
   const today = useLocalToday();
   const isOffline = useOffline();
   const markSeen = useApiMutation(api.planChanges.markSeen);
-  const activeChanges = day.changes.filter((item) => filter(item) && !isExpired(item, today));
+  const activeChanges = changes.filter((item) => !isExpired(item, today));
   const [change] = activeChanges;
   const timeZone = useTimeZoneLookup()(change?.serviceId);
   const speech = change ? getChangeSpeech(change, today, timeZone) : '';
@@ -99,14 +88,14 @@ export function ChangeCard({ day, filter = () => true }: Props) {
             <DetailLine key={index} {...detail} />
           ))}
         </View>
-        <NewCompanion change={change} day={day} />
+        <NewCompanion change={change} people={people} />
       </View>
       <View style={styles.row}>
         <SpeakButton key={change.id} label={t('myDay.readChange')} text={speech} />
         <Button
           tone="warning"
           icon="thumb-up"
-          label={t(isSelf ? 'dayChanges.ok' : 'dayChanges.toldInPerson')}
+          label={t(change.citizenId === user.id ? 'dayChanges.ok' : 'dayChanges.toldInPerson')}
           busy={markSeen.isPending}
           disabled={isOffline}
           onPress={() => void markSeen.mutate({ ids: [change.id] })}

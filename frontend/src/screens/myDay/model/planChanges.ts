@@ -3,7 +3,7 @@ import { i18n } from '../../../i18n';
 import { dateText, type DateStyle } from '../../../utils/dateText';
 import { formatCompanion } from './entryText';
 
-export interface ChangeContext {
+interface ChangeContext {
   today: string;
   timeZone: string;
   dateStyle: DateStyle;
