@@ -1,4 +1,5 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
+import { setTimeout } from 'node:timers';
 import type { Pool, PoolClient } from 'pg';
 import { loggable } from '../faults';
 import type { Log } from '../runtime';
