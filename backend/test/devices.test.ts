@@ -1,7 +1,13 @@
 import { api, MINUTE_MS } from '@dagsro/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { endMembership } from '../src/services/memberships/endMembership';
-import { acceptInvitation, pairDevice, requestSignInCode, waitForCode } from './support/accounts';
+import {
+  acceptInvitation,
+  createEmail,
+  pairDevice,
+  requestSignInCode,
+  waitForCode,
+} from './support/accounts';
 import { addHome } from './support/home';
 import { listen } from './support/listen';
 import { TODAY } from './support/testServer';
@@ -204,6 +210,12 @@ describe('joining a second service', () => {
     const device = await pairDevice(server, home.admin, home, resident);
     await acceptJoinCode(workshop.admin);
     expect(await getServiceNames(device)).toEqual(['Home']);
+  });
+
+  test('is refused after a code has been sent to another address', async () => {
+    const input = { serviceId: home.id, citizenId: resident.id, email: createEmail() };
+    await home.admin.call(api.invitations.sendJoinCode, input);
+    expect((await acceptJoinCode(workshop.admin)).body.fields).toEqual({ code: 'revokedCode' });
   });
 
   test('is refused for an admin whom the code was not mailed to', async () => {

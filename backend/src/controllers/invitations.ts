@@ -1,21 +1,17 @@
-import type { api, InvitationStatus } from '@dagsro/contract';
-import { Op } from 'sequelize';
+import type { api, Invitation as InvitationItem } from '@dagsro/contract';
 import { createOnce, toPage } from '../database/rows';
-import { now } from '../database/work';
+import { now, select } from '../database/work';
 import { Invitation } from '../models';
 import { Refusal } from '../refusal';
 import { ownTransactions, type Access, type Controller } from '../routes/controller';
 import { sendCitizenCode } from '../services/codes/citizenCodes';
+import { revokeCodes } from '../services/codes/issueCode';
 import { acceptInvitation, acceptJoinCode } from '../services/invitations/accept';
 import { createInvitation, issueInvitationCode } from '../services/invitations/invite';
 import { revokeInvitations } from '../services/invitations/revoke';
 import { enqueueMail } from '../services/mail/mailQueue';
 import { lockMemberships } from '../services/memberships/lockMemberships';
-import { findPeople, requireMembers } from '../services/people';
-
-function getStatus({ status, expiresAt }: Invitation): InvitationStatus {
-  return status === 'pending' && expiresAt <= now() ? 'expired' : status;
-}
+import { requireMembers } from '../services/people';
 
 /** Loads an invitation under the lock that accepting takes, so that its status cannot change meanwhile. */
 async function lockInvitation(access: Access, id: string): Promise<Invitation> {
@@ -25,20 +21,16 @@ async function lockInvitation(access: Access, id: string): Promise<Invitation> {
 }
 
 export const invitations: Controller<typeof api.invitations> = {
-  async list({ serviceId, cursor, limit }) {
-    const rows = await Invitation.findAll({
-      where: { serviceId, ...(cursor !== undefined && { sequence: { [Op.lt]: cursor } }) },
-      order: [['sequence', 'DESC']],
-      limit: limit + 1,
-      raw: true,
-    });
-    const citizens = await findPeople(rows.map(({ citizenId }) => citizenId));
-    const items = rows.map((row) => ({
-      ...row,
-      status: getStatus(row),
-      citizenName: citizens.find(({ id }) => id === row.citizenId)?.displayName ?? null,
-    }));
-    return toPage(items, limit, (last) => Number(last.sequence));
+  async list({ serviceId, cursor = Number.MAX_SAFE_INTEGER, limit }) {
+    const rows = await select<InvitationItem & { sequence: string }>(
+      `SELECT id, sequence, email, role, expires_at AS "expiresAt",
+         CASE WHEN status = 'pending' AND expires_at <= $now THEN 'expired' ELSE status END AS status,
+         (SELECT display_name FROM users WHERE users.id = citizen_id) AS "citizenName"
+       FROM invitations WHERE service_id = $serviceId AND sequence < $cursor
+       ORDER BY sequence DESC LIMIT $rowCount`,
+      { serviceId, cursor, now: now(), rowCount: limit + 1 },
+    );
+    return toPage(rows, limit, (last) => Number(last.sequence));
   },
 
   create({ id, serviceId, email, role, ...input }, access) {
@@ -67,8 +59,11 @@ export const invitations: Controller<typeof api.invitations> = {
 
   accept: ownTransactions((input, { networkAddress }) => acceptInvitation(input, networkAddress)),
 
-  sendJoinCode: ({ serviceId, citizenId, email }, { caller }) =>
-    sendCitizenCode({ kind: 'join', email, serviceId, userId: citizenId, issuedBy: caller.userId }),
+  async sendJoinCode({ serviceId, citizenId, email }, { caller }) {
+    // A join code has no revoke action, so a corrected `email` must revoke the code at the wrong address.
+    await revokeCodes({ kind: 'join', serviceId, userId: citizenId });
+    await sendCitizenCode({ kind: 'join', email, serviceId, userId: citizenId, issuedBy: caller.userId });
+  },
 
   acceptJoinCode: ownTransactions(({ serviceId, code }, { caller }) =>
     acceptJoinCode(serviceId, code, caller.userId),

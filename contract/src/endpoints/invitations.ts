@@ -16,7 +16,6 @@ const invitation = z.object({
   expiresAt: instant,
 });
 export type Invitation = z.infer<typeof invitation>;
-export type InvitationStatus = Invitation['status'];
 
 const newInvitation = z
   .object({ id, serviceId: id, email, role: z.enum(ROLES).default('relative'), citizenId: orNull(id) })
