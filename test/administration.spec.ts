@@ -3,6 +3,7 @@ import { openAdministration, openMember } from './support/adminSteps';
 import { expect, test } from './support/fixtures';
 import { getButton, getField, getHeading, getTab, getText } from './support/locators';
 
+const readReminders = (page) => page.evaluate(() => localStorage.getItem('dagsro.reminders') ?? '');
 const readPersistedQueries = (page) => page.evaluate(() => localStorage.getItem('dagsro.queries') ?? '');
 
 test("a tool that is switched off vanishes from a citizen's open app", async ({ server, openApp }) => {
@@ -92,7 +93,18 @@ test("leaving drops that service's saved data and keeps another's", async ({ ser
   await expect.poll(() => readPersistedQueries(page)).not.toMatch(/Hairdresser|Birch House/);
   await getTab(page, 'My day').click();
   await expect.poll(() => readPersistedQueries(page)).toContain('Woodwork');
+  await expect.poll(() => readReminders(page)).toContain('Woodwork');
   await expect(getText(page, 'Hairdresser')).toHaveCount(0);
+});
+
+test('leaving the only service cancels its reminders', async ({ server, openApp }) => {
+  const home = await addHomeWithAdmin(server);
+  await home.planAppointment({ title: 'Hairdresser' });
+  const page = await openApp(home.citizen);
+  await expect.poll(() => readReminders(page)).toContain('Hairdresser');
+
+  await removeMember(home, home.citizen);
+  await expect.poll(() => readReminders(page)).toBe('[]');
 });
 
 test("staff find a citizen's profile and edit its text", async ({ server, openApp }) => {

@@ -1,6 +1,8 @@
 import { api, toolsFor, type Me } from '@dagsro/contract';
 import { useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
+import { useDevice } from '../contexts/device';
 import { parseQueryKey } from '../services/api/queryKeys';
 import { useAppDispatch } from '../store';
 import { outboxRestricted } from '../store/outbox';
@@ -34,6 +36,7 @@ function clearCachedData(queryClient: QueryClient): void {
 /** Clears cached and persisted data when `me` loses a permission. Returns the count of revoked memberships. */
 export function useAccessRevocation(me: Me | null): number {
   const queryClient = useQueryClient();
+  const { reminders } = useDevice();
   const dispatch = useAppDispatch();
   const [revoked, setRevoked] = useState({ previousMe: me, membershipCount: 0, permissionCount: 0 });
   const { previousMe, membershipCount, permissionCount } = revoked;
@@ -52,6 +55,12 @@ export function useAccessRevocation(me: Me | null): number {
   useEffect(() => {
     if (me) dispatch(outboxRestricted(me.memberships.map(({ serviceId }) => serviceId)));
   }, [me, dispatch]);
+
+  // Images and reminders are not keyed by service. The next fetch restores those of the remaining services.
+  useEffect(() => {
+    if (membershipCount === 0) return;
+    void Promise.allSettled([reminders.replaceAll([]), Image.clearMemoryCache(), Image.clearDiskCache()]);
+  }, [membershipCount, reminders]);
 
   return membershipCount;
 }
