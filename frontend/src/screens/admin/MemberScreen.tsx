@@ -23,7 +23,7 @@ export function MemberScreen({ route }: RouteProps<'Member'>) {
   const query = useApiQuery(api.members.get, { serviceId, userId });
 
   return (
-    <QueryScreen title={t('admin.member')} subtitle={serviceName} query={query}>
+    <QueryScreen title={t('admin.member')} subtitle={serviceName} query={query} skeleton="cards">
       {(member) => (
         <>
           <ProfileCard

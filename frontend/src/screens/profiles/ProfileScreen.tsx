@@ -51,7 +51,7 @@ export function ProfileScreen({ route }: RouteProps<'Profile'>) {
   );
 
   return (
-    <QueryScreen title={t('profiles.profile')} query={query} actions={editButton}>
+    <QueryScreen title={t('profiles.profile')} query={query} skeleton="cards" actions={editButton}>
       {(profile) => (
         <>
           <ProfileCard serviceId={serviceId} profile={profile} avatarSize={144} />
