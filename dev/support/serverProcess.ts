@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 const SERVER_BUNDLE = fileURLToPath(new URL('../../backend/dist/server.js', import.meta.url));
 
 const DEFAULT_SETTINGS = {
+  NODE_ENV: 'production' as const,
   HOST: '127.0.0.1',
   PORT: '0',
   MAIL_FROM: 'server@process.example',
@@ -18,7 +19,7 @@ export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** Runs the production build as a child process on loopback. Resolves once it is listening. */
 export async function startServerProcess(
-  settings: RequiredSettings & NodeJS.ProcessEnv,
+  settings: RequiredSettings & Record<string, string>,
   execArgv: string[] = [],
 ) {
   const child = fork(SERVER_BUNDLE, {

@@ -1,5 +1,5 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
-import { setTimeout } from 'node:timers';
+import { setTimeout as delay } from 'node:timers/promises';
 import type { Pool, PoolClient } from 'pg';
 import { loggable } from '../faults';
 import type { Log } from '../runtime';
@@ -23,7 +23,7 @@ export function createClusterAdapter(pool: Pool, log: Log, onEventsLost: () => v
       if (!acquiredClients.has(client)) return;
       // The adapter never releases a closed LISTEN client, which would exhaust the pool.
       client.release(true);
-      setTimeout(onEventsLost, RECONNECT_DELAY_MS).unref();
+      void delay(RECONNECT_DELAY_MS, undefined, { ref: false }).then(onEventsLost);
     });
   });
   return createAdapter(pool, {
