@@ -1,5 +1,11 @@
 import { api, type InputOf, type Task, type TaskRow, type TaskStep } from '@dagsro/contract';
-import { useMutation, useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
+import {
+  notifyManager,
+  useMutation,
+  useQueryClient,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -60,9 +66,12 @@ export function useTaskTicks() {
 
   return useMemo(() => {
     function applyMutation(mutation: TaskMutation, announcement: string): void {
-      void queryClient.cancelQueries(TASK_QUERY_FILTER);
-      patchCachedTask(queryClient, mutation.task.id, mutation.optimisticFields);
-      mutate(mutation);
+      // One notification for all patched queries, so that hidden screens cannot render before the visible one.
+      notifyManager.batch(() => {
+        void queryClient.cancelQueries(TASK_QUERY_FILTER);
+        patchCachedTask(queryClient, mutation.task.id, mutation.optimisticFields);
+        mutate(mutation);
+      });
       haptics.tick();
       AccessibilityInfo.announceForAccessibility(announcement);
     }

@@ -37,7 +37,11 @@ export function ListHeader({ date, overview, counts, isSearching, onToggleSelect
         <>
           <CountTiles counts={counts} activeFilter={activeFilter} onPress={toggleFilter} />
           {!isSearching && <UnseenNotice unseen={overview.unseen} people={overview.people} />}
-          <ViewControls missedCount={sumCounts(overview.missed)} onToggleSelection={onToggleSelection} />
+          <ViewControls
+            hasTasks={overview.tasks.length > 0}
+            missedCount={sumCounts(overview.missed)}
+            onToggleSelection={onToggleSelection}
+          />
         </>
       )}
     </View>

@@ -12,12 +12,13 @@ import { useOverviewView } from '../useOverview';
 import { DepartmentSheet } from './DepartmentSheet';
 
 interface Props {
+  hasTasks: boolean;
   missedCount: number;
   onToggleSelection: () => void;
 }
 
 /** The grouping, the department filter, and the buttons for missed tasks and selection mode. */
-export const ViewControls = memo(function ViewControls({ missedCount, onToggleSelection }: Props) {
+export const ViewControls = memo(function ViewControls({ hasTasks, missedCount, onToggleSelection }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -59,7 +60,9 @@ export const ViewControls = memo(function ViewControls({ missedCount, onToggleSe
             onPress={() => navigation.navigate('MissedTasks')}
           />
         )}
-        <Button kind="text" size="small" label={t('overview.select')} onPress={onToggleSelection} />
+        {hasTasks && (
+          <Button kind="text" size="small" label={t('overview.select')} onPress={onToggleSelection} />
+        )}
       </View>
       {isSheetOpen && <DepartmentSheet onClose={() => setSheetOpen(false)} />}
     </View>
