@@ -1,6 +1,6 @@
 import type { api } from '@dagsro/contract';
 import { Op } from 'sequelize';
-import { createOnce, nextVersion, pageByOffset, toPage } from '../database/rows';
+import { createOnce, nextVersion, pageByOffset, pageBySequence, toPage } from '../database/rows';
 import { Group, Message } from '../models';
 import { ownTransactions, type Access, type Controller } from '../routes/controller';
 import { loadGroup, lockGroup, requireGroupTool } from '../services/groups/access';
@@ -52,17 +52,12 @@ export const groups: Controller<typeof api.groups> = {
     await group.destroy();
   },
 
-  async listMessages({ groupId, cursor, limit }, { caller }) {
+  async listMessages({ groupId, ...paging }, { caller }) {
     await loadGroup(caller, groupId);
     // Read before the page, so that a concurrent change is delivered twice rather than skipped.
     const syncedThrough = await getLatestChangeSequence(groupId);
-    const messages = await Message.findAll({
-      where: { groupId, ...(cursor !== undefined && { sequence: { [Op.lt]: cursor } }) },
-      order: [['sequence', 'DESC']],
-      limit: limit + 1,
-      raw: true,
-    });
-    return { ...toPage(messages, limit, (last) => last.sequence), syncedThrough };
+    const page = await pageBySequence(Message, paging, { where: { groupId } });
+    return { ...page, syncedThrough };
   },
 
   async listMessageChanges({ groupId, cursor = 0, limit }, { caller }) {

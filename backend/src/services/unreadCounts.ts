@@ -30,16 +30,12 @@ function buildFeedCountSql(tool: FeedTool, table: string, condition: string): st
   );
 }
 
-/** Staff can read files in citizens' archives, but My archive does not list those for them. */
-const IN_OWN_ARCHIVE = `album_id IS NULL AND (owner_user_id IS NULL OR owner_user_id = (SELECT app.me())
-  OR service_id = ANY ((SELECT app.services('relative'))::uuid[]))`;
-
 const COUNT_QUERIES = [
   buildGroupCountSql('community'),
   buildGroupCountSql('relatives'),
   buildFeedCountSql('news', 'news_posts', 'author_id <> (SELECT app.me())'),
   buildFeedCountSql('gallery', 'media_items', 'album_id IS NOT NULL AND uploader_id <> (SELECT app.me())'),
-  buildFeedCountSql('archive', 'media_items', `${IN_OWN_ARCHIVE} AND uploader_id <> (SELECT app.me())`),
+  buildFeedCountSql('archive', 'media_items', 'album_id IS NULL AND uploader_id <> (SELECT app.me())'),
 ];
 
 export const readUnreadCounts = preparedRead(
