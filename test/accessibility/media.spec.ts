@@ -1,4 +1,7 @@
+import { api } from '@dagsro/contract';
+import { randomUUID } from 'node:crypto';
 import { addAlbum, addAlbumItem, addArchiveFile } from '../../backend/test/support/files';
+import { uploadFile } from '../../dev/support/uploadFile';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getText } from '../support/locators';
@@ -63,4 +66,22 @@ test('the archive is accessible', async ({ server, openApp }) => {
   await pickFiles(page, 'Choose photo or video', await createPhotoFile('garden.jpg'));
   await expect(getText(page, 'garden.jpg')).toBeVisible();
   await expectAccessible(page, 'NewArchiveFile');
+});
+
+test('the single-image viewer is accessible', async ({ server, openApp }) => {
+  const { service, staff } = await addHomeWithRelative(server);
+  const imagePath = await uploadFile(server, staff);
+  await staff.call(api.news.create, {
+    id: randomUUID(),
+    serviceId: service.id,
+    title: 'Party',
+    bodyHtml: '<p>Welcome</p>',
+    imagePath,
+  });
+  const page = await openApp(staff);
+  await getButton(page, /^News/).click();
+  await getButton(page, /^Party/).click();
+  await getButton(page, 'Photo').click();
+  await expectImageLoaded(page, 'Party');
+  await expectAccessible(page, 'ImageViewer');
 });

@@ -16,7 +16,7 @@ export function createDiskFileStore(mediaDirectory: string): FileStore {
     mkdirSync(stagingRoot, { recursive: true, mode: 0o700 });
     accessSync(root, constants.W_OK);
   } catch {
-    throw new SettingError('MEDIA_DIR is wrong: set it to a folder that the server may write in');
+    throw new SettingError('MEDIA_DIR is wrong: set it to a writable directory');
   }
 
   const getDirectory = (path: string) => join(root, path);

@@ -34,6 +34,8 @@ function rethrowMultipartError(error: Error): never {
 
 /** Streams the `file` part into `staging`, and returns the validated text fields. */
 async function receiveMultipart(request: Request, response: Response, staging: StagingArea) {
+  // multer would wait forever on a request that closed before its listeners were added.
+  if (request.socket.destroyed) throw new Refusal('BAD_REQUEST');
   const storage: multer.StorageEngine = {
     _handleFile: (_request, file, done) => void staging.write('full', file.stream).then(() => done(), done),
     // The route discards the whole staging area.

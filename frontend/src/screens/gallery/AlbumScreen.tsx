@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditDeleteMenu } from '../../components/EditDeleteMenu';
 import { useApiQuery, usePagedQuery } from '../../hooks/useApiQuery';
+import { useCramped } from '../../hooks/useCramped';
 import { useMembership } from '../../hooks/useServices';
 import { ListScreen } from '../../layouts/ListScreen';
 import type { RouteProps } from '../../navigation/routes';
@@ -21,6 +22,8 @@ export function AlbumScreen({ route }: RouteProps<'Album'>) {
   const query = usePagedQuery(api.gallery.listItems, { albumId });
   const { uploads, addFile } = useAlbumUploads(albumId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isCramped = useCramped();
+  const uploadStatus = uploads.length > 0 && <UploadQueueStatus uploads={uploads} />;
 
   return (
     <>
@@ -40,7 +43,9 @@ export function AlbumScreen({ route }: RouteProps<'Album'>) {
             />
           )
         }
-        pinned={uploads.length > 0 && <UploadQueueStatus uploads={uploads} />}
+        // With large text the status can be taller than the screen, so it scrolls with the list.
+        pinned={!isCramped && uploadStatus}
+        header={isCramped && uploadStatus}
         query={query}
         items={query.data}
         columns={3}
