@@ -103,6 +103,20 @@ describe('pairing', () => {
   });
 });
 
+describe('the device list', () => {
+  test('is manageable by admins and assigned staff only', async () => {
+    const input = { serviceId: home.id, citizenId: citizen.id };
+    const callers = [home.admin, home.staff, await home.add('staff')];
+    const replies = await Promise.all(callers.map((caller) => caller.call(api.devices.list, input)));
+    expect(replies.map(({ canManage }) => canManage)).toEqual([true, true, false]);
+  });
+
+  test("is not found for another service's citizen", async () => {
+    const input = { serviceId: home.id, citizenId: (await workshop.add('citizen')).id };
+    expect((await home.admin.attempt(api.devices.list, input)).status).toBe(404);
+  });
+});
+
 describe('scopes', () => {
   test("a device paired by a day service gets nothing of the home's", async () => {
     const ownTask = { assigneeUserId: citizen.id, citizenId: citizen.id };

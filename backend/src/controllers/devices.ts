@@ -1,9 +1,10 @@
-import type { api, PairedDevice } from '@dagsro/contract';
-import { asSystem, select } from '../database/work';
+import type { api } from '@dagsro/contract';
+import { asSystem } from '../database/work';
 import { Account, SignIn, SignInScope, StaffAssignment } from '../models';
 import { found, Refusal } from '../refusal';
 import { ownTransactions, type Access, type Controller } from '../routes/controller';
-import { describeCitizen, sendCitizenCode } from '../services/codes/citizenCodes';
+import { sendCitizenCode } from '../services/codes/citizenCodes';
+import { listDevices } from '../services/devices/listDevices';
 import { addDeviceServices, pairDevice } from '../services/devices/pair';
 import { signOutDevice } from '../services/devices/unpair';
 
@@ -13,26 +14,12 @@ async function canManageDevices(access: Access, serviceId: string, citizenId: st
   return (await StaffAssignment.count({ where })) > 0;
 }
 
-function findDevices(serviceId: string, citizenId: string): Promise<PairedDevice[]> {
-  return asSystem(() =>
-    select<PairedDevice>(
-      `SELECT s.id, s.device_name AS "deviceName", u.display_name AS "pairedByName", scope.created_at AS "pairedAt"
-       FROM sign_ins s JOIN sign_in_scopes scope ON scope.sign_in_id = s.id JOIN users u ON u.id = scope.paired_by
-       WHERE s.user_id = $citizenId AND scope.service_id = $serviceId
-       ORDER BY scope.created_at DESC, s.id`,
-      { serviceId, citizenId },
-    ),
-  );
-}
-
 export const devices: Controller<typeof api.devices> = {
-  async list({ serviceId, citizenId }, access) {
-    return {
-      ...(await describeCitizen(serviceId, citizenId)),
-      canManage: await canManageDevices(access, serviceId, citizenId),
-      items: await findDevices(serviceId, citizenId),
-    };
-  },
+  list: ownTransactions(async ({ serviceId, citizenId }, access) => {
+    const { assignedStaffIds, ...deviceList } = await listDevices(serviceId, citizenId);
+    const canManage = access.to(serviceId).isAdmin || assignedStaffIds.includes(access.caller.userId);
+    return { ...deviceList, canManage };
+  }),
 
   async sendSignInCode({ serviceId, citizenId }, access) {
     if (!(await canManageDevices(access, serviceId, citizenId))) throw new Refusal('FORBIDDEN');

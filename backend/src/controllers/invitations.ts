@@ -1,6 +1,5 @@
-import type { api, Invitation as InvitationItem } from '@dagsro/contract';
-import { createOnce, toPage } from '../database/rows';
-import { now, select } from '../database/work';
+import type { api } from '@dagsro/contract';
+import { createOnce } from '../database/rows';
 import { Invitation } from '../models';
 import { Refusal } from '../refusal';
 import { ownTransactions, type Access, type Controller } from '../routes/controller';
@@ -8,6 +7,7 @@ import { sendCitizenCode } from '../services/codes/citizenCodes';
 import { revokeCodes } from '../services/codes/issueCode';
 import { acceptInvitation, acceptJoinCode } from '../services/invitations/accept';
 import { createInvitation, issueInvitationCode } from '../services/invitations/invite';
+import { listInvitations } from '../services/invitations/listInvitations';
 import { revokeInvitations } from '../services/invitations/revoke';
 import { enqueueMail } from '../services/mail/mailQueue';
 import { lockMemberships } from '../services/memberships/lockMemberships';
@@ -21,17 +21,7 @@ async function lockInvitation(access: Access, id: string): Promise<Invitation> {
 }
 
 export const invitations: Controller<typeof api.invitations> = {
-  async list({ serviceId, cursor = Number.MAX_SAFE_INTEGER, limit }) {
-    const rows = await select<InvitationItem & { sequence: string }>(
-      `SELECT id, sequence, email, role, expires_at AS "expiresAt",
-         CASE WHEN status = 'pending' AND expires_at <= $now THEN 'expired' ELSE status END AS status,
-         (SELECT display_name FROM users WHERE users.id = citizen_id) AS "citizenName"
-       FROM invitations WHERE service_id = $serviceId AND sequence < $cursor
-       ORDER BY sequence DESC LIMIT $rowCount`,
-      { serviceId, cursor, now: now(), rowCount: limit + 1 },
-    );
-    return toPage(rows, limit, (last) => Number(last.sequence));
-  },
+  list: ownTransactions(listInvitations),
 
   create({ id, serviceId, email, role, ...input }, access) {
     if (role !== 'relative' && !access.to(serviceId).isAdmin) throw new Refusal('FORBIDDEN');

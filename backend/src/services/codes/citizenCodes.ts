@@ -13,18 +13,12 @@ interface CitizenCodePurpose {
   issuedBy: string;
 }
 
-/** Throws NOT_FOUND unless `citizenId` is a current citizen of `serviceId`. */
-export async function describeCitizen(serviceId: string, citizenId: string) {
-  if (!(await isCitizen(serviceId, citizenId))) throw new Refusal('NOT_FOUND');
-  const { displayName } = found(await User.findByPk(citizenId));
-  const account = await asSystem(() => Account.findByPk(citizenId));
-  return { citizenName: displayName, hasPassword: account !== null };
-}
-
-/** Mails a code that acts for a citizen. A citizen with a password acts alone, so that throws HAS_PASSWORD. */
+/** Mails a code for the citizen `purpose.userId`. Throws HAS_PASSWORD if that citizen has an account. */
 export async function sendCitizenCode(purpose: CitizenCodePurpose): Promise<void> {
-  const { citizenName, hasPassword } = await describeCitizen(purpose.serviceId, purpose.userId);
-  if (hasPassword) throw new Refusal('HAS_PASSWORD');
-  const { name: serviceName, language } = found(await Service.findByPk(purpose.serviceId));
+  const { serviceId, userId } = purpose;
+  if (!(await isCitizen(serviceId, userId))) throw new Refusal('NOT_FOUND');
+  if (await asSystem(() => Account.findByPk(userId))) throw new Refusal('HAS_PASSWORD');
+  const { displayName: citizenName } = found(await User.findByPk(userId));
+  const { name: serviceName, language } = found(await Service.findByPk(serviceId));
   await enqueueMail(await issueCode(purpose, { language, serviceName, citizenName }));
 }
