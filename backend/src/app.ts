@@ -7,7 +7,7 @@ import { migrate } from './database/migrate';
 import { startJobs } from './jobs/runner';
 import { createRoutes } from './routes';
 import type { Parts, Runtime } from './runtime';
-import { ADAPTER_POOL_SIZE } from './sockets/adapter';
+import { ADAPTER_POOL_SIZE, flushAdapterPool } from './sockets/adapter';
 import { serveCalls } from './sockets/calls';
 import { admitSockets, createSocketServer } from './sockets/server';
 
@@ -43,6 +43,7 @@ export async function startServer(parts: Parts, address: { port: number; host?: 
       await Promise.all([runtime.io.close(), jobs.stop()]);
       clearInterval(closingIdle);
       await callHandlers.drain();
+      await flushAdapterPool(runtime.adapterPool);
       await closeRuntime(runtime);
     },
   };

@@ -30,3 +30,9 @@ export function createClusterAdapter(pool: Pool, log: Log, onEventsLost: () => v
     errorHandler: (error) => log.error('Relaying a socket event failed', loggable(error)),
   });
 }
+
+/** Waits until the events queued on `pool` have a connection, since `pool.end()` drops queued queries. */
+export async function flushAdapterPool(pool: Pool): Promise<void> {
+  // The pool serves queries in order. If this one fails, the database is unreachable and the events are lost.
+  await pool.query('SELECT 1').catch(() => undefined);
+}
