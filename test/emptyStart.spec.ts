@@ -1,7 +1,7 @@
 import { TOOLS } from '@dagsro/contract';
 import { openTool } from './support/dayToolSteps';
 import { expect, test } from './support/fixtures';
-import { getButton, getHeading, getTab } from './support/locators';
+import { getButton, getTab, getText } from './support/locators';
 
 /** A service always has the signed-in member, so Profiles is empty only under `emptyFilter`. */
 const EMPTY_STATES = {
@@ -13,7 +13,8 @@ const EMPTY_STATES = {
   news: { name: 'News', title: 'No news yet', createLabel: 'Write news' },
   booking: { name: 'Booking', title: 'Nothing to book yet', createLabel: 'Add resource' },
   calls: { name: 'Video call', title: 'Nobody to call yet' },
-  relativesGroups: { name: 'Relatives groups', title: 'No relatives groups yet' },
+  // A citizen always has a relatives group of their own.
+  relativesGroups: { name: 'Relatives groups', title: /^No (relatives groups|messages) yet$/ },
   gallery: { name: 'Gallery', title: 'No albums yet', createLabel: 'New album' },
   archive: { name: 'My archive', title: 'No files yet', createLabel: 'Add file', citizenCanCreate: true },
   profiles: { name: 'Profiles', title: 'Nobody found', emptyFilter: 'Relatives' },
@@ -31,7 +32,7 @@ for (const role of ['staff', 'citizen']) {
       const { name, title, createLabel, citizenCanCreate = false, emptyFilter } = EMPTY_STATES[tool];
       await openTool(page, name);
       if (emptyFilter) await page.getByRole('radio', { name: emptyFilter }).click();
-      await expect(getHeading(page, title)).toBeVisible();
+      await expect(getText(page, title)).toBeVisible();
       if (createLabel) {
         await expect(getButton(page, createLabel)).toBeVisible({
           visible: role === 'staff' || citizenCanCreate,

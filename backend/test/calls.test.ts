@@ -57,6 +57,12 @@ describe('ringing', () => {
       .toContainEqual({ id, serviceId: service.id, caller });
   });
 
+  test('staff can call a citizen', async () => {
+    const { service, citizen, staffDevice } = await connectHome(server);
+    await ringUser(staffDevice, service, citizen);
+    expect(await getCallStatuses(server, service)).toEqual(['ringing']);
+  });
+
   test('a device that connects during the ring receives it', async () => {
     const { id, staff } = await startRingingCall(server);
     const lateDevice = await connectSecondDevice(staff);
@@ -64,8 +70,6 @@ describe('ringing', () => {
   });
 
   test.for([
-    ['citizen', 'staff', undefined],
-    ['staff', 'citizen', undefined],
     ['citizen', 'citizen', 'INVALID'],
     ['staff', 'staff', 'INVALID'],
     ['staff', 'relative', 'INVALID'],

@@ -2,6 +2,8 @@ import { createCallManager } from '../../src/services/calls/callManager';
 import { createStore } from '../../src/store';
 import { createCannedSignalling, INCOMING_RING } from './cannedSignalling';
 
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
 export const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 /** A call manager with canned signalling and a device that records its media calls and ringtones. */

@@ -34,10 +34,8 @@ export const en = {
       connectionLost: 'The connection was lost. Check your internet and call again',
       failed: 'The call could not be connected. Try again',
     },
-    microphoneDenied:
-      '{{name}} cannot hear you, because Dagsro may not use the microphone. You can allow it in Settings.',
-    cameraDenied:
-      '{{name}} cannot see you, because Dagsro may not use the camera. You can allow it in Settings.',
+    microphoneDenied: '{{name}} cannot hear you, because Dagsro may not use the microphone.',
+    cameraDenied: '{{name}} cannot see you, because Dagsro may not use the camera.',
     audioOnly: 'Use audio only',
   },
 };
@@ -78,10 +76,8 @@ export const da: typeof en = {
       connectionLost: 'Forbindelsen blev afbrudt. Tjek dit internet, og ring igen',
       failed: 'Opkaldet kunne ikke gå igennem. Prøv igen',
     },
-    microphoneDenied:
-      '{{name}} kan ikke høre dig, fordi Dagsro ikke må bruge mikrofonen. Du kan give lov i Indstillinger.',
-    cameraDenied:
-      '{{name}} kan ikke se dig, fordi Dagsro ikke må bruge kameraet. Du kan give lov i Indstillinger.',
+    microphoneDenied: '{{name}} kan ikke høre dig, fordi Dagsro ikke må bruge mikrofonen.',
+    cameraDenied: '{{name}} kan ikke se dig, fordi Dagsro ikke må bruge kameraet.',
     audioOnly: 'Brug kun lyd',
   },
 };

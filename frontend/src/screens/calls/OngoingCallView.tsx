@@ -98,6 +98,8 @@ const useStyles = makeStyles(({ colors }) => ({
     maxWidth: 160,
     aspectRatio: 3 / 4,
     overflow: 'hidden',
+    borderWidth: 2,
+    borderColor: colors.white,
     borderRadius: radius.card,
   },
 }));

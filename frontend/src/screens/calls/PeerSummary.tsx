@@ -4,6 +4,7 @@ import { Avatar } from '../../components/Avatar';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useCramped } from '../../hooks/useCramped';
 import { space } from '../../theme/metrics';
 
 interface Props {
@@ -14,13 +15,14 @@ interface Props {
 }
 
 export function PeerSummary({ peer, statusText, statusIcon }: Props) {
+  const avatarSize = useCramped() ? 96 : 144;
   return (
     <View style={styles.summary}>
       <View>
-        <Avatar person={peer} size={144} />
+        <Avatar person={peer} size={avatarSize} />
         {statusIcon && (
           <View style={styles.statusIcon}>
-            <IconTile icon={statusIcon} tone="neutral" size={56} />
+            <IconTile icon={statusIcon} tone="neutral" size={avatarSize * 0.4} />
           </View>
         )}
       </View>

@@ -23,29 +23,35 @@ const END_ICONS: Record<CallEndReason, IconName> = {
   failed: 'phone-alert',
 };
 
-function CallMessage({ children, ...summary }: ComponentProps<typeof PeerSummary> & { children: ReactNode }) {
+interface CallMessageProps extends ComponentProps<typeof PeerSummary> {
+  /** Stays below the scrolling content, so that it is visible at any text size. */
+  closeButton: Omit<ButtonProps, 'onPress'>;
+  children?: ReactNode;
+}
+
+function CallMessage({ closeButton, children, ...summary }: CallMessageProps) {
+  const { callManager } = useSession();
   useAnnouncement(summary.statusText);
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <PeerSummary {...summary} />
         {children}
       </ScrollView>
+      <Button {...closeButton} onPress={callManager.closeCall} />
     </SafeAreaView>
   );
 }
 
 export function CallEndedView({ peer, reason }: { peer: Person; reason: CallEndReason }) {
   const { t } = useTranslation();
-  const { callManager } = useSession();
   return (
     <CallMessage
       peer={peer}
       statusIcon={END_ICONS[reason]}
       statusText={t(`calls.endReason.${reason}`, { name: getFirstName(peer.displayName) })}
-    >
-      <Button size="large" icon="check" label={t('calls.ok')} onPress={callManager.closeCall} />
-    </CallMessage>
+      closeButton={{ size: 'large', icon: 'check', label: t('calls.ok') }}
+    />
   );
 }
 
@@ -64,6 +70,7 @@ export function PermissionDeniedView({
       peer={peer}
       statusIcon={phase === 'cameraDenied' ? 'video-off' : 'microphone-off'}
       statusText={t(`calls.${phase}`, { name: getFirstName(peer.displayName) })}
+      closeButton={{ kind: 'danger', icon: 'phone-hangup', label: t('calls.hangUp') }}
     >
       {phase === 'cameraDenied' && (
         <Button
@@ -84,19 +91,11 @@ export function PermissionDeniedView({
         label={t('common.tryAgain')}
         onPress={() => callManager.joinCall({ video: true })}
       />
-      <Button kind="danger" icon="phone-hangup" label={t('calls.hangUp')} onPress={callManager.closeCall} />
     </CallMessage>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 480,
-    gap: space.sm,
-    padding: space.lg,
-  },
+  screen: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 480, gap: space.sm, padding: space.lg },
+  content: { flexGrow: 1, gap: space.sm },
 });
