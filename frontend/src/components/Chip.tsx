@@ -12,11 +12,11 @@ interface Props {
 }
 
 export function Chip({ label, tone = 'neutral', icon }: Props) {
-  const { colors, textScale } = useTheme();
+  const { colors, totalTextScale } = useTheme();
   return (
     <View style={styles.slot}>
       <View style={[styles.chip, { backgroundColor: colors.tones[tone].tint }]}>
-        {icon && <Icon name={icon} size={14 * textScale} color={tone} />}
+        {icon && <Icon name={icon} size={14 * totalTextScale} color={tone} />}
         <Text variant="caption" weight="semibold" color={tone} style={styles.label}>
           {label}
         </Text>

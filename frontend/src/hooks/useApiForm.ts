@@ -76,7 +76,7 @@ export function useApiForm<Values extends FieldValues>({ defaults, save }: Optio
     isDirty: isDirty || isBlocked,
     isBlocked,
     blockSubmit,
-    errorText: submitError?.text,
+    submitError,
     submit: () => void submitForm(),
   };
 }

@@ -6,7 +6,7 @@ const ROOMY_WIDTH = 240;
 
 /** True when the text is so large for this screen that the parts of a row should stack. */
 export function useCramped(minWidth = ROOMY_WIDTH): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  const { textScale } = useTheme();
-  return width / (fontScale * textScale) < minWidth;
+  const { width } = useWindowDimensions();
+  const { totalTextScale } = useTheme();
+  return width / totalTextScale < minWidth;
 }

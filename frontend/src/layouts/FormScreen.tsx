@@ -6,11 +6,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConfirm } from '../components/ConfirmProvider';
 import { SubmitButton } from '../components/form/SubmitButton';
+import { InvalidFieldsContext } from '../components/inputs/invalidFields';
+import { Notice } from '../components/Notice';
 import type { ApiForm } from '../hooks/useApiForm';
 import { useOffline } from '../hooks/useOffline';
 import { space } from '../theme/metrics';
 import { Screen, type ScreenProps } from './Screen';
 import { useScrollProps } from './useScrollProps';
+import { useScrollToError } from './useScrollToError';
 
 interface Props<Values extends FieldValues> extends ScreenProps {
   form: ApiForm<Values>;
@@ -36,6 +39,7 @@ export function FormScreen<Values extends FieldValues>({
   const confirm = useConfirm();
   const offline = useOffline();
   const { bottom } = useSafeAreaInsets();
+  const { invalidFields, contentRef, scrollViewProps } = useScrollToError(form.submitError);
   const saved = form.status === 'saved';
 
   usePreventRemove(form.isDirty && !saved, async ({ data }) => {
@@ -53,12 +57,16 @@ export function FormScreen<Values extends FieldValues>({
 
   return (
     <Screen closeIcon {...screen}>
-      <ScrollView {...useScrollProps(undefined, false)}>
-        <View style={styles.fields}>{children}</View>
+      <ScrollView {...useScrollProps(undefined, false)} {...scrollViewProps}>
+        <View ref={contentRef} style={styles.fields}>
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+          {form.submitError && <Notice tone="error" text={form.submitError.text} />}
+        </View>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
         {warning}
         <SubmitButton
+          hideError
           form={form}
           label={saveLabel ?? t('common.save')}
           disabled={offline || saveDisabled || saved}

@@ -3,9 +3,11 @@ import {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
 import { createContext, useContext, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { OverlayHost } from '../components/overlay/OverlayHost';
 import { darkColors, lightColors, type Colors } from './colors';
+import { getTotalTextScale } from './metrics';
 import { paperTheme } from './paperTheme';
 
 export interface Theme {
@@ -13,20 +15,28 @@ export interface Theme {
   colors: Colors;
   /** The person's own text size. The system's font scale comes on top of it. */
   textScale: number;
+  /** `textScale` combined with the system's font scale, for sizes that must grow with the text. */
+  totalTextScale: number;
   /** A style to spread into a card's own. */
   cardShadow: { boxShadow?: string };
 }
 
-function buildTheme(dark: boolean, textScale: number): Theme {
+function buildTheme(dark: boolean, textScale: number, fontScale: number): Theme {
   return {
     dark,
     textScale,
+    totalTextScale: getTotalTextScale(textScale, fontScale),
     colors: dark ? darkColors : lightColors,
     cardShadow: dark ? {} : { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.06)' },
   };
 }
 
-const CurrentTheme = createContext(buildTheme(false, 1));
+function useBuiltTheme(dark: boolean, textScale: number): Theme {
+  const { fontScale } = useWindowDimensions();
+  return useMemo(() => buildTheme(dark, textScale, fontScale), [dark, textScale, fontScale]);
+}
+
+const CurrentTheme = createContext(buildTheme(false, 1, 1));
 
 export function useTheme(): Theme {
   return useContext(CurrentTheme);
@@ -35,7 +45,7 @@ export function useTheme(): Theme {
 /** Overrides `textScale` for `children`, to render content in another user's text size. */
 export function TextScaleProvider({ textScale, children }: Omit<Props, 'dark'>) {
   const { dark } = useTheme();
-  const theme = useMemo(() => buildTheme(dark, textScale), [dark, textScale]);
+  const theme = useBuiltTheme(dark, textScale);
   return <CurrentTheme value={theme}>{children}</CurrentTheme>;
 }
 
@@ -53,7 +63,7 @@ interface Props {
 
 /** Sheets and dialogs are drawn here, so the providers that their content needs belong above this one. */
 export function ThemeProvider({ dark, textScale, children }: Props) {
-  const theme = useMemo(() => buildTheme(dark, textScale), [dark, textScale]);
+  const theme = useBuiltTheme(dark, textScale);
   const paper = useMemo(() => paperTheme(dark, theme.colors), [dark, theme.colors]);
   return (
     <CurrentTheme value={theme}>

@@ -32,6 +32,11 @@ export function systemScaleLimit(textScale: number, largest = LARGEST_TEXT_SCALE
   return Math.max(1, largest / textScale);
 }
 
+/** The scale at which text renders, given the user's `textScale` and the system's `fontScale`. */
+export function getTotalTextScale(textScale: number, fontScale: number): number {
+  return textScale * Math.min(fontScale, systemScaleLimit(textScale));
+}
+
 /** The rounded square behind icons, initials and portraits, with its content centred. */
 export function roundedSquare(size: number) {
   return {

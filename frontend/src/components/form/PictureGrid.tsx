@@ -25,9 +25,9 @@ interface Props {
 }
 
 function useColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
-  const { textScale } = useTheme();
-  const columnCount = Math.floor(width / (MIN_CELL_WIDTH * fontScale * textScale));
+  const { width } = useWindowDimensions();
+  const { totalTextScale } = useTheme();
+  const columnCount = Math.floor(width / (MIN_CELL_WIDTH * totalTextScale));
   return Math.min(Math.max(columnCount, MIN_COLUMN_COUNT), MAX_COLUMN_COUNT);
 }
 

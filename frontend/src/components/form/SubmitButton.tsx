@@ -7,13 +7,20 @@ interface Props<Values extends FieldValues> {
   form: ApiForm<Values>;
   label: string;
   disabled?: boolean;
+  /** For a parent that renders the submit error itself. */
+  hideError?: boolean;
 }
 
 /** Submits `form`, and renders its submit error above the button. */
-export function SubmitButton<Values extends FieldValues>({ form, disabled, ...button }: Props<Values>) {
+export function SubmitButton<Values extends FieldValues>({
+  form,
+  disabled,
+  hideError,
+  ...button
+}: Props<Values>) {
   return (
     <>
-      {form.errorText && <Notice tone="error" icon="alert-circle-outline" text={form.errorText} />}
+      {form.submitError && !hideError && <Notice tone="error" text={form.submitError.text} />}
       <Button
         {...button}
         disabled={disabled || form.isBlocked}

@@ -4,6 +4,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { space } from '../../theme/metrics';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useInvalidFieldRef } from './invalidFields';
 
 export interface FieldProps {
   label: string;
@@ -23,8 +24,9 @@ interface Props extends FieldProps {
 
 export function FieldFrame({ label, error, hint, hideLabel, style, noteId, children }: Props) {
   useAnnouncement(error && `${label}: ${error}`);
+  const ref = useInvalidFieldRef(Boolean(error));
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={ref} style={[styles.frame, style]}>
       {!hideLabel && (
         <Text variant="small" weight="semibold" color="secondary">
           {label}

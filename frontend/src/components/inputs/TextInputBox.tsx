@@ -1,5 +1,5 @@
 import { useId, useLayoutEffect, useState, type ComponentProps, type ReactNode } from 'react';
-import { useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { View, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { makeStyles } from '../../theme/makeStyles';
 import { radius, space, systemScaleLimit, TARGET, typeScale } from '../../theme/metrics';
@@ -33,9 +33,7 @@ function useEcho() {
 
 /** Paper's own height does not follow the text size. */
 function useHeightOfLines() {
-  const { textScale } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const line = typeScale.body.lineHeight * textScale * Math.min(fontScale, systemScaleLimit(textScale));
+  const line = typeScale.body.lineHeight * useTheme().totalTextScale;
   return (lines: number) => Math.max(TARGET, Math.round(lines * line) + 2 * PADDING);
 }
 

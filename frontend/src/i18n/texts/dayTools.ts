@@ -1,7 +1,5 @@
 export const en = {
   dayTools: {
-    previousWeek: 'Previous week',
-    nextWeek: 'Next week',
     name: 'Name',
     description: 'Description',
     savedFor: 'Saved for {{date}}',
@@ -28,8 +26,6 @@ export const en = {
 
 export const da: typeof en = {
   dayTools: {
-    previousWeek: 'Forrige uge',
-    nextWeek: 'Næste uge',
     name: 'Navn',
     description: 'Beskrivelse',
     savedFor: 'Gemt til {{date}}',

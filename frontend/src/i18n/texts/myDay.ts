@@ -93,8 +93,6 @@ export const en = {
   dayWeek: {
     number: 'Week {{number}}',
     open: 'Week {{number}}. Show the whole week',
-    previous: 'Previous week',
-    next: 'Next week',
     empty: 'Nothing planned',
   },
   dayPreferences: {
@@ -208,8 +206,6 @@ export const da: typeof en = {
   dayWeek: {
     number: 'Uge {{number}}',
     open: 'Uge {{number}}. Vis hele ugen',
-    previous: 'Forrige uge',
-    next: 'Næste uge',
     empty: 'Intet planlagt',
   },
   dayPreferences: {

@@ -1,8 +1,8 @@
-import { addDays, datesFrom, WEEK_PAGE_DAYS } from '@dagsro/contract';
+import { datesFrom, WEEK_PAGE_DAYS } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { WeekPager } from '../../components/WeekPager';
 import { WeekStrip } from '../../components/WeekStrip';
 import { useMe } from '../../contexts/me';
 import { space } from '../../theme/metrics';
@@ -14,7 +14,7 @@ export function DateTabs({ today, date, firstDate, selectDate }: DateSelection) 
   const { t, i18n } = useTranslation();
   const { weekdayColours } = useMe().preferences;
   return (
-    <View>
+    <View style={styles.tabs}>
       <WeekStrip
         dates={datesFrom(firstDate, WEEK_PAGE_DAYS)}
         selected={date}
@@ -22,28 +22,13 @@ export function DateTabs({ today, date, firstDate, selectDate }: DateSelection) 
         palette={weekdayColours}
         onSelect={selectDate}
       />
-      <View style={styles.headingRow}>
-        <IconButton
-          icon="chevron-double-left"
-          color="primary"
-          label={t('dayTools.previousWeek')}
-          onPress={() => selectDate(addDays(date, -WEEK_PAGE_DAYS))}
-        />
-        <Text role="heading" aria-level={2} weight="semibold" center style={styles.heading}>
+      <WeekPager date={date} onChange={selectDate}>
+        <Text role="heading" aria-level={2} weight="semibold" center>
           {capitalised(dateText(date, 'long', i18n.language))}
         </Text>
-        <IconButton
-          icon="chevron-double-right"
-          color="primary"
-          label={t('dayTools.nextWeek')}
-          onPress={() => selectDate(addDays(date, WEEK_PAGE_DAYS))}
-        />
-      </View>
+      </WeekPager>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  headingRow: { flexDirection: 'row', alignItems: 'center', marginBottom: -space.sm },
-  heading: { flex: 1 },
-});
+const styles = StyleSheet.create({ tabs: { marginBottom: -space.sm } });

@@ -2,12 +2,12 @@ import { addDays, datesFrom, mondayOf } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { WeekPager } from '../../components/WeekPager';
 import { QueryScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
-import { space } from '../../theme/metrics';
+import { getTotalTextScale, space } from '../../theme/metrics';
 import { TextScaleProvider } from '../../theme/ThemeProvider';
 import { WeekDayCard } from './components/WeekDayCard';
-import { WeekPager } from './components/WeekPager';
 import { useCachedDay } from './hooks/useCachedDay';
 import { useDayOwner } from './hooks/useDayOwner';
 import { useWeekQuery } from './hooks/useDayQuery';
@@ -31,7 +31,8 @@ export function DayWeekScreen({ route }: RouteProps<'DayWeek'>) {
   const query = useCachedDay(weekQuery, userId, dates.includes(today) ? today : monday);
 
   const { width, fontScale } = useWindowDimensions();
-  const tileCapacity = Math.max(1, Math.floor((width - 2 * space.lg) / (TILE_WIDTH * textScale * fontScale)));
+  const tileWidth = TILE_WIDTH * getTotalTextScale(textScale, fontScale);
+  const tileCapacity = Math.max(1, Math.floor((width - 2 * space.lg) / tileWidth));
   const hasColumns = tileCapacity >= dates.length;
 
   return (

@@ -1,10 +1,10 @@
 import { isAllowedLink, type NewsPost } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { showToast } from '../../components/Toasts';
 import { useDevice } from '../../contexts/device';
 import type { Colors } from '../../theme/colors';
-import { space, systemScaleLimit, typeScale } from '../../theme/metrics';
+import { space, typeScale } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { escapeHtml } from './editor/markup';
 
@@ -30,13 +30,11 @@ export function NewsArticle({
 }: Pick<NewsPost, 'title' | 'bodyHtml'> & { byline: string }) {
   const { t, i18n } = useTranslation();
   const { Html } = useDevice().views;
-  const { colors, textScale } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const scale = textScale * Math.min(fontScale, systemScaleLimit(textScale));
+  const { colors, totalTextScale } = useTheme();
   const html = `
     <html lang="${i18n.language}">
     <meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${escapeHtml(title)}</title><style>${buildStyleSheet(colors, scale)}</style>
+    <title>${escapeHtml(title)}</title><style>${buildStyleSheet(colors, totalTextScale)}</style>
     <h1>${escapeHtml(title)}</h1><p class="byline">${escapeHtml(byline)}</p>${bodyHtml}`;
 
   function openLink(url: string): void {

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { WeekPager } from '../../../components/WeekPager';
 import { WeekStrip } from '../../../components/WeekStrip';
 import { space } from '../../../theme/metrics';
 import { dateText } from '../../../utils/dateText';
-import { WeekPager } from './WeekPager';
 
 interface Props {
   userId: string;

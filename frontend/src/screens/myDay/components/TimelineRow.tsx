@@ -80,10 +80,10 @@ export function NowMarker({ time }: { time: string }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, textScale }) => ({
+const useStyles = makeStyles(({ colors, totalTextScale }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   fill: { flex: 1 },
-  timeColumn: { minWidth: 50 * textScale },
+  timeColumn: { minWidth: 50 * totalTextScale },
   inlineTime: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   companion: { paddingRight: space.sm },
   markerLine: {

@@ -139,11 +139,11 @@ export function SelectableTaskRow({ isSelected, onSelect, ...props }: Selectable
   );
 }
 
-const useStyles = makeStyles(({ colors, textScale }) => ({
+const useStyles = makeStyles(({ colors, totalTextScale }) => ({
   stackedRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   stackedTextColumn: { minWidth: '75%' },
   // Equal for every action, so that a title does not wrap differently after a tick.
-  action: { minWidth: 68 * textScale, alignItems: 'flex-end' },
+  action: { minWidth: 68 * totalTextScale, alignItems: 'flex-end' },
   highlight: {
     position: 'absolute',
     left: 0,

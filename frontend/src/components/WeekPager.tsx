@@ -2,7 +2,7 @@ import { addDays } from '@dagsro/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from './IconButton';
 
 interface Props {
   date: string;
@@ -18,14 +18,14 @@ export function WeekPager({ date, onChange, children }: Props) {
       <IconButton
         icon="chevron-left"
         color="primary"
-        label={t('dayWeek.previous')}
+        label={t('controls.previousWeek')}
         onPress={() => onChange(addDays(date, -7))}
       />
       <View style={styles.center}>{children}</View>
       <IconButton
         icon="chevron-right"
         color="primary"
-        label={t('dayWeek.next')}
+        label={t('controls.nextWeek')}
         onPress={() => onChange(addDays(date, 7))}
       />
     </View>
