@@ -9,6 +9,12 @@ body,
   display: flex;
   flex-direction: column;
 }
+/* Yoga's defaults for Text. With CSS's, a row that overflows on a phone would fit in the browser. */
+:where([dir='auto']:not(input, textarea)) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
 @font-face {
   font-family: PretendardStd-Regular;
   src: url(../../frontend/src/assets/fonts/PretendardStd-Regular.otf);
