@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
