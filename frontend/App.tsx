@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,7 +13,17 @@ import type { Device } from './src/services/device/types';
 import { startApp } from './src/services/session/startApp';
 
 export function App({ device }: { device: Device }) {
-  const [{ store, sessionManager }] = useState(() => startApp(device));
+  const [app, setApp] = useState<ReturnType<typeof startApp>>();
+
+  // Android remounts App in the same runtime when it recreates the activity, as after a font size change.
+  useLayoutEffect(() => {
+    const startedApp = startApp(device);
+    setApp(startedApp);
+    return startedApp.stopApp;
+  }, [device]);
+
+  if (!app) return null;
+  const { store, sessionManager } = app;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

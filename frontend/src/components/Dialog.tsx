@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/metrics';
+import { InputScrollView } from './InputScrollView';
 import { Overlay } from './overlay/Overlay';
 import { OverlayTitle } from './overlay/OverlayTitle';
 import { Text } from './Text';
@@ -18,15 +19,11 @@ export function Dialog({ visible, message, children, ...overlay }: Props) {
   if (!visible) return null;
   return (
     <Overlay {...overlay} kind="dialog">
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
+      <InputScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <OverlayTitle title={overlay.title} />
         {message ? <Text color="secondary">{message}</Text> : null}
         <View style={styles.actions}>{children}</View>
-      </ScrollView>
+      </InputScrollView>
     </Overlay>
   );
 }

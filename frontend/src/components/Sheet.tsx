@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboard } from '../hooks/useKeyboard';
 import { space } from '../theme/metrics';
 import { IconButton } from './IconButton';
+import { InputScrollView } from './InputScrollView';
 import { Overlay } from './overlay/Overlay';
 import { OverlayTitle } from './overlay/OverlayTitle';
 
@@ -21,14 +23,23 @@ interface Props {
   footer?: ReactNode;
 }
 
-export function Sheet({ visible, children, scroll = true, tall, padded = true, footer, ...overlay }: Props) {
+function OpenSheet({
+  children,
+  scroll = true,
+  tall,
+  padded = true,
+  footer,
+  ...overlay
+}: Omit<Props, 'visible'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
-  const content = [styles.content, padded && styles.padded];
+  const keyboard = useKeyboard();
+  const paddingBottom = keyboard.isVisible ? 0 : insets.bottom;
+  const barStyle = keyboard.isSpaceLimited && styles.hidden;
+  const content = [styles.content, padded && styles.padded, keyboard.isSpaceLimited && styles.withoutHeader];
   return (
-    <Overlay {...overlay} kind="sheet" style={[tall && styles.tall, { paddingBottom: insets.bottom }]}>
-      <View style={styles.header}>
+    <Overlay {...overlay} kind="sheet" style={[tall && styles.tall, { paddingBottom }]}>
+      <View style={[styles.header, barStyle]}>
         <OverlayTitle title={overlay.title} />
         <IconButton
           icon="close"
@@ -39,23 +50,24 @@ export function Sheet({ visible, children, scroll = true, tall, padded = true, f
         />
       </View>
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={content}
-        >
+        <InputScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={content}>
           {children}
-        </ScrollView>
+        </InputScrollView>
       ) : (
         <View style={[styles.fixed, content]}>{children}</View>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <View style={[styles.footer, barStyle]}>{footer}</View> : null}
     </Overlay>
   );
 }
 
+export function Sheet({ visible, ...props }: Props) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  withoutHeader: { paddingTop: space.md },
   tall: { flexGrow: 1 },
   header: {
     flexDirection: 'row',

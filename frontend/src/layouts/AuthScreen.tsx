@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '../components/BrandMark';
 import { Card } from '../components/Card';
+import { InputScrollView } from '../components/InputScrollView';
 import { Text } from '../components/Text';
 import { radius, space } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
@@ -11,6 +12,7 @@ import { useTheme } from '../theme/ThemeProvider';
 /** The layout of the signed-out and start-up screens: a card on a gradient. */
 export function AuthScreen({ title, hint, children }: { title: string; hint?: string; children: ReactNode }) {
   const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
   return (
     <LinearGradient
       colors={colors.signInGradient}
@@ -19,9 +21,9 @@ export function AuthScreen({ title, hint, children }: { title: string; hint?: st
       style={styles.fill}
     >
       <StatusBar barStyle="light-content" />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
-          <SafeAreaView style={styles.column}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
+        <InputScrollView contentContainerStyle={styles.scroll}>
+          <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.column}>
             <Card style={styles.card}>
               <View style={styles.heading}>
                 <BrandMark />
@@ -37,7 +39,7 @@ export function AuthScreen({ title, hint, children }: { title: string; hint?: st
               {children}
             </Card>
           </SafeAreaView>
-        </ScrollView>
+        </InputScrollView>
       </KeyboardAvoidingView>
     </LinearGradient>
   );

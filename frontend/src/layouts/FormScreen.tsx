@@ -2,13 +2,14 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../components/ConfirmProvider';
 import { SubmitButton } from '../components/form/SubmitButton';
 import { InvalidFieldsContext } from '../components/inputs/invalidFields';
 import { Notice } from '../components/Notice';
+import { InputScrollView } from '../components/InputScrollView';
 import type { ApiForm } from '../hooks/useApiForm';
+import { useKeyboard } from '../hooks/useKeyboard';
 import { useOffline } from '../hooks/useOffline';
 import { space } from '../theme/metrics';
 import { Screen, type ScreenProps } from './Screen';
@@ -38,7 +39,7 @@ export function FormScreen<Values extends FieldValues>({
   const navigation = useNavigation();
   const confirm = useConfirm();
   const offline = useOffline();
-  const { bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboard();
   const { invalidFields, contentRef, scrollViewProps } = useScrollToError(form.submitError);
   const saved = form.status === 'saved';
 
@@ -57,13 +58,13 @@ export function FormScreen<Values extends FieldValues>({
 
   return (
     <Screen closeIcon {...screen}>
-      <ScrollView {...useScrollProps(undefined, false)} {...scrollViewProps}>
+      <InputScrollView {...useScrollProps(undefined, false)} {...scrollViewProps}>
         <View ref={contentRef} style={styles.fields}>
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
           {form.submitError && <Notice tone="error" text={form.submitError.text} />}
         </View>
-      </ScrollView>
-      <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
+      </InputScrollView>
+      <View style={[styles.footer, keyboard.isSpaceLimited && styles.hidden]}>
         {warning}
         <SubmitButton
           hideError
@@ -78,5 +79,6 @@ export function FormScreen<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   fields: { gap: space.lg },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  hidden: { display: 'none' },
 });

@@ -1,10 +1,12 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '../components/Notice';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { useKeyboard } from '../hooks/useKeyboard';
 import { useOffline } from '../hooks/useOffline';
 import type { QueryResult } from '../hooks/useApiQuery';
 import { ApiError } from '../services/api/ApiError';
@@ -41,7 +43,10 @@ export function Screen({
 }: ScreenProps & { query?: QueryResult<unknown>; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboard();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = hasTabBar || keyboard.isVisible ? 0 : bottom;
   const offline = useOffline();
   const navigation = useNavigation();
   const { key } = useRoute();
@@ -55,22 +60,24 @@ export function Screen({
         style={[
           styles.column,
           !wide && styles.narrow,
-          { paddingTop: top, paddingLeft: left, paddingRight: right },
+          { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom },
         ]}
       >
-        {title !== null && (
-          <ScreenHeader {...header} title={title} onBack={isStackRoot ? undefined : navigation.goBack} />
-        )}
-        {offline && <OfflineBanner savedAt={hasData ? query.updatedAt : undefined} hint={offlineHint} />}
-        {isStale && !offline && (
-          <Notice
-            tone="error"
-            icon="refresh"
-            text={t('common.couldNotUpdate')}
-            onPress={() => void query.refetch()}
-            style={styles.pinned}
-          />
-        )}
+        <View style={keyboard.isSpaceLimited && styles.hidden}>
+          {title !== null && (
+            <ScreenHeader {...header} title={title} onBack={isStackRoot ? undefined : navigation.goBack} />
+          )}
+          {offline && <OfflineBanner savedAt={hasData ? query.updatedAt : undefined} hint={offlineHint} />}
+          {isStale && !offline && (
+            <Notice
+              tone="error"
+              icon="refresh"
+              text={t('common.couldNotUpdate')}
+              onPress={() => void query.refetch()}
+              style={styles.pinned}
+            />
+          )}
+        </View>
         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         <View style={styles.column}>
           {children}
@@ -84,6 +91,7 @@ export function Screen({
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
   column: { flex: 1, width: '100%' },
+  hidden: { display: 'none' },
   narrow: { maxWidth: 720 },
   pinned: { marginHorizontal: space.lg, marginBottom: space.sm },
 }));

@@ -1,6 +1,7 @@
 import { useId, useLayoutEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { useKeyboard } from '../../hooks/useKeyboard';
 import { makeStyles } from '../../theme/makeStyles';
 import { radius, space, systemScaleLimit, TARGET, typeScale } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -31,13 +32,16 @@ function useEcho() {
   return [echo, setEcho] as const;
 }
 
-/** Paper's own height does not follow the text size. */
+/** Paper's own height does not follow the text size. Several lines are capped to fit above the keyboard. */
 function useHeightOfLines() {
   const line = typeScale.body.lineHeight * useTheme().totalTextScale;
-  return (lines: number) => Math.max(TARGET, Math.round(lines * line) + 2 * PADDING);
+  const getHeight = (lineCount: number) => Math.max(TARGET, Math.round(lineCount * line) + 2 * PADDING);
+  const maxHeight = Math.max(getHeight(1), useKeyboard().availableHeight * MAX_AVAILABLE_HEIGHT_FRACTION);
+  return (lineCount: number) => Math.min(getHeight(lineCount), maxHeight);
 }
 
 const PADDING = 15;
+const MAX_AVAILABLE_HEIGHT_FRACTION = 0.4;
 
 export function TextInputBox({
   label,
@@ -78,6 +82,8 @@ export function TextInputBox({
           }}
           error={Boolean(error)}
           multiline={multiline}
+          // The default would close the keyboard before the next field opens it again.
+          submitBehavior={input.returnKeyType === 'next' ? 'submit' : undefined}
           maxFontSizeMultiplier={systemScaleLimit(textScale)}
           placeholderTextColor={colors.hint}
           style={[styles.input, !multiline && { height: heightOf(1) }]}

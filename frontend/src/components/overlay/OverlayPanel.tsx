@@ -12,6 +12,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboard } from '../../hooks/useKeyboard';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { makeStyles } from '../../theme/makeStyles';
 import { radius, space } from '../../theme/metrics';
@@ -59,6 +60,7 @@ function useBackButton(onBack: () => void) {
 export function OverlayPanel({ kind, title, onClose, children, style }: OverlayPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = useKeyboard().isVisible ? 0 : insets.bottom;
   const progress = useEntrance();
   useBackButton(onClose);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [RISE[kind], 0] });
@@ -71,7 +73,7 @@ export function OverlayPanel({ kind, title, onClose, children, style }: OverlayP
         style={[
           styles.stage,
           { paddingTop: insets.top + space.xl, paddingLeft: insets.left, paddingRight: insets.right },
-          kind === 'dialog' && { justifyContent: 'center', paddingBottom: insets.bottom + space.xl },
+          kind === 'dialog' && { justifyContent: 'center', paddingBottom: bottomInset + space.xl },
         ]}
       >
         <Animated.View

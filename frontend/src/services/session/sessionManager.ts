@@ -36,6 +36,8 @@ export function createSessionManager(device: Device, store: AppStore) {
   }
 
   async function activateSession({ token, mustChangePassword }: SignInReply): Promise<void> {
+    // The app was stopped while the token was being read or saved.
+    if (session.signal.aborted) return;
     store.dispatch(phaseChanged('starting'));
     replaceSession(token);
     await persistQueries(session.queryClient, session.signal, () =>

@@ -17,8 +17,17 @@ export function startApp(device: Device) {
   }
   syncLanguage();
   store.subscribe(syncLanguage);
-  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  // A previous start can have stopped in the background.
+  focusManager.setFocused(true);
+  const appStateSubscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+
+  function stopApp(): void {
+    appStateSubscription.remove();
+    sessionManager.getSession().close();
+  }
 
   void persistSlices(store).then(sessionManager.restoreSession);
-  return { store, sessionManager };
+  return { store, sessionManager, stopApp };
 }
