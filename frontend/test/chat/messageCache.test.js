@@ -36,7 +36,7 @@ function createClients(page, ...responses) {
 
 test('a sent message that the next sync also returns appears once, in sequence order', async () => {
   const changes = { items: [createMessage(1), createMessage(2)], next: null };
-  const clients = createClients({ items: [], next: null, syncedThrough: 0 }, changes);
+  const clients = createClients({ items: [createMessage(1)], next: null, syncedThrough: 1 }, changes);
   cacheSentMessage(clients.queryClient, GROUP_ID, createMessage(2));
   expect(listBodies(await syncMessages(clients, GROUP_ID))).toEqual(['Text 2', 'Text 1']);
 });
@@ -44,7 +44,19 @@ test('a sent message that the next sync also returns appears once, in sequence o
 test('more than one page of changes replaces the cache with the newest page', async () => {
   const newestPage = { items: [createMessage(900)], next: 900, syncedThrough: 900 };
   const cachedPage = { items: [createMessage(1)], next: null, syncedThrough: 1 };
-  const clients = createClients(cachedPage, { items: [createMessage(2)], next: 2 }, newestPage);
+  const clients = createClients(
+    cachedPage,
+    { items: [createMessage(1), createMessage(2)], next: 2 },
+    newestPage,
+  );
+  expect(await syncMessages(clients, GROUP_ID)).toEqual(newestPage);
+});
+
+test('a restored database that reused a cached sequence number replaces the cache', async () => {
+  const messageAfterRestore = { ...createMessage(2), id: 'new', body: 'After the restore' };
+  const newestPage = { items: [messageAfterRestore, createMessage(1)], next: null, syncedThrough: 2 };
+  const cachedPage = { items: [createMessage(2), createMessage(1)], next: null, syncedThrough: 2 };
+  const clients = createClients(cachedPage, { items: [messageAfterRestore], next: null }, newestPage);
   expect(await syncMessages(clients, GROUP_ID)).toEqual(newestPage);
 });
 

@@ -38,27 +38,34 @@ export function listLoadedMessages({ items, next }: MessagePage): ChatMessage[] 
   return items.filter(({ sequence }) => next === null || sequence >= next);
 }
 
-/** Returns the cache with the changes since its last sync, or the newest page if they exceed one page. */
+/**
+ * Returns the cache with the changes since its last sync. Returns the newest page instead if the changes exceed one
+ * page, or if the server lacks the newest synced message, as after a database restore that reuses sequence numbers.
+ */
 export async function syncMessages(
   { client, queryClient }: ChatClients,
   groupId: string,
 ): Promise<MessagePage> {
   const readCache = () => queryClient.getQueryData<MessagePage>(getMessagesKey(groupId));
   const fetchNewestPage = () => client.callEndpoint(api.groups.listMessages, { groupId });
-  const cursor = readCache()?.syncedThrough;
-  if (cursor === undefined) return fetchNewestPage();
+  const { items = [], syncedThrough = 0 } = readCache() ?? {};
+  const newestSynced = items.find(({ sequence }) => sequence <= syncedThrough);
+  if (!newestSynced) return fetchNewestPage();
 
   const changes = await client.callEndpoint(api.groups.listMessageChanges, {
     groupId,
-    cursor,
+    cursor: newestSynced.sequence - 1,
     limit: LIMITS.pageSize,
   });
   const cached = readCache();
-  if (!cached || changes.next !== null) return fetchNewestPage();
+  const hasSameHistory = changes.items.some(
+    ({ id, sequence }) => id === newestSynced.id && sequence === newestSynced.sequence,
+  );
+  if (!cached || !hasSameHistory || changes.next !== null) return fetchNewestPage();
   return {
     items: mergeMessages(cached.items, changes.items),
     next: cached.next,
-    syncedThrough: changes.items.at(-1)?.changeSequence ?? cursor,
+    syncedThrough: changes.items.at(-1)?.changeSequence ?? syncedThrough,
   };
 }
 
