@@ -1,5 +1,6 @@
 import { api } from '@dagsro/contract';
 import { describe, expect, test } from 'vitest';
+import { pairDevice } from './support/accounts';
 import { getCallStatuses, getMissedCallNotifications, ringUser, sendEvent } from './support/calls';
 import { connectHome, startActiveCall, startRingingCall } from './support/callScenarios';
 import { addHome } from './support/home';
@@ -138,6 +139,24 @@ describe('answering and ending', () => {
     const { id, citizenDevice, staffDevice } = await startActiveCall(server);
     await sendEvent(staffDevice, 'call:end', { id });
     await expect.poll(() => citizenDevice.heard('call:end')).toEqual([{ id, status: 'ended' }]);
+  });
+
+  test('a device paired by another service gets no event of the call', async () => {
+    const { service, staffDevice } = await connectHome(server);
+    const citizen = await service.add('citizen', { email: null });
+    const dayService = await server.addService();
+    await dayService.admit(citizen, 'citizen');
+    const dayServiceAdmin = await dayService.add('staff', { isAdmin: true });
+    const device = await pairDevice(server, dayServiceAdmin, dayService, citizen);
+    const listener = await listen(server, device);
+
+    const { id } = await ringUser(staffDevice, service, citizen);
+    expect(await sendEvent(staffDevice, 'call:end', { id })).toEqual({});
+
+    // Events arrive in order, so this later event marks the end of the ones under test.
+    await device.call(api.preferences.update, { userId: citizen.id, textSize: 'large' });
+    await expect.poll(listener.topics).toEqual(['preferences']);
+    expect(listener.events).toHaveLength(1);
   });
 
   test('the caller cannot accept their own call', async () => {

@@ -210,6 +210,14 @@ describe('inviting', () => {
     expect(await findAssignedIds()).toEqual([staff.id]);
   });
 
+  test("assigning the sender makes an open form of the citizen's membership stale", async () => {
+    const key = { serviceId: service.id, userId: citizen.id };
+    const member = await admin.call(api.members.get, key);
+    await inviteRelative();
+    const { body } = await admin.attempt(api.members.update, { ...member, ...key, assignedStaffIds: [] });
+    expect(body.code).toBe('STALE');
+  });
+
   test('does not assign the sender to a citizen who already has a relative', async () => {
     await service.add('relative', { citizens: [citizen] });
     await inviteRelative();

@@ -199,6 +199,14 @@ describe('a citizen who has left', () => {
     ]);
   });
 
+  test('cannot have a series restarted from a past occurrence', async () => {
+    const home = await addHomeWithAdmin(server);
+    const { id } = await home.planAppointment({ date: addDays(TODAY, -1), repeat: DAILY });
+    await removeMember(home, home.citizen);
+    const { body } = await home.editAppointment(id, { scope: 'following', repeat: DAILY });
+    expect(body.fields).toEqual({ ownerUserId: 'notInService' });
+  });
+
   test('keeps their day in another service', async () => {
     const home = await addHomeWithAdmin(server);
     const otherHome = await addHomeWithAdmin(server);

@@ -1,25 +1,12 @@
 import { addDays, api } from '@dagsro/contract';
 import { expect, test } from 'vitest';
 import { addHome } from './support/home';
+import { createSeenAppointment, listChanges, markAllSeen } from './support/planChanges';
 import { getMyDay, getOverview } from './support/planQueries';
 import { TODAY } from './support/testServer';
 import { useServer } from './support/useServer';
 
 const server = await useServer();
-
-const listChanges = async (citizen) => (await getMyDay(citizen)).changes;
-
-async function markAllSeen(person, citizen = person) {
-  await person.call(api.planChanges.markSeen, { ids: (await listChanges(citizen)).map(({ id }) => id) });
-}
-
-/** A home with an appointment whose creation the citizen has acknowledged. */
-async function createSeenAppointment(input) {
-  const home = await addHome(server);
-  const { id } = await home.planAppointment(input);
-  await markAllSeen(home.citizen);
-  return { ...home, id };
-}
 
 test.for([
   [7, 1],
@@ -38,7 +25,7 @@ test('a new series creates one plan change and one notification', async () => {
 });
 
 test('several unseen moves merge into one change from the original time', async () => {
-  const { id, citizen, editAppointment } = await createSeenAppointment();
+  const { id, citizen, editAppointment } = await createSeenAppointment(server);
   await editAppointment(id, { startTime: '12:00', endTime: '13:00' });
   await editAppointment(id, { startTime: '14:00', endTime: '15:00' });
   expect(await listChanges(citizen)).toMatchObject([
@@ -51,7 +38,7 @@ test('several unseen moves merge into one change from the original time', async 
 });
 
 test('a move that is reverted before it is seen leaves no change or unread notification', async () => {
-  const { id, citizen, editAppointment } = await createSeenAppointment();
+  const { id, citizen, editAppointment } = await createSeenAppointment(server);
   await editAppointment(id, { startTime: '09:00' });
   await editAppointment(id, { startTime: '10:00' });
   expect(await listChanges(citizen)).toEqual([]);
@@ -59,13 +46,13 @@ test('a move that is reverted before it is seen leaves no change or unread notif
 });
 
 test('a move out of the coming week is a change', async () => {
-  const { id, citizen, editAppointment } = await createSeenAppointment();
+  const { id, citizen, editAppointment } = await createSeenAppointment(server);
   await editAppointment(id, { date: addDays(TODAY, 30) });
   expect(await listChanges(citizen)).toMatchObject([{ kind: 'moved' }]);
 });
 
 test('a cancelled appointment stays on the timeline with its reason', async () => {
-  const { id, citizen, staff } = await createSeenAppointment();
+  const { id, citizen, staff } = await createSeenAppointment(server);
   await staff.call(api.appointments.setCancelled, { id, cancelled: true, reason: 'The dentist is ill' });
   expect(await getMyDay(citizen)).toMatchObject({
     timeline: [{ cancelled: true, cancelReason: 'The dentist is ill' }],
@@ -74,7 +61,7 @@ test('a cancelled appointment stays on the timeline with its reason', async () =
 });
 
 test('a deletion is a change that names the deleted item', async () => {
-  const { id, citizen, staff } = await createSeenAppointment();
+  const { id, citizen, staff } = await createSeenAppointment(server);
   await staff.call(api.appointments.remove, { id });
   expect(await getMyDay(citizen)).toMatchObject({
     timeline: [],
@@ -83,7 +70,7 @@ test('a deletion is a change that names the deleted item', async () => {
 });
 
 test('a new companion is a change', async () => {
-  const { id, citizen, staff, editAppointment } = await createSeenAppointment();
+  const { id, citizen, staff, editAppointment } = await createSeenAppointment(server);
   await editAppointment(id, { companionUserId: staff.id });
   expect(await listChanges(citizen)).toMatchObject([
     { kind: 'companion', after: { companion: { displayName: staff.name } } },
@@ -91,13 +78,13 @@ test('a new companion is a change', async () => {
 });
 
 test('editing only the staff note is not a change', async () => {
-  const { id, citizen, editAppointment } = await createSeenAppointment();
+  const { id, citizen, editAppointment } = await createSeenAppointment(server);
   await editAppointment(id, { staffNote: 'Book a taxi' });
   expect(await listChanges(citizen)).toEqual([]);
 });
 
 test('acknowledging a superseded change leaves its replacement unseen', async () => {
-  const { id, citizen, editAppointment } = await createSeenAppointment();
+  const { id, citizen, editAppointment } = await createSeenAppointment(server);
   await editAppointment(id, { startTime: '09:00' });
   const [displayedChange] = await listChanges(citizen);
   await editAppointment(id, { startTime: '09:30' });

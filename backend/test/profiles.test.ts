@@ -149,6 +149,14 @@ describe('editing', () => {
     expect(body.fields).toEqual({ displayName: 'staffOnly' });
   });
 
+  test('a citizen cannot change their own name in a service where they are a relative', async () => {
+    const { citizen } = await addHome(server);
+    const otherHome = await addHome(server);
+    await otherHome.service.admit(citizen, 'relative', { citizens: [otherHome.citizen] });
+    const { body } = await updateProfile(citizen, otherHome.service, citizen, { displayName: 'Mette Holm' });
+    expect(body.fields).toEqual({ displayName: 'staffOnly' });
+  });
+
   test("an admin cannot edit a colleague's profile", async () => {
     const { service, staff } = await addHome(server);
     const admin = await service.add('staff', { isAdmin: true });

@@ -63,6 +63,17 @@ describe('news', () => {
     expect(await getUnreadCounts(home.citizen)).toEqual({ news: 1 });
   });
 
+  test('a read marker cannot cover future posts', async () => {
+    const home = await addHome(server);
+    await home.citizen.call(api.unread.markRead, {
+      serviceId: home.service.id,
+      tool: 'news',
+      through: 1_000_000,
+    });
+    await publishPost(home);
+    expect(await getUnreadCounts(home.citizen)).toEqual({ news: 1 });
+  });
+
   test('a disabled tool has no count', async () => {
     const home = await addHome(server);
     await publishPost(home);

@@ -59,7 +59,13 @@ export const activities: Controller<typeof api.activities> = {
     if (endsAt > now()) {
       const userIds = await signups.findSignedUpUserIds(item);
       // The shared `key` makes this replace the told change's notification.
-      await notify(userIds, { serviceId, kind: 'activityDeleted', params: { title, date }, key: id });
+      await notify(userIds, {
+        serviceId,
+        kind: 'activityDeleted',
+        tool: 'activities',
+        params: { title, date },
+        key: id,
+      });
     }
     await activity.destroy();
   },

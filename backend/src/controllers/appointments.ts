@@ -11,7 +11,7 @@ import { requireMembers } from '../services/people';
 import { appointmentKind, staffNoteOf } from '../services/plans/appointmentKind';
 import { createPlan } from '../services/plans/create';
 import { editPlan, lockPlanned, removePlan } from '../services/plans/edit';
-import { fillForReading } from '../services/plans/fill';
+import { fillForReading, openPlans } from '../services/plans/fill';
 import { publishing } from '../services/plans/publish';
 import { datesOf, ruleFrom } from '../services/plans/recurrence';
 
@@ -44,6 +44,8 @@ export const appointments: Controller<typeof api.appointments> = {
   create({ id, serviceId, alsoFor, repeat, ...fields }, access) {
     const place = access.to(serviceId);
     return createOnce(Appointment, id, async () => {
+      // Locked before the checks, so that nobody leaves between a check and the insert.
+      await openPlans(serviceId);
       await requireMembers(serviceId, ['citizen', 'staff'], { ownerUserId: fields.ownerUserId });
       await requireMembers(serviceId, ['citizen'], { alsoFor });
       await requireMembers(serviceId, ['staff'], { companionUserId: fields.companionUserId });
@@ -57,6 +59,7 @@ export const appointments: Controller<typeof api.appointments> = {
   async update({ id, version, scope, repeat, ...fields }, access) {
     const [{ ownerUserId }, place] = await access.load(Appointment, id);
     const appointment = await lockPlanned(appointmentKind, place, id);
+    await requireMembers(place.serviceId, ['citizen', 'staff'], { ownerUserId });
     await requireMembers(place.serviceId, ['staff'], { companionUserId: fields.companionUserId });
     await editPlan(appointmentKind, place, appointment, {
       version,

@@ -35,8 +35,8 @@ export const away: Controller<typeof api.away> = {
     const place = access.to(serviceId);
     return createOnce(AwayPeriod, id, async () => {
       requirePlannable({ from, to }, place.timeZone);
-      await requireMembers(serviceId, ['citizen'], { citizenId });
       await beginChange(place, period);
+      await requireMembers(serviceId, ['citizen'], { citizenId });
       return AwayPeriod.create(period);
     });
   },

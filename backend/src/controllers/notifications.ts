@@ -1,6 +1,6 @@
 import type { api } from '@dagsro/contract';
 import { Op, type WhereOptions } from 'sequelize';
-import { toPage } from '../database/rows';
+import { pageBySequence } from '../database/rows';
 import { now } from '../database/work';
 import { DeviceToken, Notification } from '../models';
 import type { Controller } from '../routes/controller';
@@ -12,14 +12,10 @@ async function markRead(userId: string, where: WhereOptions<Notification>): Prom
 }
 
 export const notifications: Controller<typeof api.notifications> = {
-  async list({ cursor, limit }, { caller: { userId } }) {
-    const rows = await Notification.findAll({
-      where: { userId, ...(cursor !== undefined && { sequence: { [Op.lt]: cursor } }) },
-      order: [['sequence', 'DESC']],
-      limit: limit + 1,
-    });
+  async list(paging, { caller: { userId } }) {
+    const page = await pageBySequence(Notification, paging, { where: { userId } });
     const unread = await Notification.count({ where: { userId, readAt: null } });
-    return { ...toPage(rows, limit, (last) => last.sequence), unread };
+    return { ...page, unread };
   },
 
   async markRead({ id }, access) {

@@ -20,7 +20,8 @@ export const planChanges: Controller<typeof api.planChanges> = {
   // A change that has been replaced meanwhile is passed over, and its replacement stays unseen.
   async markSeen({ ids }, access) {
     const { userId } = access.caller;
-    for (const change of await PlanChange.findAll({ where: { id: ids, seenAt: null }, order: ['id'] })) {
+    const changes = await PlanChange.findAll({ where: { id: ids, seenAt: null }, order: ['id'], lock: true });
+    for (const change of changes) {
       access.to(change.serviceId);
       await markChangeSeen(change, userId);
     }

@@ -1,14 +1,22 @@
 import type { api } from '@dagsro/contract';
-import { select, takeTurn } from '../database/work';
+import { asSystem, select, takeTurn } from '../database/work';
 import { Preference } from '../models';
 import { Refusal } from '../refusal';
 import type { Controller } from '../routes/controller';
+import { findMembers } from '../services/people';
 import { preferencesOf } from '../services/preferences';
-import { announceToPeople } from '../sockets/announce';
+import { announce, announceToPeople } from '../sockets/announce';
 
 async function requireLookedAfter(userId: string): Promise<void> {
   const allowed = await select('SELECT WHERE app.looks_after($userId)', { userId });
   if (allowed.length === 0) throw new Refusal('NOT_FOUND');
+}
+
+/** Staff get the event too, since they see a citizen's day in that citizen's layout. */
+async function announcePreferences(userId: string): Promise<void> {
+  announceToPeople('preferences', [userId]);
+  const memberships = await asSystem(() => findMembers({ userId, role: 'citizen' }));
+  for (const { serviceId } of memberships) announce('preferences', [userId], { serviceId, roles: ['staff'] });
 }
 
 export const preferences: Controller<typeof api.preferences> = {
@@ -22,7 +30,7 @@ export const preferences: Controller<typeof api.preferences> = {
     await takeTurn(`preferences of ${userId}`);
     const before = await Preference.findByPk(userId);
     await Preference.upsert({ userId, chosen: { ...before?.chosen, ...changes } });
-    announceToPeople('preferences', [userId]);
+    await announcePreferences(userId);
     return preferencesOf(userId);
   },
 };

@@ -22,8 +22,11 @@ export const profiles: Controller<typeof api.profiles> = {
     if (!canEditProfile(await getMembership({ serviceId, userId }), viewer)) throw new Refusal('FORBIDDEN');
 
     const user = found(await User.findByPk(userId, { lock: Transaction.LOCK.NO_KEY_UPDATE }));
-    // Staff identify a citizen's tasks and notes by the name.
-    if (viewer.role === 'citizen' && fields.displayName !== user.displayName) {
+    // Staff identify a citizen's tasks and notes by the name, which all of the user's services share.
+    const { caller } = access;
+    const isOwnCitizenProfile =
+      userId === caller.userId && caller.standings.some(({ role }) => role === 'citizen');
+    if (isOwnCitizenProfile && fields.displayName !== user.displayName) {
       throw invalid({ displayName: 'staffOnly' });
     }
     await user.update({ ...fields, version: nextVersion(user, version) });

@@ -8,6 +8,7 @@ import { idsOf } from '../services/days/scope';
 import { departmentOf, findPeople, requireMembers } from '../services/people';
 import { createPlan } from '../services/plans/create';
 import { editPlan, lockPlanned, removePlan } from '../services/plans/edit';
+import { openPlans } from '../services/plans/fill';
 import { announceRows, publishing } from '../services/plans/publish';
 import { taskKind } from '../services/plans/taskKind';
 import { checkPeople, handOver, notifyAssignee } from '../services/tasks/assignment';
@@ -69,6 +70,8 @@ export const tasks: Controller<typeof api.tasks> = {
   create({ id, serviceId, alsoFor, repeat, ...given }, access) {
     const place = access.to(serviceId);
     return createOnce(Task, id, async () => {
+      // Locked before the checks, so that nobody leaves between a check and the insert.
+      await openPlans(serviceId);
       const fields = await checkPeople(serviceId, given);
       await requireMembers(serviceId, ['citizen'], { alsoFor });
       const first = await createPlan(taskKind, place, { id, fields, repeat });

@@ -23,6 +23,11 @@ CREATE TABLE services (
   names_revision uuid NOT NULL DEFAULT gen_random_uuid()
 );
 
+CREATE FUNCTION app.is_tool_enabled(service uuid, tool text) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN EXISTS (SELECT FROM public.services WHERE id = service AND tool = ANY (enabled_tools));
+END $$;
+
 CREATE TABLE departments (
   id uuid PRIMARY KEY,
   service_id uuid NOT NULL REFERENCES services,
@@ -54,6 +59,18 @@ CREATE TABLE memberships (
 );
 CREATE INDEX ON memberships (user_id);
 CREATE INDEX ON memberships (ends_at) WHERE ends_at IS NOT NULL AND NOT is_offboarded;
+
+-- TG_ARGV[0] names the member's column. The share lock orders this write with a concurrent offboarding, which
+-- therefore either sees the new row or causes this error.
+CREATE FUNCTION app.require_current_member() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE member_id uuid := to_jsonb(NEW) ->> TG_ARGV[0];
+BEGIN
+  IF (SELECT is_offboarded FROM memberships WHERE (service_id, user_id) = (NEW.service_id, member_id) FOR SHARE) THEN
+    RAISE foreign_key_violation USING MESSAGE = TG_ARGV[0] || ' names a member who has left the service';
+  END IF;
+  RETURN NEW;
+END $$;
 
 CREATE FUNCTION app.renew_names_revision() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$ BEGIN

@@ -69,5 +69,5 @@ BEGIN
   RETURN NULL;
 END $$;
 
-${holdsFiles('users', 'photo_path')};
+${holdsFiles('users', ['photo_path'], 'true')};
 `;

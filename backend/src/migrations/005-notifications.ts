@@ -1,6 +1,6 @@
 import { is, ME, memberKey, rowRules } from './rules';
 
-const OWN = `user_id = ${ME} AND ${is('anyone')}`;
+const IS_LISTED = `user_id = ${ME} AND ${is('anyone')} AND (tool IS NULL OR app.is_tool_enabled(service_id, tool))`;
 
 export const notifications = `
 CREATE TABLE preferences (
@@ -15,6 +15,7 @@ CREATE TABLE notifications (
   service_id uuid NOT NULL,
   user_id uuid NOT NULL,
   kind text NOT NULL,
+  tool text,
   params jsonb NOT NULL,
   target_id uuid,
   -- A notification replaces an unread one with the same key.
@@ -34,6 +35,6 @@ CREATE TABLE device_tokens (
 );
 
 ${rowRules('preferences', { read: 'app.looks_after(user_id)', write: 'app.looks_after(user_id)' })};
-${rowRules('notifications', { read: OWN, update: OWN })};
+${rowRules('notifications', { read: IS_LISTED, update: IS_LISTED })};
 ${rowRules('device_tokens', { read: `user_id = ${ME}`, write: `user_id = ${ME}` })};
 `;

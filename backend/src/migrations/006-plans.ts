@@ -1,4 +1,13 @@
-import { DEPARTMENT_KEY, holdsFiles, is, ME, memberKey, rowRules } from './rules';
+import {
+  DEPARTMENT_KEY,
+  holdsFiles,
+  is,
+  isToolEnabled,
+  ME,
+  memberKey,
+  requireCurrentMember,
+  rowRules,
+} from './rules';
 
 /** What appointments and tasks share as occurrences of a series. */
 const PLANNED = `
@@ -22,6 +31,13 @@ const PLANNED = `
 const TASK_HIDDEN = `deleted_at IS NOT NULL OR away AND series_id IS NOT NULL AND status = 'open'`;
 const STAFF_OR = (citizen: string) =>
   `${is('member')} AND (${is('staff')} OR ${citizen} = ${ME} AND deleted_at IS NULL)`;
+
+/** Every endpoint that returns plan changes requires My day, so appointments and tasks need no check. */
+const IS_ITEM_TOOL_ENABLED = `CASE item_type
+  WHEN 'meal' THEN ${isToolEnabled('meals')}
+  WHEN 'activity' THEN ${isToolEnabled('activities')}
+  WHEN 'booking' THEN ${isToolEnabled('booking')}
+  ELSE true END`;
 
 export const plans = `
 -- A rule in local time, counted from start_date. An edit of "this and following" first makes all the earlier
@@ -175,13 +191,15 @@ ${rowRules('task_events', {
   insert: `actor_id = ${ME} AND EXISTS (SELECT FROM tasks WHERE id = task_id)`,
 })};
 ${rowRules('plan_changes', {
-  read: `${is('member')} AND (${is('staff')} OR citizen_id = ${ME})`,
+  read: `${is('member')} AND (${is('staff')} OR citizen_id = ${ME}) AND ${IS_ITEM_TOOL_ENABLED}`,
   write: is('staff'),
   update: `${is('member')} AND (${is('staff')} OR citizen_id = ${ME})`,
 })};
 
-${holdsFiles('series', 'template.picture', 'template.steps[*].picture')};
-${holdsFiles('plan_changes', 'before.picture', 'after.picture')};
-${holdsFiles('appointments', 'picture')};
-${holdsFiles('tasks', 'picture', 'steps[*].picture')};
+${requireCurrentMember('tasks', 'assignee_user_id', 'UPDATE OF assignee_user_id')};
+
+${holdsFiles('series', ['template.picture', 'template.steps[*].picture'], isToolEnabled('myDay'))};
+${holdsFiles('plan_changes', ['items[*].before.picture', 'items[*].after.picture'], isToolEnabled('myDay'))};
+${holdsFiles('appointments', ['picture'], isToolEnabled('myDay'))};
+${holdsFiles('tasks', ['picture', 'steps[*].picture'], isToolEnabled('myDay'))};
 `;

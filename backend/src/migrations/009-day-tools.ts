@@ -1,4 +1,13 @@
-import { DEPARTMENT_KEY, holdsFiles, is, ME, memberKey, rowRules } from './rules';
+import {
+  DEPARTMENT_KEY,
+  holdsFiles,
+  is,
+  isToolEnabled,
+  ME,
+  memberKey,
+  requireCurrentMember,
+  rowRules,
+} from './rules';
 
 const OFFERED = { read: is('member'), write: is('staff') };
 const STAFF_OR_OWN = `${is('member')} AND (${is('staff')} OR user_id = ${ME})`;
@@ -21,7 +30,8 @@ CREATE TABLE ${table} (
   FOREIGN KEY (${column}, service_id) REFERENCES ${parent} (id, service_id) ON DELETE CASCADE,
   ${memberKey('user_id')}
 );
-${rowRules(table, { read: STAFF_OR_OWN, insert: STAFF_OR_OWN, remove: STAFF_OR_OWN })}`;
+${requireCurrentMember(table, 'user_id')};
+  ${rowRules(table, { read: STAFF_OR_OWN, insert: STAFF_OR_OWN, remove: STAFF_OR_OWN })}`;
 
 export const dayTools = `
 CREATE EXTENSION IF NOT EXISTS btree_gist;
@@ -70,6 +80,7 @@ CREATE TABLE shifts (
   ${memberKey('staff_user_id')}
 );
 CREATE INDEX ON shifts (service_id, date);
+${requireCurrentMember('shifts', 'staff_user_id', 'INSERT OR UPDATE OF staff_user_id')};
 
 CREATE TABLE resources (
   id uuid PRIMARY KEY,
@@ -99,6 +110,7 @@ CREATE TABLE bookings (
 );
 CREATE UNIQUE INDEX ON bookings (resource_id, starts_at) WHERE status = 'active';
 CREATE INDEX ON bookings (user_id, date);
+${requireCurrentMember('bookings', 'user_id')};
 
 ${rowRules('meals', OFFERED)};
 ${rowRules('activities', OFFERED)};
@@ -128,7 +140,7 @@ RETURNS TABLE (starts_at timestamptz, ends_at timestamptz) ROWS 10 ${DEFINER_FUN
     AND status = 'active' AND ${is('member')};
 END $$;
 
-${holdsFiles('meals', 'picture')};
-${holdsFiles('activities', 'picture')};
-${holdsFiles('resources', 'picture')};
+${holdsFiles('meals', ['picture'], isToolEnabled('meals'))};
+${holdsFiles('activities', ['picture'], isToolEnabled('activities'))};
+${holdsFiles('resources', ['picture'], isToolEnabled('booking'))};
 `;

@@ -1,7 +1,10 @@
-import { holdsFiles, is, ME, memberKey, rowRules } from './rules';
+import { holdsFiles, is, isToolEnabled, ME, memberKey, rowRules } from './rules';
 
-const IS_OWNER_OR_UPLOADER = `${is('member')} AND ${ME} IN (owner_user_id, uploader_id)`;
+// An uploader who rejoins as a citizen must not keep access to another citizen's file.
+const IS_OWNER_OR_UPLOADER = `(owner_user_id = ${ME} AND ${is('member')} OR uploader_id = ${ME} AND ${is('staff')})`;
 const STAFF_CAN_READ = `${is('staff')} AND visibility IS DISTINCT FROM 'private'`;
+const IS_ITEM_TOOL_ENABLED = `
+  CASE WHEN album_id IS NULL THEN ${isToolEnabled('archive')} ELSE ${isToolEnabled('gallery')} END`;
 
 export const media = `
 CREATE TABLE albums (
@@ -55,5 +58,5 @@ ${rowRules('media_items', {
   insert: `uploader_id = ${ME} AND (${is('staff')} OR owner_user_id = ${ME} AND ${is('citizen')})`,
   write: `owner_user_id IS NOT NULL AND ${IS_OWNER_OR_UPLOADER} OR ${STAFF_CAN_READ}`,
 })};
-${holdsFiles('media_items', 'path')};
+${holdsFiles('media_items', ['path'], IS_ITEM_TOOL_ENABLED)};
 `;

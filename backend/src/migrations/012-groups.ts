@@ -1,9 +1,12 @@
-import { holdsFiles, is, ME, memberKey, rowRules } from './rules';
+import { holdsFiles, is, isToolEnabled, ME, memberKey, rowRules } from './rules';
 
 const TRIGGER_FUNCTION =
   'RETURNS trigger LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp';
 const IS_MODERATOR = `kind = 'community' AND ${is('staff')}`;
 const IN_READABLE_GROUP = 'group_id IN (SELECT id FROM groups)';
+const IS_GROUP_TOOL_ENABLED = `(
+  SELECT CASE kind WHEN 'community' THEN ${isToolEnabled('groups')} ELSE ${isToolEnabled('relativesGroups')} END
+  FROM groups WHERE groups.id = group_id)`;
 
 export const groups = `
 CREATE TABLE groups (
@@ -87,6 +90,15 @@ CREATE TRIGGER reset_groups_on_update AFTER UPDATE ON memberships
   FOR EACH ROW WHEN ((OLD.role, OLD.is_offboarded) <> (NEW.role, NEW.is_offboarded))
   EXECUTE FUNCTION app.reset_group_memberships();
 
+CREATE FUNCTION app.delete_group_notifications() ${TRIGGER_FUNCTION} AS $$
+BEGIN
+  DELETE FROM notifications WHERE (user_id, kind, target_id) = (OLD.user_id, 'message', OLD.group_id);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER delete_group_notifications AFTER DELETE ON group_members
+  FOR EACH ROW EXECUTE FUNCTION app.delete_group_notifications();
+
 -- The groups that the caller is a member of. A relatives group closes when its citizen's membership ends.
 CREATE FUNCTION app.member_group_ids() RETURNS uuid[]
 LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$ BEGIN
@@ -111,5 +123,5 @@ ${rowRules('messages', {
   insert: `${IN_READABLE_GROUP} AND sender_id = ${ME}`,
   update: `${IN_READABLE_GROUP} AND (sender_id = ${ME} OR ${is('staff')})`,
 })};
-${holdsFiles('messages', 'media_path')};
+${holdsFiles('messages', ['media_path'], IS_GROUP_TOOL_ENABLED)};
 `;

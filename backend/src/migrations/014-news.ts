@@ -1,4 +1,4 @@
-import { holdsFiles, is, memberKey, rowRules } from './rules';
+import { holdsFiles, is, isToolEnabled, memberKey, rowRules } from './rules';
 
 export const news = `
 CREATE TABLE news_posts (
@@ -21,5 +21,5 @@ ${rowRules('news_posts', {
   read: `${is('member')} OR visibility = 'relatives' AND ${is('relative')}`,
   write: is('staff'),
 })};
-${holdsFiles('news_posts', 'image_path')};
+${holdsFiles('news_posts', ['image_path'], isToolEnabled('news'))};
 `;

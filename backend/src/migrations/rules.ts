@@ -1,5 +1,7 @@
 // The words that migrations write row rules in. Released migrations use them, so add to them but change none.
 
+import type { Tool } from '@dagsro/contract';
+
 export const ME = '(SELECT app.me())';
 export const NOW = '(SELECT app.now())';
 
@@ -10,9 +12,17 @@ type Standing = 'citizen' | 'staff' | 'relative' | 'admin' | 'member' | 'anyone'
 export const is = (standing: Standing, column = 'service_id') =>
   `${column} = ANY ((SELECT app.services('${standing}'))::uuid[])`;
 
+/** `tool` is switched on in the row's service. */
+export const isToolEnabled = (tool: Tool) => `app.is_tool_enabled(service_id, '${tool}')`;
+
 /** A person in the row's own service. A plain foreign key would accept another service's hidden row. */
 export const memberKey = (column: string) =>
   `FOREIGN KEY (service_id, ${column}) REFERENCES memberships (service_id, user_id)`;
+
+/** On the trigger `events`, refuses a row whose `column` names a member who has left or is leaving concurrently. */
+export const requireCurrentMember = (table: string, column: string, events = 'INSERT') => `
+  CREATE TRIGGER require_current_member BEFORE ${events} ON ${table}
+    FOR EACH ROW EXECUTE FUNCTION app.require_current_member('${column}')`;
 
 /** Deleting a department moves its rows to the whole service. */
 export const DEPARTMENT_KEY = `FOREIGN KEY (service_id, department_id) REFERENCES departments (service_id, id)
@@ -43,10 +53,10 @@ export function rowRules(table: string, rules: Rules = {}): string {
 
 /**
  * Says where a table's rows name uploaded files: a column, or a JSON path that starts with one. From then on
- * only a file that the writer can read is accepted, whoever reads the row can read the file, and a file that
- * no row holds any more is removed.
+ * only a file that the writer can read is accepted, whoever reads the row can read the file while the row meets
+ * `readCondition`, and a file that no row holds any more is removed.
  */
-export function holdsFiles(table: string, ...places: string[]): string {
+export function holdsFiles(table: string, places: string[], readCondition: string): string {
   const columns = [...new Set(places.map((place) => place.replace(/\W.*/, '')))].join(', ');
   const paths = places.map((place) => `'$.${place}'`).join(', ');
   return `
@@ -55,5 +65,5 @@ export function holdsFiles(table: string, ...places: string[]): string {
     CREATE TRIGGER attach_files AFTER INSERT OR UPDATE OR DELETE ON ${table}
       FOR EACH ROW EXECUTE FUNCTION app.attach_files(${paths});
     CREATE POLICY through_${table} ON attachments FOR SELECT
-      USING (holder = '${table}' AND (SELECT true FROM ${table} WHERE id = attachments.holder_id))`;
+      USING (holder = '${table}' AND (SELECT ${readCondition} FROM ${table} WHERE id = attachments.holder_id))`;
 }

@@ -1,4 +1,4 @@
-import type { AppNotification, NotificationKind } from '@dagsro/contract';
+import type { AppNotification, NotificationKind, Tool } from '@dagsro/contract';
 import type { CreationOptional } from 'sequelize';
 import { INSTANT, JSONB, primaryId, sequence, stamp, Table, TEXT, UUID } from './Table';
 
@@ -8,6 +8,7 @@ export class Notification extends Table<Notification> {
   declare serviceId: string;
   declare userId: string;
   declare kind: NotificationKind;
+  declare tool: Tool | null;
   declare params: AppNotification['params'];
   declare targetId: string | null;
   declare key: string | null;
@@ -21,6 +22,7 @@ export class Notification extends Table<Notification> {
     serviceId: UUID,
     userId: UUID,
     kind: TEXT,
+    tool: TEXT,
     params: JSONB,
     targetId: UUID,
     key: TEXT,

@@ -1,4 +1,4 @@
-import { NOTIFICATION_KINDS, type AppNotification, type NotificationKind } from '@dagsro/contract';
+import { NOTIFICATION_KINDS, type AppNotification, type NotificationKind, type Tool } from '@dagsro/contract';
 import { asSystem, now, work } from '../database/work';
 import { Notification, Preference } from '../models';
 import { announce } from '../sockets/announce';
@@ -7,6 +7,8 @@ import { findMembers } from './people';
 interface Notice {
   serviceId: string;
   kind: NotificationKind;
+  /** The notification is hidden while this tool is switched off. */
+  tool: Tool | null;
   params: AppNotification['params'];
   targetId?: string;
   /** It replaces an unread notification with the same key. */

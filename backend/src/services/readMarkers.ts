@@ -26,6 +26,8 @@ export async function advanceReadMarker(marker: ReadMarker): Promise<void> {
     announce('readMarkers', [marker.targetId], { serviceId: marker.serviceId, userIds: [marker.userId] });
 }
 
+const CALLER_ID_SQL = '(SELECT app.me())';
+
 interface UnreadSource {
   targetType: TargetType;
   /** An SQL expression for the marker's `target_id`. */
@@ -35,21 +37,23 @@ interface UnreadSource {
   condition: string;
 }
 
-/** SQL for the `sequence` of the newest rows after the caller's read marker, at most MAX_UNREAD_COUNT. */
-export function buildUnreadSql({ targetType, targetId, table, condition }: UnreadSource): string {
+/** SQL for the `sequence` of the newest rows after the read marker of `readerIdSql`, at most MAX_UNREAD_COUNT. */
+export function buildUnreadSql(
+  { targetType, targetId, table, condition }: UnreadSource,
+  readerIdSql = CALLER_ID_SQL,
+): string {
   return `
     SELECT sequence FROM ${table}
     WHERE ${condition} AND sequence > coalesce((
       SELECT read_through FROM read_markers
-      WHERE (user_id, target_type, target_id) = ((SELECT app.me()), '${targetType}', ${targetId})), 0)
+      WHERE (user_id, target_type, target_id) = (${readerIdSql}, '${targetType}', ${targetId})), 0)
     ORDER BY sequence DESC LIMIT ${MAX_UNREAD_COUNT}`;
 }
 
-export function buildUnreadMessagesSql(groupIdColumn: string): string {
-  return buildUnreadSql({
-    targetType: 'group',
-    targetId: groupIdColumn,
-    table: 'messages',
-    condition: `group_id = ${groupIdColumn} AND deleted_at IS NULL AND sender_id <> (SELECT app.me())`,
-  });
+export function buildUnreadMessagesSql(groupIdSql: string, readerIdSql = CALLER_ID_SQL): string {
+  const condition = `group_id = ${groupIdSql} AND deleted_at IS NULL AND sender_id <> ${readerIdSql}`;
+  return buildUnreadSql(
+    { targetType: 'group', targetId: groupIdSql, table: 'messages', condition },
+    readerIdSql,
+  );
 }

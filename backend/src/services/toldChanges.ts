@@ -1,66 +1,28 @@
 // A citizen must never meet a silent change. Whatever staff do to the coming week goes through here.
-import { addDays, latest, type ChangeKind, type ChangeReach, type ItemState } from '@dagsro/contract';
+import { latest, type ChangeReach, type ItemType, type Tool } from '@dagsro/contract';
+import { Op } from 'sequelize';
 import type { Place } from '../caller';
 import { asSystem, now, work } from '../database/work';
 import { PlanChange } from '../models';
 import type { ItemChange } from '../models/PlanChange';
 import { announce } from '../sockets/announce';
+import { getChangeKind, mergeChanges, summarizeChanges } from './itemChanges';
 import { endOfDay, todayIn } from './localTime';
 import { notify, settleNotification } from './notifications';
 import { findMembers } from './people';
 
-const TOLD_DAYS = 7;
-
-export const lastToldDate = (timeZone: string) => addDays(todayIn(timeZone), TOLD_DAYS);
+const ITEM_TOOLS: Record<ItemType, Tool> = {
+  appointment: 'myDay',
+  task: 'myDay',
+  meal: 'meals',
+  activity: 'activities',
+  booking: 'booking',
+};
 
 /** What one notice is about: an item, a series or a copied day, by its id. */
-export interface Subject {
+interface Subject {
   key: string;
   reach: ChangeReach;
-}
-
-/** The weightiest difference that a citizen would notice, if there is one. */
-function kindOf({ before, after }: Pick<ItemChange, 'before' | 'after'>): ChangeKind | null {
-  if (!before) return after && (after.cancelled ? 'cancelled' : 'added');
-  if (!after) return 'removed';
-  if (before.cancelled !== after.cancelled) return after.cancelled ? 'cancelled' : 'restored';
-  if (after.cancelled) return null;
-  if (before.date !== after.date || before.startsAt !== after.startsAt || before.endsAt !== after.endsAt)
-    return 'moved';
-  if (before.companion?.id !== after.companion?.id) return 'companion';
-  return before.title !== after.title || before.place !== after.place ? 'changed' : null;
-}
-
-function isComing(state: ItemState | null, timeZone: string): boolean {
-  if (!state || state.date > lastToldDate(timeZone)) return false;
-  return state.endsAt ? new Date(state.endsAt) > now() : state.date >= todayIn(timeZone);
-}
-
-function orderOf({ before, after }: ItemChange): string {
-  const state = after ?? before;
-  return `${state?.date} ${state?.startsAt ?? 'any time'}`;
-}
-
-/** Adds to what is still unseen, keeping each item's state from before its first edit. */
-function merge(unseen: ItemChange[], changes: ItemChange[], timeZone: string): ItemChange[] {
-  const byItem = new Map(unseen.map((change) => [change.itemId, change]));
-  for (const change of changes) {
-    const earlier = byItem.get(change.itemId);
-    if (earlier) byItem.set(change.itemId, { ...change, before: earlier.before });
-    else if (isComing(change.before, timeZone) || isComing(change.after, timeZone))
-      byItem.set(change.itemId, change);
-  }
-  return [...byItem.values()].filter(kindOf).sort((a, b) => orderOf(a).localeCompare(orderOf(b)));
-}
-
-/** The first item speaks for all. Where a series leaves some days and takes others, that is a move. */
-function sumUp(items: ItemChange[]) {
-  const [first] = items;
-  if (!first) return null;
-  const before = first.before ?? items.find(({ after }) => !after)?.before ?? null;
-  const arriving = first.after ? first : (items.find(({ before }) => !before) ?? first);
-  const kind = kindOf({ before, after: arriving.after });
-  return kind && { ...arriving, before, kind };
 }
 
 /** Citizens with equal `unseenItems` get equal notices, which are written in one batch. */
@@ -97,10 +59,8 @@ async function tellGroup(
   { key, reach }: Subject,
   changes: ItemChange[],
 ): Promise<void> {
-  const isCurrent = ({ before, after }: ItemChange) =>
-    [before, after].some((state) => state && state.date >= todayIn(timeZone));
-  const items = merge(unseenItems.filter(isCurrent), changes, timeZone);
-  const summary = sumUp(items);
+  const items = mergeChanges(unseenItems, changes, timeZone);
+  const summary = summarizeChanges(items);
   if (unseenItems.length === 0 && !summary) return;
 
   await PlanChange.destroy({ where: { serviceId, citizenId: citizenIds, key, seenAt: null } });
@@ -124,9 +84,57 @@ async function tellGroup(
   await notify(citizenIds, {
     serviceId,
     kind: 'planChanged',
+    tool: ITEM_TOOLS[summary.itemType],
     params: { title: state.title, date: state.date, change: summary.kind, itemType: summary.itemType, count },
     targetId: summary.itemId,
     key,
+  });
+}
+
+/**
+ * An item can also be in the unseen notice of another subject, such as its series. If the notice of `subject`
+ * will display the item, or the item is removed, it leaves that other notice. Returns `changes`, where each such
+ * item has the `before` state that the citizen last saw.
+ */
+async function supersedeOtherNotices(
+  service: Place,
+  { citizenIds, unseenItems }: RecipientGroup,
+  subject: Subject,
+  changes: ItemChange[],
+): Promise<ItemChange[]> {
+  const [displayed] =
+    subject.reach === 'item' ? changes : mergeChanges(unseenItems, changes, service.timeZone);
+  const itemIds = changes
+    .filter((change) => getChangeKind(change) && (change.itemId === displayed?.itemId || !change.after))
+    .map(({ itemId }) => itemId);
+  if (itemIds.length === 0) return changes;
+
+  const otherNotices = await PlanChange.findAll({
+    where: {
+      serviceId: service.serviceId,
+      citizenId: citizenIds,
+      key: { [Op.ne]: subject.key },
+      seenAt: null,
+      [Op.or]: itemIds.map((itemId) => ({ items: { [Op.contains]: [{ itemId }] } })),
+    },
+    order: ['id'],
+    lock: true,
+  });
+  const supersededItems: ItemChange[] = [];
+  for (const notice of otherNotices) {
+    const items = notice.items.filter(({ itemId }) => itemIds.includes(itemId));
+    const reversals = items.map((item) => ({ ...item, after: item.before }));
+    await tellGroup(
+      service,
+      { citizenIds: [notice.citizenId], unseenItems: notice.items },
+      notice,
+      reversals,
+    );
+    supersededItems.push(...items);
+  }
+  return changes.map((change) => {
+    const superseded = supersededItems.find(({ itemId }) => itemId === change.itemId);
+    return superseded ? { ...change, before: superseded.before } : change;
   });
 }
 
@@ -141,8 +149,10 @@ export async function tellChanges(
   const citizens = await findMembers({ serviceId: place.serviceId, userId: others, role: 'citizen' });
   if (citizens.length === 0) return;
   const citizenIds = citizens.map(({ userId }) => userId);
-  for (const group of await groupRecipients(place.serviceId, citizenIds, subject.key))
-    await tellGroup(place, group, subject, changes);
+  for (const group of await groupRecipients(place.serviceId, citizenIds, subject.key)) {
+    const combinedChanges = await supersedeOtherNotices(place, group, subject, changes);
+    await tellGroup(place, group, subject, combinedChanges);
+  }
 }
 
 /** Marks `change` and its notification as seen. `userId` is the citizen, or the staff member who told them. */

@@ -44,7 +44,7 @@ export const handoverApi = {
     path: '/handover',
     summary:
       "A department's handover, with what belongs to the whole service. With no department, all of them",
-    topics: ['handover', 'tasks', 'planChanges', 'shifts', 'away'],
+    topics: ['handover', 'tasks', 'planChanges', 'shifts', 'away', 'members'],
     input: z.object({ serviceId: id, departmentId: orNull(id) }),
     reply: handover,
   },

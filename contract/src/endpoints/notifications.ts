@@ -44,7 +44,7 @@ export const notificationsApi = {
     path: '/notifications',
     summary: "One's notifications, newest first",
     who: 'signedIn',
-    topics: ['notifications'],
+    topics: ['notifications', 'members', 'access'],
     input: z.object(paging),
     reply: pageOf(notification).extend({ unread: z.number() }),
   },

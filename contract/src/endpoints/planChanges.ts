@@ -57,7 +57,7 @@ export const planChangesApi = {
     summary: "The changes that the citizens of one's services have not seen, oldest first",
     who: ['staff'],
     tool: 'myDay',
-    topics: ['planChanges'],
+    topics: ['planChanges', 'members'],
     input: z.object(paging),
     reply: pageOf(planChange).extend({ people: z.array(person) }),
   },

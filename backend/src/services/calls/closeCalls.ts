@@ -2,7 +2,7 @@
 import { RING_TIMEOUT_MS, type FinalCallStatus } from '@dagsro/contract';
 import { Op, type WhereOptions } from 'sequelize';
 import { afterCommit, now, work } from '../../database/work';
-import { CallSession, SignIn, User } from '../../models';
+import { CallSession, SignIn, SignInScope, User } from '../../models';
 import { findListeners } from '../../sockets/announce';
 import { notify } from '../notifications';
 
@@ -24,10 +24,14 @@ export function lockOpenCalls(filter: CallFilter): Promise<CallSession[]> {
   return CallSession.findAll({ where: { ...filter, endedAt: null }, order: ['id'], lock: true });
 }
 
-/** The call's room and the room of each of the callee's sign-ins, any of which may be ringing. */
+/** The call's room and the room of each sign-in of the callee that may be ringing. */
 export async function findParticipantRooms(call: CallSession): Promise<string[]> {
-  const signIns = await SignIn.findAll({ where: { userId: call.calleeId }, attributes: ['id'] });
-  return [call.roomName, ...signIns.map(({ id }) => id)];
+  const signIns = await SignIn.findAll({ where: { userId: call.calleeId }, attributes: ['id', 'paired'] });
+  const scopes = await SignInScope.findAll({
+    where: { serviceId: call.serviceId, signInId: signIns.map(({ id }) => id) },
+  });
+  const passwordSignInIds = signIns.filter(({ paired }) => !paired).map(({ id }) => id);
+  return [call.roomName, ...passwordSignInIds, ...scopes.map(({ signInId }) => signInId)];
 }
 
 async function notifyMissedCall({ serviceId, callerId, calleeId }: CallSession): Promise<void> {
@@ -35,6 +39,7 @@ async function notifyMissedCall({ serviceId, callerId, calleeId }: CallSession):
   await notify([calleeId], {
     serviceId,
     kind: 'missedCall',
+    tool: 'calls',
     params: { byName: displayName },
     targetId: callerId,
     key: `missedCall:${callerId}`,

@@ -67,6 +67,7 @@ export async function tellHolders(
     await notify([holderId], {
       serviceId: membership.serviceId,
       kind: 'bookingCancelled',
+      tool: 'booking',
       params: { title: before.name, date: firstCancellation.before.date },
       key,
     });

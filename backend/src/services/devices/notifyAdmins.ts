@@ -20,7 +20,7 @@ export async function notifyAdmins(
   const params = { citizenName: citizen.displayName, byName: staffMember.displayName };
   await notify(
     admins.map(({ userId }) => userId),
-    { serviceId, kind, params, targetId: citizenId },
+    { serviceId, kind, tool: null, params, targetId: citizenId },
   );
   announceDevices(serviceId);
 }

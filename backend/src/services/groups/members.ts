@@ -1,6 +1,6 @@
 import { alphabetical, type GroupDetail, type Language, type Role } from '@dagsro/contract';
 import { asSystem, now, select } from '../../database/work';
-import { GroupMember, Notification, User, type Group } from '../../models';
+import { GroupMember, User, type Group } from '../../models';
 import { found } from '../../refusal';
 import { announce, type Audience } from '../../sockets/announce';
 import { findPeople, requireMembers } from '../people';
@@ -39,9 +39,7 @@ export async function listMembers(group: Group, language: Language): Promise<Gro
 
 async function removeMembers({ id: groupId, serviceId }: Group, userIds: string[]): Promise<void> {
   await GroupMember.destroy({ where: { groupId, userId: userIds } });
-  await asSystem(() =>
-    Notification.destroy({ where: { userId: userIds, kind: 'message', targetId: groupId } }),
-  );
+  // A trigger deletes their notifications from the group.
   announce('notifications', [], { serviceId, userIds });
 }
 

@@ -1,15 +1,11 @@
 import type { api, MessageChanged, ParsedInputOf } from '@dagsro/contract';
-import { Op } from 'sequelize';
 import type { Caller } from '../../caller';
 import { afterCommit, now } from '../../database/work';
 import { Message, type Group } from '../../models';
 import { findListeners, socketsOf, type Audience } from '../../sockets/announce';
-import { notify, settleNotification } from '../notifications';
 import { advanceReadMarker } from '../readMarkers';
-import { getGroupAudience, getGroupName, listMemberIds } from './members';
-
-/** A member has at most one unread notification per group. */
-const getNotificationKey = (groupId: string) => `message:${groupId}`;
+import { getGroupAudience, listMemberIds } from './members';
+import { notifyGroupMembers, settleGroupNotifications } from './notifications';
 
 /** The group's highest `changeSequence`, or 0 without messages. */
 export async function getLatestChangeSequence(groupId: string): Promise<number> {
@@ -51,13 +47,7 @@ export async function createMessage(
   });
   const memberIds = await listMemberIds(group);
   emitMessageEvent('message:new', message, getGroupAudience(group, memberIds));
-  await notify(memberIds, {
-    serviceId,
-    kind: 'message',
-    params: { groupName: await getGroupName(group) },
-    targetId: groupId,
-    key: getNotificationKey(groupId),
-  });
+  await notifyGroupMembers(group, memberIds);
   return message;
 }
 
@@ -65,7 +55,9 @@ export async function createMessage(
 export async function eraseMessage(group: Group, message: Message): Promise<void> {
   const changeSequence = (await getLatestChangeSequence(group.id)) + 1;
   await message.update({ body: '', mediaPath: null, deletedAt: now(), changeSequence });
-  emitMessageEvent('message:deleted', message, getGroupAudience(group, await listMemberIds(group)));
+  const memberIds = await listMemberIds(group);
+  emitMessageEvent('message:deleted', message, getGroupAudience(group, memberIds));
+  await settleGroupNotifications(group, memberIds, 'withdrawn');
 }
 
 /** Advances the user's read marker, and marks the group's notification as read if no unread message remains. */
@@ -77,10 +69,5 @@ export async function markMessagesRead(
   const { id: groupId, serviceId } = group;
   const through = Math.min(requestedSequence, await getLatestChangeSequence(groupId));
   await advanceReadMarker({ serviceId, userId, targetType: 'group', targetId: groupId, through });
-  const unreadMessage = await Message.findOne({
-    where: { groupId, sequence: { [Op.gt]: through }, senderId: { [Op.ne]: userId }, deletedAt: null },
-    order: ['sequence'],
-  });
-  if (!unreadMessage)
-    await settleNotification({ serviceId, userId, key: getNotificationKey(groupId) }, 'read');
+  await settleGroupNotifications(group, [userId], 'read');
 }

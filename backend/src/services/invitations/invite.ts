@@ -1,6 +1,6 @@
 import type { CreationAttributes } from 'sequelize';
 import { asSystem } from '../../database/work';
-import { Account, Invitation, RelativeLink, Service, StaffAssignment } from '../../models';
+import { Account, Invitation, Membership, RelativeLink, Service, StaffAssignment } from '../../models';
 import { found, invalid } from '../../refusal';
 import { getCodeExpiry, issueCode } from '../codes/issueCode';
 import { announceMemberChange } from '../memberships/announceMemberChange';
@@ -25,7 +25,11 @@ async function requireNonMember({ serviceId, email, citizenId }: NewInvitation):
 async function assignFirstInviter(serviceId: string, citizenId: string, staffId: string): Promise<void> {
   const where = { serviceId, citizenId };
   if ((await StaffAssignment.count({ where })) > 0 || (await RelativeLink.count({ where })) > 0) return;
-  await asSystem(() => StaffAssignment.create({ serviceId, citizenId, staffId }));
+  await asSystem(async () => {
+    await StaffAssignment.create({ serviceId, citizenId, staffId });
+    // An open edit form would otherwise overwrite the assignment.
+    await Membership.increment('version', { where: { serviceId, userId: citizenId } });
+  });
   announceMemberChange(serviceId, [staffId]);
 }
 

@@ -1,9 +1,10 @@
 import { Op } from 'sequelize';
 import { asSystem, now } from '../../database/work';
-import { Membership, Notification, RelativeLink, Service, StaffAssignment } from '../../models';
+import { Membership, Notification, RelativeLink, StaffAssignment } from '../../models';
 import { endCalls, filterByParticipants } from '../calls/closeCalls';
 import { unpairMemberDevices } from '../devices/unpair';
 import { revokeMemberInvitations } from '../invitations/revoke';
+import { openPlans } from '../plans/fill';
 import { leavePlans } from '../plans/leaving';
 import { announceMemberChange } from './announceMemberChange';
 import { lockMemberships } from './lockMemberships';
@@ -33,7 +34,8 @@ export function endMembership(serviceId: string, userId: string): Promise<void> 
     const membership = await Membership.findOne({ where: { serviceId, userId, isOffboarded: false } });
     if (!membership) return;
     await requireOtherAdmin(membership);
-    const { timeZone } = await Service.findByPk(serviceId, { rejectOnEmpty: true });
+    // A task edit locks the plans and then its assignee's membership row, so the order here is the same.
+    const { timeZone } = await openPlans(serviceId);
 
     await membership.update({
       endsAt: membership.endsAt && membership.endsAt < now() ? membership.endsAt : now(),
@@ -45,8 +47,9 @@ export function endMembership(serviceId: string, userId: string): Promise<void> 
     await releaseReservations({ serviceId, timeZone }, userId);
     await endCalls({ serviceId, ...filterByParticipants([userId]) });
     await deleteRelativeLinks(serviceId, userId);
-    await unpairMemberDevices(serviceId, userId);
+    // Revoking waits for a pairing that is using a code, so its device is visible to the next step.
     await revokeMemberInvitations(serviceId, userId);
+    await unpairMemberDevices(serviceId, userId);
     await setDepartments(membership, []);
     await StaffAssignment.destroy({
       where: { serviceId, [Op.or]: [{ citizenId: userId }, { staffId: userId }] },

@@ -4,7 +4,7 @@ import { Appointment, Task } from '../../models';
 import type { ItemChange } from '../../models/PlanChange';
 import { invalid } from '../../refusal';
 import { requirePlannable } from '../localTime';
-import { departmentOf } from '../people';
+import { departmentOf, requireMembers } from '../people';
 import { recordEvent } from '../tasks/history';
 import { tellChanges } from '../toldChanges';
 import { appointmentKind } from './appointmentKind';
@@ -26,7 +26,7 @@ async function findItems(serviceId: string, userId: string, date: string | strin
   return {
     appointments: await Appointment.findAll({ where: { ...where, ownerUserId: userId, cancelled: false } }),
     tasks: await Task.findAll({
-      where: { ...where, assigneeUserId: userId, status: ['open', 'done', 'skipped'] },
+      where: { ...where, assigneeUserId: userId, citizenId: userId, status: ['open', 'done', 'skipped'] },
     }),
   };
 }
@@ -60,6 +60,8 @@ export async function copyDay(place: Place, { id, fromUserId, fromDate, toUserId
   const dates = [...new Set(toDates)];
   for (const date of dates) requirePlannable({ toDates: date }, place.timeZone);
   await openPlans(place.serviceId);
+  // A citizen may have left while this request waited for the lock.
+  await requireMembers(place.serviceId, ['citizen'], { toUserIds });
 
   const source = await findItems(place.serviceId, fromUserId, fromDate);
   const wanted = (source.appointments.length + source.tasks.length) * dates.length * toUserIds.length;

@@ -28,6 +28,7 @@ export async function notifyAssignee([first, ...others]: Pick<
   await notify([first.assigneeUserId], {
     serviceId: first.serviceId,
     kind: 'taskAssigned',
+    tool: 'myDay',
     params: {
       title: first.title,
       date: first.date,

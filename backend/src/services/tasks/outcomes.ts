@@ -20,7 +20,7 @@ const READ_BACK = { returning: true };
 async function unassignFormerStaff(task: Task): Promise<void> {
   const { serviceId, assigneeUserId } = task;
   if (!assigneeUserId || isOwnTask(task)) return;
-  if ((await findMembers({ serviceId, userId: assigneeUserId })).length > 0) return;
+  if ((await findMembers({ serviceId, userId: assigneeUserId, role: 'staff' })).length > 0) return;
   await task.update({ assigneeUserId: null, version: task.version + 1 });
   await recordAssignee(task);
 }
