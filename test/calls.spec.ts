@@ -13,7 +13,7 @@ async function expectDecodedVideo(page, peerName) {
 async function expireRing(server, citizenPage) {
   await expect(getText(citizenPage, 'Calling…')).toBeVisible();
   server.clock.advance(45_000);
-  await server.hurryJobs();
+  await server.rescheduleJobs();
   await expect(getText(citizenPage, 'The call was not answered')).toBeVisible();
 }
 

@@ -1,4 +1,13 @@
-import { PROBLEMS, readProblem, REFUSALS, type FieldProblems, type RefusalCode } from '@dagsro/contract';
+import {
+  fieldProblems,
+  nameProblem,
+  PROBLEMS,
+  readProblem,
+  REFUSALS,
+  type FieldProblems,
+  type RefusalCode,
+} from '@dagsro/contract';
+import type { z } from 'zod';
 
 /** Thrown to say no. It rolls the transaction back and becomes the reply. */
 export class Refusal extends Error {
@@ -11,6 +20,13 @@ export class Refusal extends Error {
 }
 
 export const invalid = (fields: FieldProblems) => new Refusal('INVALID', fields);
+
+/** Returns `input` as parsed by `schema`, or throws INVALID with a problem for each field. */
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input, { error: nameProblem });
+  if (!result.success) throw invalid(fieldProblems(result.error));
+  return result.data;
+}
 
 /** The value, or the answer for a row that is gone or that the caller may not see. */
 export function found<Value>(value: Value | null | undefined): Value {

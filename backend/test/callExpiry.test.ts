@@ -23,7 +23,7 @@ function findRingTimeoutJobs(id) {
 
 async function runRingTimeoutJob(id) {
   server.clock.advance(45_000);
-  await server.hurryJobs();
+  await server.rescheduleJobs();
   await expect.poll(() => findRingTimeoutJobs(id)).toEqual([]);
 }
 

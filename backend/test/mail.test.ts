@@ -47,7 +47,7 @@ async function failFirstDelivery() {
 
 async function endOutage() {
   smtp.isRefusing = false;
-  await server.hurryJobs();
+  await server.rescheduleJobs();
 }
 
 test.for([

@@ -42,3 +42,27 @@ test('a reopened task goes to the pool if its assignee has rejoined as a relativ
   const task = await home.admin.call(api.tasks.setStatus, { id, status: 'open' });
   expect(task.assigneeUserId).toBeNull();
 });
+
+test("a relative's invitation for a second citizen stays valid when the first citizen leaves", async () => {
+  const home = await addHomeWithAdmin(server);
+  const { service, admin, citizen } = home;
+  const { email, password } = await service.add('relative', { citizens: [citizen] });
+  const sibling = await service.add('citizen');
+  const { code } = await sendInvitation(server, admin, service, { email, citizenId: sibling.id });
+  await removeMember(home, citizen);
+  expect((await acceptInvitation(server, code, { password })).status).toBe(200);
+});
+
+test('a removed relative cannot rejoin with an earlier invitation', async () => {
+  const home = await addHomeWithAdmin(server);
+  const { service, admin, citizen } = home;
+  const relative = await service.add('relative', { citizens: [citizen] });
+  const sibling = await service.add('citizen');
+  const { code } = await sendInvitation(server, admin, service, {
+    email: relative.email,
+    citizenId: sibling.id,
+  });
+  await removeMember(home, relative);
+  const { body } = await acceptInvitation(server, code, { password: relative.password });
+  expect(body.fields).toEqual({ code: 'revokedCode' });
+});

@@ -106,6 +106,13 @@ describe('history', () => {
     expect(await listHistoryKinds(staff, id)).toEqual(['created', 'done', 'reopened']);
   });
 
+  test.for(["UPDATE task_events SET kind = 'done'", 'DELETE FROM task_events'])(
+    "%s is refused even for the tables' owner",
+    async (sql) => {
+      await expect(server.runtime.libraryPool.query(sql)).rejects.toThrow('History cannot be rewritten');
+    },
+  );
+
   test('a deleted task keeps its completion record', async () => {
     const { staff, id } = await createPoolTask();
     await setStatus(staff, id, 'done');

@@ -7,7 +7,7 @@ import { getMissedCallNotifications, ringUser, sendEvent } from './support/calls
 import { addHomeWithGroup, sendMessage } from './support/community';
 import { connectTo, getFutureDate, prepareDeployment } from './support/deployment';
 import { listen } from './support/listen';
-import { hurryJobs } from './support/testServer';
+import { rescheduleJobs } from './support/testServer';
 
 async function startTwoProcesses() {
   const deployment = await prepareDeployment(addHomeWithGroup);
@@ -70,7 +70,7 @@ test('a call that was ringing when its process was killed is missed after the re
   await ringUser(await listen(first, citizen), service, staff);
   await first.stop('SIGKILL');
   const pool = new Pool({ connectionString: database.url });
-  await hurryJobs(pool);
+  await rescheduleJobs(pool);
   await pool.end();
   const restarted = await startProcess();
   await expect.poll(() => getMissedCallNotifications(connectTo(restarted, staff))).toHaveLength(1);

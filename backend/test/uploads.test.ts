@@ -206,7 +206,7 @@ describe('retries', () => {
 
 describe('clean-up', () => {
   async function runRemovalJobs() {
-    await server.hurryJobs();
+    await server.rescheduleJobs();
     const sql = "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'removeFileIfUnused'";
     await expect.poll(async () => (await server.runtime.libraryPool.query(sql)).rowCount).toBe(0);
   }

@@ -11,6 +11,7 @@ import {
   toSignupItem,
 } from '../services/dayTools/activities';
 import { loadWithAdvisoryLock } from '../services/dayTools/advisoryLock';
+import { listParticipants } from '../services/dayTools/participants';
 import * as signups from '../services/dayTools/signups';
 import { todayIn } from '../services/localTime';
 import { notify } from '../services/notifications';
@@ -81,6 +82,6 @@ export const activities: Controller<typeof api.activities> = {
 
   async listSignups({ id, ...paging }, access) {
     const [activity, membership] = await access.load(Activity, id);
-    return signups.listParticipants(membership, toSignupItem(activity), paging);
+    return listParticipants(membership, toSignupItem(activity), paging);
   },
 };

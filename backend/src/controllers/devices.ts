@@ -1,28 +1,22 @@
 import type { api } from '@dagsro/contract';
 import { asSystem } from '../database/work';
-import { Account, SignIn, SignInScope, StaffAssignment } from '../models';
+import { Account, SignIn, SignInScope } from '../models';
 import { found, Refusal } from '../refusal';
-import { ownTransactions, type Access, type Controller } from '../routes/controller';
+import { ownTransactions, type Controller } from '../routes/controller';
 import { sendCitizenCode } from '../services/codes/citizenCodes';
 import { listDevices } from '../services/devices/listDevices';
 import { addDeviceServices, pairDevice } from '../services/devices/pair';
+import { canManageDevices, requireDeviceManager } from '../services/devices/permissions';
 import { signOutDevice } from '../services/devices/unpair';
-
-async function canManageDevices(access: Access, serviceId: string, citizenId: string): Promise<boolean> {
-  if (access.to(serviceId).isAdmin) return true;
-  const where = { serviceId, citizenId, staffId: access.caller.userId };
-  return (await StaffAssignment.count({ where })) > 0;
-}
 
 export const devices: Controller<typeof api.devices> = {
   list: ownTransactions(async ({ serviceId, citizenId }, access) => {
     const { assignedStaffIds, ...deviceList } = await listDevices(serviceId, citizenId);
-    const canManage = access.to(serviceId).isAdmin || assignedStaffIds.includes(access.caller.userId);
-    return { ...deviceList, canManage };
+    return { ...deviceList, canManage: canManageDevices(access.to(serviceId), assignedStaffIds) };
   }),
 
   async sendSignInCode({ serviceId, citizenId }, access) {
-    if (!(await canManageDevices(access, serviceId, citizenId))) throw new Refusal('FORBIDDEN');
+    await requireDeviceManager(access.to(serviceId), citizenId);
     const { userId: issuedBy, email } = found(await Account.findByPk(access.caller.userId));
     await sendCitizenCode({ kind: 'signIn', email, serviceId, userId: citizenId, issuedBy });
   },
@@ -43,7 +37,7 @@ export const devices: Controller<typeof api.devices> = {
       const scope = found(await SignInScope.findOne({ where: { signInId: id, serviceId } }));
       return found(await SignIn.findByPk(scope.signInId));
     });
-    if (!(await canManageDevices(access, serviceId, signIn.userId))) throw new Refusal('FORBIDDEN');
+    await requireDeviceManager(access.to(serviceId), signIn.userId);
     await signOutDevice(id);
   },
 };

@@ -5,6 +5,7 @@ import { Meal } from '../models';
 import type { Controller } from '../routes/controller';
 import { loadWithAdvisoryLock } from '../services/dayTools/advisoryLock';
 import { buildMealColumns, findMeals, getMeal, toSignupItem } from '../services/dayTools/meals';
+import { listParticipants } from '../services/dayTools/participants';
 import * as signups from '../services/dayTools/signups';
 import { getWeekRange } from '../services/dayTools/weekRange';
 
@@ -58,6 +59,6 @@ export const meals: Controller<typeof api.meals> = {
 
   async listSignups({ id, ...paging }, access) {
     const [meal, membership] = await access.load(Meal, id);
-    return signups.listParticipants(membership, toSignupItem(meal), paging);
+    return listParticipants(membership, toSignupItem(meal), paging);
   },
 };

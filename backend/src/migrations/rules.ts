@@ -56,9 +56,9 @@ export function rowRules(table: string, rules: Rules = {}): string {
  * only a file that the writer can read is accepted, whoever reads the row can read the file while the row meets
  * `readCondition`, and a file that no row holds any more is removed.
  */
-export function holdsFiles(table: string, places: string[], readCondition: string): string {
-  const columns = [...new Set(places.map((place) => place.replace(/\W.*/, '')))].join(', ');
-  const paths = places.map((place) => `'$.${place}'`).join(', ');
+export function holdsFiles(table: string, fileFields: string[], readCondition: string): string {
+  const columns = [...new Set(fileFields.map((field) => field.replace(/\W.*/, '')))].join(', ');
+  const paths = fileFields.map((field) => `'$.${field}'`).join(', ');
   return `
     CREATE TRIGGER check_files BEFORE INSERT OR UPDATE OF ${columns} ON ${table}
       FOR EACH ROW EXECUTE FUNCTION app.check_files(${paths});

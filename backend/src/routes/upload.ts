@@ -1,13 +1,4 @@
-import {
-  fieldProblems,
-  LIMITS,
-  MAX_UPLOAD_BYTES,
-  nameProblem,
-  problem,
-  ROLES,
-  uploadedFile,
-  uploadFields,
-} from '@dagsro/contract';
+import { LIMITS, MAX_UPLOAD_BYTES, problem, ROLES, uploadedFile, uploadFields } from '@dagsro/contract';
 import type { Request, RequestHandler, Response } from 'express';
 import multer from 'multer';
 import { randomUUID } from 'node:crypto';
@@ -15,7 +6,7 @@ import { promisify } from 'node:util';
 import { beginWork } from '../database/work';
 import { errorCode } from '../faults';
 import { admit, authenticate } from '../middleware/access';
-import { invalid, Refusal } from '../refusal';
+import { invalid, parseInput, Refusal } from '../refusal';
 import type { Runtime, StagingArea } from '../runtime';
 import { storeUpload } from '../services/files/uploads';
 
@@ -45,10 +36,7 @@ async function receiveMultipart(request: Request, response: Response, staging: S
   await promisify(parseBody)(request, response).catch(rethrowMultipartError);
   if (!request.file) throw invalid({ file: 'required' });
 
-  const fields = { name: request.file.originalname, ...(request.body as object) };
-  const { data, error } = uploadFields.safeParse(fields, { error: nameProblem });
-  if (error) throw invalid(fieldProblems(error));
-  return data;
+  return parseInput(uploadFields, { name: request.file.originalname, ...(request.body as object) });
 }
 
 /** `POST /media`. It holds no database connection while the body arrives or an image is converted. */

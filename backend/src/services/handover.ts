@@ -1,13 +1,13 @@
-import { DAY_MS, isOwnTask, taskState, type TaskEventKind } from '@dagsro/contract';
+import { isOwnTask, taskState, type TaskEventKind } from '@dagsro/contract';
 import { Op } from 'sequelize';
 import type { Standing } from '../caller';
-import { now, work } from '../database/work';
-import { HandoverNote, HandoverReader, MemberDepartment, PlanChange, Task, TaskEvent } from '../models';
+import { now } from '../database/work';
+import { MemberDepartment, PlanChange, Task, TaskEvent } from '../models';
+import { findNotes } from './handoverNotes';
 import { todayIn } from './localTime';
 import { distinctIds, findPeople } from './people';
 import { findChangeover } from './changeover';
 
-const UNREAD_NOTE_DAYS = 7;
 const CHANGES: TaskEventKind[] = ['created', 'edited', 'assigned', 'givenBack', 'cancelled', 'deleted'];
 
 /** A department's rows and the whole service's, or with no department all of them. */
@@ -82,48 +82,6 @@ async function findPlanChanges(serviceId: string, departmentId: string | null, s
     const theirs = placed.filter(({ userId }) => userId === citizenId);
     return theirs.length === 0 || theirs.some((each) => each.departmentId === departmentId);
   });
-}
-
-async function findNotes(where: Within, since: Date) {
-  const oldest = new Date(Math.min(since.getTime(), now().getTime() - UNREAD_NOTE_DAYS * DAY_MS));
-  const notes = await HandoverNote.findAll({
-    where: { ...where, createdAt: { [Op.gte]: oldest } },
-    order: [['createdAt', 'DESC']],
-    raw: true,
-  });
-  const readers = await HandoverReader.findAll({
-    where: { noteId: notes.map(({ id }) => id) },
-    order: ['readAt'],
-    raw: true,
-  });
-  const userId = work().caller?.userId;
-  return notes
-    .map((note) => ({ ...note, readers: readers.filter(({ noteId }) => noteId === note.id) }))
-    .filter((note) => {
-      const knownAt =
-        note.authorId === userId
-          ? note.createdAt
-          : note.readers.find((reader) => reader.userId === userId)?.readAt;
-      return !knownAt || knownAt >= since;
-    });
-}
-
-export async function findUnreadNotes(serviceIds: string[], userId: string) {
-  const notes = await HandoverNote.findAll({
-    attributes: ['id', 'serviceId', 'departmentId'],
-    where: {
-      serviceId: serviceIds,
-      authorId: { [Op.ne]: userId },
-      createdAt: { [Op.gte]: new Date(now().getTime() - UNREAD_NOTE_DAYS * DAY_MS) },
-    },
-    raw: true,
-  });
-  const readers = await HandoverReader.findAll({
-    where: { userId, noteId: notes.map(({ id }) => id) },
-    raw: true,
-  });
-  const readNoteIds = new Set<string>(readers.map(({ noteId }) => noteId));
-  return notes.filter(({ id }) => !readNoteIds.has(id));
 }
 
 export async function readHandover(standing: Standing, departmentId: string | null) {

@@ -5,7 +5,7 @@ import type { Caller } from '../caller';
 import { afterCommit, asSystem, now } from '../database/work';
 import { SignIn } from '../models';
 import type { Runtime } from '../runtime';
-import { socketsOf } from '../sockets/announce';
+import { findSignIns, socketsOf } from '../sockets/announce';
 
 /** A sign-in by password ends when the app has not been opened for this long. A paired device has no such end. */
 const IDLE_DAYS = 90;
@@ -39,8 +39,8 @@ export async function keepSignInAlive(id: string): Promise<void> {
 /** Their tokens stop working, and their sockets close on every server process. */
 export async function endSignIns(where: WhereOptions<SignIn>): Promise<void> {
   await asSystem(async () => {
-    const ids = (await SignIn.findAll({ where, attributes: ['id'] })).map(({ id }) => id);
-    await SignIn.destroy({ where: { id: ids } });
-    afterCommit(() => socketsOf(ids.map((signInId) => ({ signInId })))?.disconnectSockets(true));
+    const signIns = await findSignIns(where);
+    await SignIn.destroy({ where: { id: signIns.map(({ signInId }) => signInId) } });
+    afterCommit(() => socketsOf(signIns)?.disconnectSockets(true));
   });
 }

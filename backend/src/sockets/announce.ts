@@ -1,4 +1,5 @@
 import type { Changed, Role, Topic } from '@dagsro/contract';
+import type { WhereOptions } from 'sequelize';
 import { afterCommit, asSystem, now, select, work } from '../database/work';
 import { SignIn } from '../models';
 
@@ -26,6 +27,12 @@ export function findListeners({ serviceId, roles = [], userIds = [] }: Audience)
   );
 }
 
+/** The sign-ins that match `where`, whatever services they open. */
+export async function findSignIns(where: WhereOptions<SignIn>): Promise<{ signInId: string }[]> {
+  const signIns = await asSystem(() => SignIn.findAll({ where, attributes: ['id'] }));
+  return signIns.map(({ id }) => ({ signInId: id }));
+}
+
 /** The sockets of these sign-ins, or undefined for none: to Socket.IO, no rooms would mean everyone. */
 export function socketsOf(signIns: { signInId: string }[]) {
   return signIns.length > 0 ? work().runtime.io.to(signIns.map(({ signInId }) => signInId)) : undefined;
@@ -46,11 +53,6 @@ export function announce(topic: Topic, ids: string[], audience: Audience): void 
 /** As `announce`, for what is a person's own whatever their services, such as which services they have. */
 export function announceToPeople(topic: Topic, userIds: string[]): void {
   afterCommit(async () => {
-    const signIns = await asSystem(() => SignIn.findAll({ where: { userId: userIds }, attributes: ['id'] }));
-    socketsOf(signIns.map(({ id }) => ({ signInId: id })))?.emit('changed', {
-      topic,
-      serviceId: null,
-      ids: [],
-    });
+    socketsOf(await findSignIns({ userId: userIds }))?.emit('changed', { topic, serviceId: null, ids: [] });
   });
 }

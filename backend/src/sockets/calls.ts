@@ -1,17 +1,11 @@
-import {
-  CALL_EVENT_INPUTS,
-  fieldProblems,
-  nameProblem,
-  type CallEventName,
-  type CallEventReply,
-} from '@dagsro/contract';
+import { CALL_EVENT_INPUTS, type CallEventName, type CallEventReply } from '@dagsro/contract';
 import type { z } from 'zod';
 import type { Caller } from '../caller';
 import { beginWork, transact } from '../database/work';
 import { loggable } from '../faults';
 import { authenticate } from '../middleware/access';
 import { toRefusal } from '../middleware/errors';
-import { invalid } from '../refusal';
+import { parseInput } from '../refusal';
 import type { ClientSocket, Runtime } from '../runtime';
 import {
   acceptCall,
@@ -25,23 +19,22 @@ import { resendRing, ringCall } from '../services/calls/ringCall';
 
 type EventHandler<Input> = (input: Input, sender: Caller, socket: ClientSocket) => Promise<void>;
 
-function withValidation<Input>(
+function createEventHandler<Input>(
   schema: z.ZodType<Input>,
   handler: EventHandler<Input>,
 ): EventHandler<unknown> {
   return (payload, sender, socket) => {
-    const result = schema.safeParse(payload, { error: nameProblem });
-    if (!result.success) throw invalid(fieldProblems(result.error));
-    return transact(() => handler(result.data, sender, socket));
+    const input = parseInput(schema, payload);
+    return transact(() => handler(input, sender, socket));
   };
 }
 
 const EVENT_HANDLERS: Record<CallEventName, EventHandler<unknown>> = {
-  'call:ring': withValidation(CALL_EVENT_INPUTS['call:ring'], ringCall),
-  'call:accept': withValidation(CALL_EVENT_INPUTS['call:accept'], acceptCall),
-  'call:decline': withValidation(CALL_EVENT_INPUTS['call:decline'], declineCall),
-  'call:end': withValidation(CALL_EVENT_INPUTS['call:end'], endCall),
-  'call:signal': withValidation(CALL_EVENT_INPUTS['call:signal'], relaySignal),
+  'call:ring': createEventHandler(CALL_EVENT_INPUTS['call:ring'], ringCall),
+  'call:accept': createEventHandler(CALL_EVENT_INPUTS['call:accept'], acceptCall),
+  'call:decline': createEventHandler(CALL_EVENT_INPUTS['call:decline'], declineCall),
+  'call:end': createEventHandler(CALL_EVENT_INPUTS['call:end'], endCall),
+  'call:signal': createEventHandler(CALL_EVENT_INPUTS['call:signal'], relaySignal),
 };
 
 /** Authenticates each event anew, since the sender's access may have changed after the handshake. */

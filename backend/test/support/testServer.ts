@@ -15,7 +15,7 @@ export const TODAY = '2027-02-10';
 export const NOW = '2027-02-10T07:00:00.000Z';
 
 /** Reschedules every job in the database of `pool` to run now. */
-export const hurryJobs = (pool) =>
+export const rescheduleJobs = (pool) =>
   pool.query('SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), now())');
 
 /** The real server on loopback, with a database of its own, a clock that tests move and a mailer that keeps. */
@@ -60,7 +60,7 @@ export async function startTestServer({ now = NOW, ...otherParts } = {}) {
     mediaDir,
     asPerson,
     queryAs: (person, sql, bind) => asPerson(person, () => select(sql, bind)),
-    hurryJobs: () => hurryJobs(runtime.libraryPool),
+    rescheduleJobs: () => rescheduleJobs(runtime.libraryPool),
     stopListening: server.stop,
     deleteData,
     async stop() {

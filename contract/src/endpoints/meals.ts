@@ -3,7 +3,7 @@ import type { Endpoints } from '../endpoint';
 import { byId, clockTime, date, id, instant, note, nothing, orNull, title, version } from '../fields';
 import { picture } from '../pictures';
 import { deadlineFields, listSignupsEndpoint, setSignupEndpoint, signupStatus } from './signups';
-import { weekPageInput, weekPageOf } from './weekPage';
+import { weekPageInput, buildWeekPageSchema } from './weekPage';
 
 /** The 14 allergens that must be declared in the EU. */
 export const ALLERGENS = [
@@ -66,7 +66,7 @@ export const mealsApi = {
     path: '/meals',
     summary: "A service's meals for seven days from a date, by serving time",
     input: weekPageInput,
-    reply: weekPageOf(meal),
+    reply: buildWeekPageSchema(meal),
   },
   get: {
     ...readAccess,

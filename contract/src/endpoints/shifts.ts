@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Endpoints } from '../endpoint';
 import { byId, clockTime, date, endClockTime, id, instant, nothing, orNull, version } from '../fields';
 import { person } from './profiles';
-import { weekPageInput, weekPageOf } from './weekPage';
+import { weekPageInput, buildWeekPageSchema } from './weekPage';
 
 const shiftFields = {
   staffUserId: id,
@@ -41,7 +41,7 @@ export const shiftsApi = {
     path: '/shifts',
     summary: "A service's shifts that overlap the seven days from a date, by start",
     input: weekPageInput,
-    reply: weekPageOf(rosterShift),
+    reply: buildWeekPageSchema(rosterShift),
   },
   get: {
     ...readAccess,

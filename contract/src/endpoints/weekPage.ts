@@ -14,5 +14,5 @@ export const weekPageInput = z.object({
 });
 
 /** `from` and `to` are the inclusive date range, so a client knows which dates a cached reply covers. */
-export const weekPageOf = <Item extends z.ZodType>(item: Item) =>
+export const buildWeekPageSchema = <Item extends z.ZodType>(item: Item) =>
   pageOf(item).extend({ from: z.string(), to: z.string() });

@@ -3,8 +3,9 @@ import { literal, type Attributes, type FindOptions } from 'sequelize';
 import { Activity } from '../../models';
 import { found } from '../../refusal';
 import { requirePlannable, spanOf } from '../localTime';
-import { buildItemState } from './itemState';
-import { resolveDeadline, type SignupItem } from './signups';
+import { buildItemState } from '../itemState';
+import { resolveDeadline } from './signupDeadline';
+import type { SignupItem } from './signups';
 
 const IS_SIGNED_UP =
   '(SELECT count(*) > 0 FROM activity_signups WHERE (activity_id, user_id) = (id, app.me()))';

@@ -7,7 +7,7 @@ import { announce } from '../../sockets/announce';
 import { notify } from '../notifications';
 import { distinctIds } from '../people';
 import { tellChanges } from '../toldChanges';
-import { buildItemState } from './itemState';
+import { buildItemState } from '../itemState';
 
 type ResourceLabel = Pick<Resource, 'name' | 'picture'>;
 

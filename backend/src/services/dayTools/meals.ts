@@ -3,8 +3,9 @@ import { literal, type Attributes, type FindOptions } from 'sequelize';
 import { Meal } from '../../models';
 import { found } from '../../refusal';
 import { instantAt, requirePlannable } from '../localTime';
-import { buildItemState } from './itemState';
-import { resolveDeadline, type SignupItem } from './signups';
+import { buildItemState } from '../itemState';
+import { resolveDeadline } from './signupDeadline';
+import type { SignupItem } from './signups';
 
 type MealWithStatus = Meal & SignupStatus & { away: boolean };
 

@@ -1,20 +1,12 @@
 // The sign-up logic of meals and activities.
-import {
-  alphabetical,
-  type DeadlineFields,
-  type ItemState,
-  type Participant,
-  type Topic,
-} from '@dagsro/contract';
-import { Op, type Model, type ModelStatic } from 'sequelize';
+import { type ItemState, type Topic } from '@dagsro/contract';
+import type { Model, ModelStatic } from 'sequelize';
 import type { Standing } from '../../caller';
-import { pageByOffset } from '../../database/rows';
 import { asSystem, now } from '../../database/work';
-import { ActivitySignup, AwayPeriod, MealSignup, PlanChange } from '../../models';
-import { invalid, Refusal } from '../../refusal';
+import { ActivitySignup, MealSignup, PlanChange } from '../../models';
+import { Refusal } from '../../refusal';
 import { announce } from '../../sockets/announce';
-import { instantAt, requirePlannable } from '../localTime';
-import { findMembers, findPeople, requireMembers } from '../people';
+import { requireMembers } from '../people';
 import { markChangeSeen, tellChanges } from '../toldChanges';
 
 /** A meal or an activity, reduced to what sign-ups depend on. */
@@ -36,21 +28,6 @@ const SIGNUP_TABLES: Record<SignupItem['type'], SignupTable> = {
   meal: { model: MealSignup, foreignKey: 'mealId', topic: 'meals' },
   activity: { model: ActivitySignup, foreignKey: 'activityId', topic: 'activities' },
 };
-
-/** Returns the deadline as an instant, or null if none is set. Refuses one that is after `startsAt`. */
-export function resolveDeadline(
-  { date, deadlineDate, deadlineTime }: DeadlineFields & { date: string },
-  startsAt: Date,
-  timeZone: string,
-): Date | null {
-  if (deadlineDate && !deadlineTime) throw invalid({ deadlineTime: 'required' });
-  if (!deadlineTime) return null;
-  requirePlannable({ deadlineDate }, timeZone);
-  if (deadlineDate && deadlineDate > date) throw invalid({ deadlineDate: 'deadlineAfterStart' });
-  const deadline = instantAt(deadlineDate ?? date, deadlineTime, timeZone);
-  if (deadline > startsAt) throw invalid({ deadlineTime: 'deadlineAfterStart' });
-  return deadline;
-}
 
 /** Under a citizen's row rules, the result holds at most their own id. */
 export async function findSignedUpUserIds(item: SignupItem): Promise<string[]> {
@@ -130,30 +107,4 @@ export async function setSignup(
   if (userId === callerId) return dismissUnseenChange(item, userId);
   const states = signedUp ? { before: null, after: item.state } : { before: item.state, after: null };
   await tellItemChange(membership, item, [userId], states);
-}
-
-export async function listParticipants(
-  { serviceId, language }: Standing,
-  item: SignupItem,
-  paging: { cursor?: number; limit: number },
-) {
-  const { date } = item.state;
-  const userIds = await findSignedUpUserIds(item);
-  const people = await findPeople(userIds);
-  const staff = await findMembers({ serviceId, userId: userIds, role: 'staff' });
-  const staffIds = new Set(staff.map(({ userId }) => userId));
-  const awayPeriods = await AwayPeriod.findAll({
-    where: { serviceId, from: { [Op.lte]: date }, to: { [Op.gte]: date } },
-    raw: true,
-  });
-  const awayIds = new Set(awayPeriods.map(({ citizenId }) => citizenId));
-  const compareText = alphabetical(language);
-  const participants = people
-    .map((person): Participant => ({
-      ...person,
-      role: staffIds.has(person.id) ? 'staff' : 'citizen',
-      away: awayIds.has(person.id),
-    }))
-    .sort((a, b) => compareText(a.displayName, b.displayName) || compareText(a.id, b.id));
-  return pageByOffset(paging, ({ offset, limit }) => participants.slice(offset, offset + limit));
 }

@@ -21,12 +21,14 @@ export function revokeInvitations(serviceId: string, where: WhereOptions<Invitat
   });
 }
 
-/** Revokes the invitations and codes that a leaving member sent, received or is the subject of. */
-export function revokeMemberInvitations(serviceId: string, userId: string): Promise<void> {
-  return asSystem(async () => {
-    const account = await Account.findByPk(userId);
-    if (account) await revokeInvitations(serviceId, { email: account.email });
-    await revokeInvitations(serviceId, { [Op.or]: [{ invitedBy: userId }, { citizenId: userId }] });
-    await revokeCodes({ serviceId, [Op.or]: [{ issuedBy: userId }, { userId }] });
-  });
+/** Revokes the invitations and codes that a leaving member sent or is the subject of. */
+export async function revokeMemberInvitations(serviceId: string, userId: string): Promise<void> {
+  await revokeInvitations(serviceId, { [Op.or]: [{ invitedBy: userId }, { citizenId: userId }] });
+  await revokeCodes({ serviceId, [Op.or]: [{ issuedBy: userId }, { userId }] });
+}
+
+/** Revokes the invitations to the address of `userId`, which would let a removed member rejoin. */
+export async function revokeReceivedInvitations(serviceId: string, userId: string): Promise<void> {
+  const account = await asSystem(() => Account.findByPk(userId));
+  if (account) await revokeInvitations(serviceId, { email: account.email });
 }

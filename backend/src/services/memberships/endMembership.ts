@@ -3,7 +3,7 @@ import { asSystem, now } from '../../database/work';
 import { Membership, Notification, RelativeLink, StaffAssignment } from '../../models';
 import { endCalls, filterByParticipants } from '../calls/closeCalls';
 import { unpairMemberDevices } from '../devices/unpair';
-import { revokeMemberInvitations } from '../invitations/revoke';
+import { revokeMemberInvitations, revokeReceivedInvitations } from '../invitations/revoke';
 import { openPlans } from '../plans/fill';
 import { leavePlans } from '../plans/leaving';
 import { announceMemberChange } from './announceMemberChange';
@@ -12,14 +12,18 @@ import { releaseReservations } from './releaseReservations';
 import { requireOtherAdmin } from './requireOtherAdmin';
 import { setDepartments } from './setDepartments';
 
-/** Deletes the relative links of `userId`. A relative who is left with no linked citizen loses membership. */
+/**
+ * Deletes the relative links of `userId`. A relative who is left with no linked citizen loses membership, but can
+ * still accept an invitation for another citizen.
+ */
 async function deleteRelativeLinks(serviceId: string, userId: string): Promise<void> {
   await RelativeLink.destroy({ where: { serviceId, relativeId: userId } });
   for (const link of await RelativeLink.findAll({ where: { serviceId, citizenId: userId } })) {
     const { relativeId } = link;
     await link.destroy();
     const remainingLinkCount = await RelativeLink.count({ where: { serviceId, relativeId } });
-    if (remainingLinkCount === 0) await endMembership(serviceId, relativeId);
+    if (remainingLinkCount === 0)
+      await endMembership(serviceId, relativeId, { keepReceivedInvitations: true });
     else announceMemberChange(serviceId, [relativeId]);
   }
 }
@@ -28,7 +32,11 @@ async function deleteRelativeLinks(serviceId: string, userId: string): Promise<v
  * Ends the membership of `userId` in `serviceId` and applies every consequence. It is idempotent and runs as the
  * system, so the caller must authorize it. Throws LAST_ADMIN for the service's only permanent admin.
  */
-export function endMembership(serviceId: string, userId: string): Promise<void> {
+export function endMembership(
+  serviceId: string,
+  userId: string,
+  { keepReceivedInvitations = false } = {},
+): Promise<void> {
   return asSystem(async () => {
     await lockMemberships(serviceId);
     const membership = await Membership.findOne({ where: { serviceId, userId, isOffboarded: false } });
@@ -47,6 +55,7 @@ export function endMembership(serviceId: string, userId: string): Promise<void> 
     await releaseReservations({ serviceId, timeZone }, userId);
     await endCalls({ serviceId, ...filterByParticipants([userId]) });
     await deleteRelativeLinks(serviceId, userId);
+    if (!keepReceivedInvitations) await revokeReceivedInvitations(serviceId, userId);
     // Revoking waits for a pairing that is using a code, so its device is visible to the next step.
     await revokeMemberInvitations(serviceId, userId);
     await unpairMemberDevices(serviceId, userId);

@@ -1,17 +1,10 @@
 import { alphabetical, type MemberKey, type Profile, type ProfileSummary } from '@dagsro/contract';
 import { Op } from 'sequelize';
 import type { Standing } from '../../caller';
-import { asSystem, work } from '../../database/work';
-import {
-  Account,
-  Credential,
-  MemberDepartment,
-  Membership,
-  RelativeLink,
-  StaffAssignment,
-  User,
-} from '../../models';
+import { work } from '../../database/work';
+import { Account, MemberDepartment, Membership, RelativeLink, StaffAssignment, User } from '../../models';
 import { found } from '../../refusal';
+import { canManageDevices, hasPassword } from '../devices/permissions';
 import { findPeople } from '../people';
 
 /** Throws NOT_FOUND if the membership has ended or the row rules hide it from the caller. */
@@ -41,10 +34,6 @@ async function findRelatedMembers({ serviceId, userId }: MemberKey): Promise<Pro
   });
 }
 
-async function hasPassword(userId: string): Promise<boolean> {
-  return (await asSystem(() => Credential.count({ where: { userId } }))) > 0;
-}
-
 export function canEditProfile({ userId, role }: Membership, viewer: Standing): boolean {
   return userId === work().caller?.userId || (viewer.role === 'staff' && role === 'citizen');
 }
@@ -60,7 +49,7 @@ export async function getProfile(membership: Membership, viewer: Standing): Prom
     compare(a.displayName, b.displayName),
   );
   const assignedStaff = related.filter((member) => member.role === 'staff');
-  const isResponsible = viewer.isAdmin || assignedStaff.some(({ id }) => id === work().caller?.userId);
+  const assignedStaffIds = assignedStaff.map(({ id }) => id);
 
   return {
     ...user,
@@ -72,6 +61,7 @@ export async function getProfile(membership: Membership, viewer: Standing): Prom
     relatives: related.filter((member) => member.role === 'relative'),
     citizens: related.filter((member) => member.role === 'citizen'),
     canEdit: canEditProfile(membership, viewer),
-    canManageDevices: role === 'citizen' && isResponsible && !(await hasPassword(userId)),
+    canManageDevices:
+      role === 'citizen' && canManageDevices(viewer, assignedStaffIds) && !(await hasPassword(userId)),
   };
 }

@@ -2,6 +2,7 @@ import type { AppointmentFields } from '@dagsro/contract';
 import type { Place } from '../../caller';
 import { now } from '../../database/work';
 import { Appointment, AppointmentStaffNote } from '../../models';
+import { buildItemState } from '../itemState';
 import { spanOf } from '../localTime';
 import type { PlanKind } from './kind';
 
@@ -68,18 +69,11 @@ export const appointmentKind: PlanKind<OwnedAppointmentFields, Appointment> = {
   isException: (row) => row.cancelled || row.ownFields.length > 0,
   peopleOf: (row) => [row.ownerUserId, row.companionUserId],
 
-  stateOf(
-    { title, picture, date, startsAt, endsAt, place, companionUserId, cancelled, cancelReason },
-    people,
-  ) {
+  stateOf(row, people) {
+    const { companionUserId, cancelled, cancelReason } = row;
     const companion = people.find(({ id }) => id === companionUserId);
     return {
-      title,
-      picture,
-      date,
-      startsAt: startsAt.toISOString(),
-      endsAt: endsAt.toISOString(),
-      place,
+      ...buildItemState(row),
       companion: companion ? { id: companion.id, displayName: companion.displayName } : null,
       cancelled,
       cancelReason,

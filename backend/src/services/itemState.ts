@@ -9,7 +9,7 @@ interface TimedItem {
   place?: string | null;
 }
 
-/** The snapshot of a meal, activity or booking that a told change stores. */
+/** The snapshot of a timed item that a told change stores. */
 export function buildItemState({
   title,
   picture,
