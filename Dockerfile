@@ -19,4 +19,5 @@ USER node
 EXPOSE 3000
 HEALTHCHECK --interval=10s --start-period=60s \
   CMD ["node", "-e", "fetch('http://127.0.0.1:3000/health').then(({ ok }) => process.exit(ok ? 0 : 1))"]
-CMD ["node", "backend/dist/server.js"]
+# Without a heap limit, V8 sizes the heap by the host's memory and collects garbage late.
+CMD ["node", "--max-old-space-size=512", "backend/dist/server.js"]

@@ -5,6 +5,9 @@ import { fileURLToPath } from 'node:url';
 
 const SERVER_BUNDLE = fileURLToPath(new URL('../../backend/dist/server.js', import.meta.url));
 
+/** As in `npm start` and the Dockerfile. */
+const HEAP_LIMIT_FLAG = '--max-old-space-size=512';
+
 const DEFAULT_SETTINGS = {
   NODE_ENV: 'production' as const,
   HOST: '127.0.0.1',
@@ -24,7 +27,7 @@ export async function startServerProcess(
 ) {
   const child = fork(SERVER_BUNDLE, {
     env: { ...DEFAULT_SETTINGS, ...settings },
-    execArgv,
+    execArgv: [HEAP_LIMIT_FLAG, ...execArgv],
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');

@@ -1,10 +1,15 @@
 import { z } from 'zod';
 import type { Endpoints } from '../endpoint';
-import { date, id } from '../fields';
+import { date, id, instant } from '../fields';
 import { department } from './auth';
 import { dayShift, timelineItem } from './myDay';
 import { person } from './profiles';
 import { taskRow } from './tasks';
+
+const overviewAppointment = timelineItem
+  .omit({ type: true, seriesId: true, note: true, cancelReason: true })
+  .extend({ endsAt: instant });
+export type OverviewAppointment = z.infer<typeof overviewAppointment>;
 
 const taskOverview = z.object({
   date: z.string(),
@@ -14,7 +19,7 @@ const taskOverview = z.object({
    * shift of one's own that passes midnight adds the timed tasks of its other date.
    */
   tasks: z.array(taskRow),
-  appointments: z.array(timelineItem),
+  appointments: z.array(overviewAppointment),
   /** Missed occurrences by series, over the last 30 days. `own` marks a citizen's own task. */
   missed: z.array(z.object({ seriesId: id, serviceId: id, own: z.boolean(), count: z.number() })),
   /** Of the services that have the roster switched on. */

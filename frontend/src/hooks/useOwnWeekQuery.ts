@@ -10,6 +10,8 @@ import { useTimeZoneLookup } from './useServices';
  */
 export function useOwnWeekQuery() {
   const today = useToday(useTimeZoneLookup()());
-  const hasMyDay = useMe().memberships.some((membership) => toolsFor(membership).includes('myDay'));
-  return useApiQuery(api.myDay.week, { from: today }, { enabled: hasMyDay });
+  const { user, memberships } = useMe();
+  const hasMyDay = memberships.some((membership) => toolsFor(membership).includes('myDay'));
+  // With `userId` in the query key, a change to another person's day causes no refetch.
+  return useApiQuery(api.myDay.week, { userId: user.id, from: today }, { enabled: hasMyDay });
 }

@@ -1,8 +1,12 @@
 import { MISSED_DAYS } from '@dagsro/contract';
 import type { Standing } from '../../caller';
 import { jsonRows, preparedRead } from '../../database/preparedRead';
-import { APPOINTMENT_ITEM, NOW, peopleAmong, SHIFT, showsOn, TASK_ROW, tasksOn } from './fragments';
+import { NOW, peopleAmong, SHIFT, showsOn, SPAN, TASK_ROW, tasksOn } from './fragments';
 import { idsOf, whereTodayIs, withTool } from './scope';
+
+const APPOINTMENT_COLUMNS = `
+  id, service_id AS "serviceId", title, picture, ${SPAN}, place, owner_user_id AS "ownerUserId",
+  companion_user_id AS "companionUserId", cancelled, away`;
 
 const read = preparedRead(
   'task_overview',
@@ -28,9 +32,9 @@ const read = preparedRead(
         WHERE ${since} IS NOT NULL AND service_id = ANY (${todayIn}) AND date = ${date} - 1 AND due_at >= ${since}
           AND status <> 'open' AND listed_until IS NULL AND NOT hidden
       ), day_appointments AS (
-        SELECT ${APPOINTMENT_ITEM} FROM appointments WHERE ${ours} AND ${showsOn(date)} AND NOT hidden
+        SELECT ${APPOINTMENT_COLUMNS} FROM appointments WHERE ${ours} AND ${showsOn(date)} AND NOT hidden
         UNION ALL
-        SELECT ${APPOINTMENT_ITEM} FROM appointments
+        SELECT ${APPOINTMENT_COLUMNS} FROM appointments
         WHERE ${until} IS NOT NULL AND ${ours} AND date = ${date} + 1 AND starts_at < ${until} AND NOT hidden
       ), unseen AS (
         SELECT citizen_id AS "citizenId", count(*) FROM plan_changes

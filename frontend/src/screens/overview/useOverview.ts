@@ -1,5 +1,6 @@
 import { api } from '@dagsro/contract';
 import { useMemo } from 'react';
+import { useMe } from '../../contexts/me';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useNow, useToday } from '../../hooks/useNow';
 import { useDayServices, useSelectedServices, useTimeZoneLookup } from '../../hooks/useServices';
@@ -8,6 +9,8 @@ import type { OverviewView } from '../../store/overviewView';
 import type { Clock } from './model/entries';
 
 export const useOverviewQuery = (date: string) => useApiQuery(api.overview.get, { date });
+
+export const useOwnDayQuery = (date: string) => useApiQuery(api.myDay.day, { userId: useMe().user.id, date });
 
 export function useClock(): Clock {
   const now = useNow();

@@ -1,4 +1,4 @@
-import { api, clockTimeIn, type TimelineItem } from '@dagsro/contract';
+import { clockTimeIn, type TimelineItem } from '@dagsro/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { Picture } from '../../../components/Picture';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useOwnDayQuery } from '../useOverview';
 import { space } from '../../../theme/metrics';
 import { getShortNames } from '../model/entries';
 import { joinDetails } from '../model/taskText';
@@ -23,7 +23,7 @@ export const OwnTimeline = memo(function OwnTimeline({ date }: { date: string })
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { now, getTimeZone } = useClock();
-  const day = useApiQuery(api.myDay.day, { date }).data;
+  const day = useOwnDayQuery(date).data;
   const [isExpanded, setExpanded] = useState(false);
   if (!day) return null;
 

@@ -18,7 +18,7 @@ export function AppointmentRow({ appointment, listDate, serviceName, hideCitizen
   const { id, citizenId, date, startsAt, endsAt, timeZone, companionName, cancelled } = appointment;
   const text = joinDetails([
     formatOtherDate(date, listDate),
-    endsAt && formatTimeRange({ startsAt, endsAt }, timeZone),
+    formatTimeRange({ startsAt, endsAt }, timeZone),
     appointment.place ?? serviceName,
     companionName && t('overview.withName', { name: companionName }),
   ]);

@@ -1,7 +1,6 @@
-import { api } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useOwnDayQuery } from '../useOverview';
 import { useOverviewToday } from '../useOverview';
 
 interface Props {
@@ -15,7 +14,7 @@ interface Props {
 export function OverviewEmptyState({ date, isFiltering, hasCitizenPlans, onClearFilters }: Props) {
   const { t } = useTranslation();
   const today = useOverviewToday();
-  const hasOwnTimeline = Boolean(useApiQuery(api.myDay.day, { date }).data?.timeline.length);
+  const hasOwnTimeline = Boolean(useOwnDayQuery(date).data?.timeline.length);
 
   if (isFiltering) {
     return (

@@ -6,7 +6,7 @@ import {
   type TaskOverview,
   type TaskRow,
   type TaskState,
-  type TimelineItem,
+  type OverviewAppointment,
 } from '@dagsro/contract';
 import { getFirstName } from '../../../utils/names';
 import { groupBy, memoizeByKey } from './collections';
@@ -28,7 +28,7 @@ export interface TaskEntry extends TaskRow, EntryFields {
   missedCount?: number;
 }
 
-export interface AppointmentEntry extends TimelineItem, EntryFields {
+export interface AppointmentEntry extends OverviewAppointment, EntryFields {
   kind: 'appointment';
   citizenId: string;
   departmentId: null;
@@ -116,7 +116,7 @@ export function buildEntries(overview: TaskOverview, clock: Clock): Entry[] {
       date: dateIn(appointment.startsAt, timeZone),
       citizenId: appointment.ownerUserId,
       departmentId: null,
-      state: Date.parse(appointment.endsAt ?? appointment.startsAt) <= clock.now ? 'ended' : 'open',
+      state: Date.parse(appointment.endsAt) <= clock.now ? 'ended' : 'open',
       citizenName: shortNames.get(appointment.ownerUserId),
       citizenFullName: peopleById.get(appointment.ownerUserId)?.displayName,
       companionName: shortNames.get(appointment.companionUserId),
