@@ -10,7 +10,7 @@ export async function openNewForm(page, itemType) {
 }
 
 export async function selectItemAction(page, title, action) {
-  await getButton(page, `Change ${title}`).click();
+  await getButton(page, new RegExp(`^Change ${title},`)).click();
   await getDialogButton(page, action).click();
 }
 

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useCramped } from '../hooks/useCramped';
 import { inkOf, type Colors, type Ink, type Tone } from '../theme/colors';
 import { radius, space, TARGET } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
@@ -60,6 +61,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isCramped = useCramped();
   const { ink, face, gradient } = paint(colors, kind, tone);
   return (
     <Touchable
@@ -69,7 +71,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.target, style]}
     >
-      <View style={[styles.face, styles[size], face]}>
+      <View style={[styles.face, styles[size], face, isCramped && styles.wrapping]}>
         {gradient && <GradientFill />}
         {busy && <ActivityIndicator aria-hidden color={inkOf(colors, ink)} />}
         {icon && !busy && <Icon name={icon} size={SIZES[size].icon} color={ink} />}
@@ -92,6 +94,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     overflow: 'hidden',
   },
+  // Moves the icon above a label that needs the full width.
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
   small: { minHeight: 36, borderRadius: 18, gap: space.xs, paddingVertical: space.xs, paddingHorizontal: 14 },
   normal: { minHeight: 52, borderRadius: radius.button },
   large: { minHeight: 76, borderRadius: radius.card },

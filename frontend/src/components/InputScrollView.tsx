@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type Ref } from 'react';
 import { Keyboard, ScrollView, TextInput, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import { space } from '../theme/metrics';
 
@@ -6,7 +6,7 @@ import { space } from '../theme/metrics';
 const MAX_INPUT_MARGIN = space.xxl;
 
 /** A vertical range in the coordinates of the scroll view's content. */
-interface Range {
+export interface Range {
   top: number;
   height: number;
 }
@@ -21,12 +21,29 @@ function getRevealOffset(input: Range, viewport: Range): number {
   return Math.max(0, minOffset, Math.min(viewport.top, maxOffset));
 }
 
-type Props = Omit<ScrollViewProps, 'onLayout' | 'onScroll' | 'onFocus' | 'onContentSizeChange'>;
+export interface InputScrollViewHandle {
+  /** Scrolls `range` into view, or its bottom part if it is taller than the viewport. */
+  revealRange(range: Range): void;
+  scrollToEnd(): void;
+}
+
+interface Props extends Omit<ScrollViewProps, 'onLayout' | 'onScroll' | 'onFocus' | 'onContentSizeChange'> {
+  ref?: Ref<InputScrollViewHandle>;
+}
 
 /** Keeps its focused input visible. A KeyboardAvoidingView around it only resizes it, and does not scroll. */
-export function InputScrollView(props: Props) {
+export function InputScrollView({ ref, ...props }: Props) {
   const scrollView = useRef<ScrollView>(null);
   const viewport = useRef<Range>({ top: 0, height: 0 });
+
+  useImperativeHandle(ref, () => ({
+    revealRange({ top, height }) {
+      const excessHeight = Math.max(0, height - viewport.current.height);
+      const range = { top: top + excessHeight, height: height - excessHeight };
+      scrollView.current?.scrollTo({ y: getRevealOffset(range, viewport.current), animated: false });
+    },
+    scrollToEnd: () => scrollView.current?.scrollToEnd({ animated: false }),
+  }));
 
   /** With `requiredRange`, an input that the user has scrolled out of that range stays out of view. */
   function revealFocusedInput(requiredRange?: Range): void {

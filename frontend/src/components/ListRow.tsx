@@ -9,6 +9,9 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The width, at normal text size, that the text needs with an element on each side. */
+const MIN_THREE_COLUMN_WIDTH = 185;
+
 interface Props {
   title: string;
   subtitle?: ReactNode;
@@ -53,17 +56,20 @@ export function ListRow(props: Props) {
   const cramped = useCramped();
   const beside = isValidElement(trailing);
   const chevron = props.chevron ?? (onPress && !beside && !danger && selected === undefined);
+  const isStacked = useCramped(MIN_THREE_COLUMN_WIDTH) && (chevron || beside);
   const main = [styles.main, cramped && styles.wide];
   const content = (
     <>
-      {leading}
-      {icon && !(cramped && beside) && <IconTile icon={icon} tone={danger ? 'error' : tone} size={40} />}
-      <View style={styles.words}>
-        <Text weight="semibold" color={danger ? 'error' : 'text'}>
-          {title}
-        </Text>
-        <Aside>{subtitle}</Aside>
-        {cramped && !beside && <Aside>{trailing}</Aside>}
+      <View style={isStacked ? styles.stackedBody : styles.body}>
+        {leading}
+        {icon && !(cramped && beside) && <IconTile icon={icon} tone={danger ? 'error' : tone} size={40} />}
+        <View style={isStacked ? styles.stackedWords : styles.words}>
+          <Text weight="semibold" color={danger ? 'error' : 'text'}>
+            {title}
+          </Text>
+          <Aside>{subtitle}</Aside>
+          {cramped && !beside && <Aside>{trailing}</Aside>}
+        </View>
       </View>
       {trailing && !cramped && !beside ? (
         <View style={styles.value}>
@@ -107,7 +113,10 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: 10,
   },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stackedBody: { flex: 1, alignItems: 'flex-start', gap: space.xs },
   words: { flex: 1 },
+  stackedWords: { alignSelf: 'stretch' },
   value: { maxWidth: '40%' },
   beside: { maxWidth: '100%', paddingVertical: space.xs },
 });

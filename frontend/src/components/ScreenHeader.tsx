@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../hooks/useCramped';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { space, TARGET } from '../theme/metrics';
 import { Aside } from './Aside';
 import { IconButton } from './IconButton';
@@ -8,6 +10,7 @@ import { Text } from './Text';
 
 /** The header does not scroll, so it must leave room for the screen under it. */
 const MAX_SCALE = 1.5;
+const COMPACT_MAX_SCALE = 1.15;
 
 interface Props {
   title: string;
@@ -22,8 +25,11 @@ interface Props {
 export function ScreenHeader({ title, subtitle, actions, onBack, closeIcon }: Props) {
   const { t } = useTranslation();
   const inner = onBack !== undefined;
+  const isCramped = useCramped();
+  const isShortWindow = useIsShortWindow();
+  const maxScale = isShortWindow || (isCramped && actions) ? COMPACT_MAX_SCALE : MAX_SCALE;
   return (
-    <View style={[styles.header, inner ? styles.inner : styles.root]}>
+    <View style={[styles.header, inner ? styles.inner : styles.root, isShortWindow && styles.compact]}>
       {inner && (
         <View style={styles.side}>
           <IconButton
@@ -39,11 +45,11 @@ export function ScreenHeader({ title, subtitle, actions, onBack, closeIcon }: Pr
           aria-level={1}
           variant={inner ? 'heading' : 'display'}
           center={inner}
-          maxScale={MAX_SCALE}
+          maxScale={maxScale}
         >
           {title}
         </Text>
-        <Aside center={inner} maxScale={MAX_SCALE}>
+        <Aside center={inner} maxScale={maxScale}>
           {subtitle}
         </Aside>
       </View>
@@ -56,6 +62,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   root: { minHeight: TARGET + 2 * space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   inner: { padding: space.sm },
+  compact: { minHeight: TARGET, paddingVertical: space.xs },
   words: { flexShrink: 1 },
   side: { flexGrow: 1, minWidth: TARGET, flexDirection: 'row', alignItems: 'center' },
   actions: { justifyContent: 'flex-end', gap: space.sm },

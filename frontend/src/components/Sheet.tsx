@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCramped } from '../hooks/useCramped';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useKeyboard } from '../hooks/useKeyboard';
 import { space } from '../theme/metrics';
 import { IconButton } from './IconButton';
@@ -20,6 +22,7 @@ interface Props {
   tall?: boolean;
   /** Switch it off for rows that bring their own side padding. */
   padded?: boolean;
+  /** Fixed below the content, unless that would leave the content too little height. */
   footer?: ReactNode;
 }
 
@@ -34,6 +37,9 @@ function OpenSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboard();
+  const isCramped = useCramped();
+  const isShortWindow = useIsShortWindow();
+  const isFooterInScrollView = scroll && (isCramped || isShortWindow);
   const paddingBottom = keyboard.isVisible ? 0 : insets.bottom;
   const barStyle = keyboard.isSpaceLimited && styles.hidden;
   const content = [styles.content, padded && styles.padded, keyboard.isSpaceLimited && styles.withoutHeader];
@@ -52,11 +58,12 @@ function OpenSheet({
       {scroll ? (
         <InputScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={content}>
           {children}
+          {isFooterInScrollView && footer}
         </InputScrollView>
       ) : (
         <View style={[styles.fixed, content]}>{children}</View>
       )}
-      {footer ? <View style={[styles.footer, barStyle]}>{footer}</View> : null}
+      {footer && !isFooterInScrollView ? <View style={[styles.footer, barStyle]}>{footer}</View> : null}
     </Overlay>
   );
 }

@@ -34,7 +34,7 @@ export function WeekStrip({ dates, selected, today, onSelect, palette }: Props) 
             onPress={() => onSelect(date)}
             style={[styles.day, date === today && styles.today, chosen && styles.chosen]}
           >
-            <Text variant="caption" color={ink} maxScale={1.25}>
+            <Text variant="caption" color={ink} maxScale={1.15}>
               {capitalised(dateText(date, 'weekdayShort', i18n.language))}
             </Text>
             <Text weight="bold" color={ink} maxScale={1.6}>

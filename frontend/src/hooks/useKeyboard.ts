@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Keyboard, Platform, useWindowDimensions } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 
 /** A header, one input and a footer need the fixed height, plus the text height times the text's scale. */
@@ -29,13 +29,12 @@ function subscribe(listener: () => void): () => void {
 
 export function useKeyboard() {
   const availableHeight = useSyncExternalStore(subscribe, () => keyboardTop);
-  const { fontScale } = useWindowDimensions();
-  const { textScale } = useTheme();
+  const { totalTextScale } = useTheme();
   return {
     isVisible: availableHeight !== Infinity,
     /** The window's height above the keyboard, or Infinity while the keyboard is hidden. */
     availableHeight,
     /** True when headers and footers must be hidden for the focused input to fit, as in landscape. */
-    isSpaceLimited: availableHeight < FORM_FIXED_HEIGHT + FORM_TEXT_HEIGHT * fontScale * textScale,
+    isSpaceLimited: availableHeight < FORM_FIXED_HEIGHT + FORM_TEXT_HEIGHT * totalTextScale,
   };
 }

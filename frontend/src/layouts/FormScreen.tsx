@@ -40,7 +40,7 @@ export function FormScreen<Values extends FieldValues>({
   const confirm = useConfirm();
   const offline = useOffline();
   const keyboard = useKeyboard();
-  const { invalidFields, contentRef, scrollViewProps } = useScrollToError(form.submitError);
+  const { invalidFields, contentRef, scrollViewRef } = useScrollToError(form.submitError);
   const saved = form.status === 'saved';
 
   usePreventRemove(form.isDirty && !saved, async ({ data }) => {
@@ -58,7 +58,7 @@ export function FormScreen<Values extends FieldValues>({
 
   return (
     <Screen closeIcon {...screen}>
-      <InputScrollView {...useScrollProps(undefined, false)} {...scrollViewProps}>
+      <InputScrollView {...useScrollProps(undefined, false)} ref={scrollViewRef}>
         <View ref={contentRef} style={styles.fields}>
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
           {form.submitError && <Notice tone="error" text={form.submitError.text} />}

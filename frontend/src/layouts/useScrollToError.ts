@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import type { LayoutChangeEvent, ScrollView, View } from 'react-native';
-import { space } from '../theme/metrics';
+import type { View } from 'react-native';
+import type { InputScrollViewHandle, Range } from '../components/InputScrollView';
 
-function measureField(field: View, content: View): Promise<{ top: number; bottom: number }> {
+function measureField(field: View, content: View): Promise<Range> {
   return new Promise((resolve) =>
-    field.measureLayout(content, (_left, top, _width, height) => resolve({ top, bottom: top + height })),
+    field.measureLayout(content, (_left, top, _width, height) => resolve({ top, height })),
   );
 }
 
@@ -14,27 +14,20 @@ function measureField(field: View, content: View): Promise<{ top: number; bottom
  */
 export function useScrollToError(submitError: object | null) {
   const [invalidFields] = useState(() => new Set<View>());
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<InputScrollViewHandle>(null);
   const contentRef = useRef<View>(null);
-  const viewportHeight = useRef(0);
 
   useEffect(() => {
     const content = contentRef.current;
     if (!submitError || !content) return;
     const frameId = requestAnimationFrame(async () => {
-      const bounds = await Promise.all([...invalidFields].map((field) => measureField(field, content)));
-      const [first] = bounds.sort((a, b) => a.top - b.top);
-      if (!first) return scrollViewRef.current?.scrollToEnd({ animated: false });
-      // A field's error is below it, so a field taller than the viewport is aligned by its bottom.
-      const y = Math.max(first.top, first.bottom + space.lg - viewportHeight.current);
-      scrollViewRef.current?.scrollTo({ y, animated: false });
+      const ranges = await Promise.all([...invalidFields].map((field) => measureField(field, content)));
+      const [firstRange] = ranges.sort((a, b) => a.top - b.top);
+      if (firstRange) scrollViewRef.current?.revealRange(firstRange);
+      else scrollViewRef.current?.scrollToEnd();
     });
     return () => cancelAnimationFrame(frameId);
   }, [submitError, invalidFields]);
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    viewportHeight.current = nativeEvent.layout.height;
-  }
-
-  return { invalidFields, contentRef, scrollViewProps: { ref: scrollViewRef, onLayout: handleLayout } };
+  return { invalidFields, contentRef, scrollViewRef };
 }

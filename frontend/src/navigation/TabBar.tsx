@@ -5,6 +5,7 @@ import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useNotificationsQuery } from '../screens/notifications/useNotificationsQuery';
 import { makeStyles } from '../theme/makeStyles';
 import { space, TARGET } from '../theme/metrics';
@@ -15,6 +16,7 @@ import { TABS } from './tabs';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const { unreadCount } = useNotificationsQuery();
   return (
     <View
@@ -43,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-selected={active}
             label={count > 0 ? t('home.withUnread', { name, count }) : name}
             onPress={handlePress}
-            style={styles.tab}
+            style={[styles.tab, isShortWindow && styles.inlineTab]}
           >
             <View>
               <Icon name={active ? icon : `${icon}-outline`} size={26} color={color} />
@@ -69,5 +71,6 @@ const useStyles = makeStyles(({ colors, cardShadow }) => ({
     gap: 2,
     paddingVertical: space.sm,
   },
+  inlineTab: { minHeight: TARGET, flexDirection: 'row', justifyContent: 'center', gap: space.md },
   badge: { position: 'absolute', top: -6, left: 16 },
 }));

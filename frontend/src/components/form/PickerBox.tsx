@@ -20,6 +20,7 @@ export function PickerBox({ text, leading, onPress, ...frame }: Props) {
     <FieldFrame {...frame}>
       <Touchable
         label={`${frame.label}: ${text}`}
+        accessibilityHint={frame.error}
         onPress={onPress}
         style={[styles.box, Boolean(frame.error) && styles.invalid]}
       >

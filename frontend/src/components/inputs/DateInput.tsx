@@ -44,7 +44,7 @@ export function DateInput({ value, onChange, onBlur, hint, ...field }: TextInput
           <IconButton
             icon="calendar-month-outline"
             color="primary"
-            label={t('controls.openCalendar')}
+            label={t('controls.openCalendar', { label: field.label })}
             disabled={field.disabled}
             onPress={() => setPicking(true)}
           />

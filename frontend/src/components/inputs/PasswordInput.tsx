@@ -16,7 +16,7 @@ export function PasswordInput(props: TextInputBoxProps) {
       action={
         <IconButton
           icon={shown ? 'eye-off-outline' : 'eye-outline'}
-          label={t(shown ? 'controls.hidePassword' : 'controls.showPassword')}
+          label={t(shown ? 'controls.hidePassword' : 'controls.showPassword', { label: props.label })}
           onPress={() => setShown(!shown)}
         />
       }

@@ -13,6 +13,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboard } from '../../hooks/useKeyboard';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { makeStyles } from '../../theme/makeStyles';
 import { radius, space } from '../../theme/metrics';
@@ -61,6 +62,7 @@ export function OverlayPanel({ kind, title, onClose, children, style }: OverlayP
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useKeyboard().isVisible ? 0 : insets.bottom;
+  const margin = useIsShortWindow() ? space.xs : space.xl;
   const progress = useEntrance();
   useBackButton(onClose);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [RISE[kind], 0] });
@@ -72,8 +74,8 @@ export function OverlayPanel({ kind, title, onClose, children, style }: OverlayP
       <View
         style={[
           styles.stage,
-          { paddingTop: insets.top + space.xl, paddingLeft: insets.left, paddingRight: insets.right },
-          kind === 'dialog' && { justifyContent: 'center', paddingBottom: bottomInset + space.xl },
+          { paddingTop: insets.top + margin, paddingLeft: insets.left, paddingRight: insets.right },
+          kind === 'dialog' && { justifyContent: 'center', paddingBottom: bottomInset + margin },
         ]}
       >
         <Animated.View

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { makeStyles } from '../../theme/makeStyles';
 import { radius, space } from '../../theme/metrics';
 import { CallButton } from './CallButton';
@@ -18,6 +19,7 @@ export function IncomingCallSheet({ caller }: { caller: Person }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const avatarSize = useIsShortWindow() ? 72 : 144;
   const { speech } = useDevice();
   const { callManager } = useSession();
   const title = t('calls.incoming', { name: caller.displayName });
@@ -27,7 +29,7 @@ export function IncomingCallSheet({ caller }: { caller: Person }) {
   return (
     <CallModal label={title} style={[styles.sheet, { marginTop: insets.top, paddingBottom: insets.bottom }]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.caller}>
-        <Avatar person={caller} size={144} />
+        <Avatar person={caller} size={avatarSize} />
         <Text role="heading" aria-level={2} variant="display" maxScale={1.5} center>
           {title}
         </Text>

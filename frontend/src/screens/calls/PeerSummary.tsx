@@ -5,6 +5,7 @@ import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useCramped } from '../../hooks/useCramped';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { space } from '../../theme/metrics';
 
 interface Props {
@@ -15,7 +16,9 @@ interface Props {
 }
 
 export function PeerSummary({ peer, statusText, statusIcon }: Props) {
-  const avatarSize = useCramped() ? 96 : 144;
+  const isCramped = useCramped();
+  const isShortWindow = useIsShortWindow();
+  const avatarSize = isCramped || isShortWindow ? 96 : 144;
   return (
     <View style={styles.summary}>
       <View>

@@ -11,7 +11,7 @@ import type { DateSelection } from './useDateSelection';
 
 /** Seven date tabs above the selected date, with buttons that move the selection by a week. */
 export function DateTabs({ today, date, firstDate, selectDate }: DateSelection) {
-  const { t, i18n } = useTranslation();
+  const { i18n } = useTranslation();
   const { weekdayColours } = useMe().preferences;
   return (
     <View style={styles.tabs}>

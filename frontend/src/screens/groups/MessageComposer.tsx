@@ -9,6 +9,7 @@ import { TextInputBox } from '../../components/inputs/TextInputBox';
 import { RemoteImage } from '../../components/RemoteImage';
 import { UploadStatus } from '../../components/UploadStatus';
 import { useFilePicker } from '../../hooks/useFilePicker';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOffline } from '../../hooks/useOffline';
 import { useUpload } from '../../hooks/useUpload';
 import { useAppDispatch, useAppSelector } from '../../store';
@@ -24,6 +25,7 @@ export function MessageComposer({ serviceId, groupId }: { serviceId: string; gro
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOffline = useOffline();
+  const isShortWindow = useIsShortWindow();
   const { body, mediaPath } = useAppSelector(({ chatDrafts }) => chatDrafts[groupId] ?? EMPTY_DRAFT);
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
   const setPhoto = (path: string | null) => dispatch(draftChanged({ groupId, mediaPath: path }));
@@ -66,7 +68,7 @@ export function MessageComposer({ serviceId, groupId }: { serviceId: string; gro
           hideLabel
           multiline
           numberOfLines={1}
-          maxLines={4}
+          maxLines={isShortWindow ? 2 : 4}
           label={t('chat.message')}
           placeholder={t('chat.message')}
           value={body}

@@ -111,15 +111,15 @@ export function ChangeCard({ changes, people }: { changes: PlanChange[]; people:
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, totalTextScale }) => ({
   card: {
     gap: space.md,
     padding: space.md,
     borderRadius: radius.card,
     backgroundColor: colors.tones.warning.tint,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  fill: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  fill: { flexGrow: 1, flexShrink: 1, flexBasis: 100 * totalTextScale },
   detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   detailText: { flexShrink: 1 },
 }));

@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { PlanActionsSheet } from '../../planning/PlanActionsSheet';
 import { useIsStaffOf } from '../hooks/useIsStaffOf';
 import type { DayEntry } from '../model/dayEntries';
+import { getEntryLabel } from '../model/entryText';
 
 /** Opens the planning actions of an appointment or a task. Rendered only for staff of the entry's service. */
 export function EntryActionsButton({ entry, onDeleted }: { entry: DayEntry; onDeleted?: () => void }) {
@@ -25,7 +26,7 @@ export function EntryActionsButton({ entry, onDeleted }: { entry: DayEntry; onDe
       <IconButton
         icon="dots-vertical"
         color="secondary"
-        label={t('myDay.itemActions', { title: entry.title })}
+        label={t('myDay.itemActions', { title: getEntryLabel(entry) })}
         onPress={() => setSheetOpen(true)}
       />
       {isSheetOpen && (

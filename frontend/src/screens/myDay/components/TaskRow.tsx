@@ -6,12 +6,12 @@ import { space } from '../../../theme/metrics';
 import { useCompactLayout } from '../hooks/useCompactLayout';
 import { useTaskActions } from '../hooks/useTaskActions';
 import type { TaskEntry } from '../model/dayEntries';
-import { getTaskSubtitle } from '../model/entryText';
+import { getEntryLabel, getTaskSubtitle } from '../model/entryText';
 import { EntryActionsButton } from './EntryActionsButton';
 import { EntryCard } from './EntryCard';
 
 export function TaskRow({ day, entry }: { day: MyDay; entry: TaskEntry }) {
-  const { status, title } = entry.task;
+  const { status } = entry.task;
   const { canTick, completeTask, undoLastTick } = useTaskActions(entry.task);
   const isCompact = useCompactLayout();
   // A cramped card already puts the controls above its text.
@@ -22,7 +22,7 @@ export function TaskRow({ day, entry }: { day: MyDay; entry: TaskEntry }) {
       {(status === 'open' || status === 'done') && (
         <TickBox
           size={36}
-          label={title}
+          label={getEntryLabel(entry)}
           checked={status === 'done'}
           disabled={!canTick}
           onChange={(checked) => (checked ? completeTask() : undoLastTick())}

@@ -22,6 +22,9 @@ export function formatEntryTime({ start, end, timeZone }: DayEntry): string {
   return end === null ? startTime : `${startTime}–${clockTimeIn(end, timeZone)}`;
 }
 
+/** Identifies `entry` in accessibility labels. A title alone can occur several times a day. */
+export const getEntryLabel = (entry: DayEntry) => `${entry.title}, ${formatEntryTime(entry)}`;
+
 const formatEndTime = (end: number, timeZone: string) =>
   i18n.t('myDay.until', { time: clockTimeIn(end, timeZone) });
 

@@ -38,7 +38,7 @@ export function OutcomeButtons({ task }: { task: TaskDetail }) {
           onPress={() => setStatus(task, { status: 'open' })}
         />
       )}
-      <SkipSheet taskId={task.id} visible={isSkipping} onClose={() => setSkipping(false)} />
+      <SkipSheet task={task} visible={isSkipping} onClose={() => setSkipping(false)} />
     </>
   );
 }

@@ -1,5 +1,6 @@
-import { api, SKIP_REASONS, type SkipReason } from '@dagsro/contract';
+import { api, SKIP_REASONS, type SkipReason, type TaskDetail } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { ChoiceField, TextField } from '../../../components/form/fields';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { Sheet } from '../../../components/Sheet';
@@ -7,19 +8,22 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { useOffline } from '../../../hooks/useOffline';
 
 interface Props {
-  taskId: string;
+  task: Pick<TaskDetail, 'id' | 'title'>;
   visible: boolean;
   onClose: () => void;
 }
 
 /** Stays mounted while hidden, so that closing it keeps the draft note. */
-export function SkipSheet({ taskId, visible, onClose }: Props) {
+export function SkipSheet({ task, visible, onClose }: Props) {
   const { t } = useTranslation();
   const isOffline = useOffline();
   const form = useApiForm<{ skipReason: SkipReason | null; note: string }>({
     defaults: { skipReason: null, note: '' },
-    save: (values, sendRequest) =>
-      sendRequest(api.tasks.setStatus, { id: taskId, status: 'skipped', ...values }).then(onClose),
+    async save(values, sendRequest) {
+      await sendRequest(api.tasks.setStatus, { id: task.id, status: 'skipped', ...values });
+      AccessibilityInfo.announceForAccessibility(t('ticks.skipped', { title: task.title }));
+      onClose();
+    },
   });
   return (
     <Sheet

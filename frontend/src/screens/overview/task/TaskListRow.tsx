@@ -1,4 +1,4 @@
-import { isOwnTask } from '@dagsro/contract';
+import { clockTimeIn, isOwnTask } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
@@ -9,11 +9,12 @@ import { Touchable } from '../../../components/Touchable';
 import { useCramped } from '../../../hooks/useCramped';
 import { useNow } from '../../../hooks/useNow';
 import { useOffline } from '../../../hooks/useOffline';
+import { useDayServices } from '../../../hooks/useServices';
 import type { useTaskTicks } from '../../../hooks/useTaskTicks';
 import { makeStyles } from '../../../theme/makeStyles';
 import { radius, space } from '../../../theme/metrics';
 import type { TaskEntry } from '../model/entries';
-import { summarizeTask } from '../model/taskText';
+import { formatOtherDate, summarizeTask } from '../model/taskText';
 import { HeightLock } from './HeightLock';
 import { rowStyles } from './rowStyles';
 import { getRowLabel, RowText, type RowTextProps } from './RowText';
@@ -40,6 +41,17 @@ function useRowText({ task, listDate, serviceName, hideCitizenName }: TextProps)
   };
 }
 
+/** Identifies the task in accessibility labels. A title alone can occur several times in one list. */
+function useTaskLabel({ task, listDate, serviceName }: TextProps): string {
+  const departments = useDayServices('staff').flatMap((service) => service.departments);
+  const department = departments.find(({ id }) => id === task.departmentId);
+  const time = task.dueAt && clockTimeIn(task.dueAt, task.timeZone);
+  const date = formatOtherDate(task.date, listDate);
+  return [task.title, task.citizenName ?? department?.name, date, time, serviceName]
+    .filter(Boolean)
+    .join(', ');
+}
+
 interface Props extends TextProps {
   /** Marks the task that the tablet's detail pane shows. */
   isHighlighted?: boolean;
@@ -57,7 +69,7 @@ export function TaskListRow({ isHighlighted, onSetStatus, onOpen, onSelect, ...p
   const styles = useStyles();
   const isOffline = useOffline();
   const isStacked = useCramped();
-  const taskLabel = [task.title, task.citizenName].filter(Boolean).join(', ');
+  const taskLabel = useTaskLabel(props);
   const setDone = (isDone: boolean) => onSetStatus(task, { status: isDone ? 'done' : 'open' });
 
   return (
@@ -111,7 +123,6 @@ export function SelectableTaskRow({ isSelected, onSelect, ...props }: Selectable
   const { t } = useTranslation();
   const { task } = props;
   const text = useRowText(props);
-  const styles = useStyles();
   const { assigneeName, assigneePhotoPath = null } = task;
   return (
     <Touchable
@@ -128,13 +139,11 @@ export function SelectableTaskRow({ isSelected, onSelect, ...props }: Selectable
       <View style={rowStyles.textColumn}>
         <RowText {...text} />
       </View>
-      <View style={styles.action}>
-        {assigneeName && !isOwnTask(task) ? (
-          <View style={rowStyles.leading}>
-            <Avatar person={{ displayName: assigneeName, photoPath: assigneePhotoPath }} size={36} />
-          </View>
-        ) : null}
-      </View>
+      {assigneeName && !isOwnTask(task) ? (
+        <View style={rowStyles.leading}>
+          <Avatar person={{ displayName: assigneeName, photoPath: assigneePhotoPath }} size={36} />
+        </View>
+      ) : null}
     </Touchable>
   );
 }
