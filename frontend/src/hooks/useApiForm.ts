@@ -32,8 +32,9 @@ export function useApiForm<Values extends FieldValues>({ defaults, save }: Optio
     setBlockerCount((count) => count + 1);
     return () => setBlockerCount((count) => count - 1);
   }, []);
-  // formState is a proxy: reading dirtyFields enables the tracking that keepDirtyValues needs.
-  const isDirty = Object.keys(form.formState.dirtyFields).length > 0 && form.formState.isDirty;
+  // formState is a proxy that tracks only the properties read before a change. keepDirtyValues needs dirtyFields.
+  const { dirtyFields, isDirty: differsFromDefaults } = form.formState;
+  const isDirty = Object.keys(dirtyFields).length > 0 && differsFromDefaults;
 
   // After a version conflict, untouched fields and `version` take the latest server values.
   const mergeLatestDefaults = useEffectEvent(() => form.reset(defaults, { keepDirtyValues: true }));

@@ -49,11 +49,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           >
             <View>
               <Icon name={active ? icon : `${icon}-outline`} size={26} color={color} />
-              <Badge count={count} style={styles.badge} />
+              {!isShortWindow && <Badge count={count} style={styles.badge} />}
             </View>
             <Text variant="caption" weight="bold" color={color} center maxScale={1.15}>
               {name}
             </Text>
+            {isShortWindow && <Badge count={count} />}
           </Touchable>
         );
       })}
@@ -71,6 +72,6 @@ const useStyles = makeStyles(({ colors, cardShadow }) => ({
     gap: 2,
     paddingVertical: space.sm,
   },
-  inlineTab: { minHeight: TARGET, flexDirection: 'row', justifyContent: 'center', gap: space.md },
+  inlineTab: { minHeight: TARGET, flexDirection: 'row', justifyContent: 'center', gap: space.sm },
   badge: { position: 'absolute', top: -6, left: 16 },
 }));

@@ -27,12 +27,13 @@ function NightShiftChip({ shift, selectedDate }: Props) {
 }
 
 export function ShiftCard({ shift, selectedDate }: Props) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { id, serviceId, staff } = shift;
   const { timeZone, role, departments } = useMembership(serviceId);
   const departmentName = departments.find((department) => department.id === shift.departmentId)?.name;
   const timeText = formatTimeRange(shift, timeZone);
+  const dateAndTime = `${dateText(shift.date, 'short', i18n.language)} ${timeText}`;
   return (
     <Card label={staff.displayName}>
       <ItemSummary
@@ -43,7 +44,7 @@ export function ShiftCard({ shift, selectedDate }: Props) {
           role === 'staff' && (
             <EditDeleteMenu
               id={id}
-              title={t('roster.shiftTitle', { name: staff.displayName, time: timeText })}
+              title={t('roster.shiftTitle', { name: staff.displayName, time: dateAndTime })}
               deleteEndpoint={api.shifts.remove}
               deleteMessage={t('roster.deleteMessage')}
               onEdit={() => navigation.navigate('EditShift', { id, serviceId })}

@@ -11,6 +11,7 @@ import { space } from '../../../theme/metrics';
 import { useOpenEntry } from '../hooks/useOpenEntry';
 import type { DayEntry } from '../model/dayEntries';
 import type { Phase } from '../model/dayRows';
+import { formatOvernightStartDay } from '../model/entryText';
 import { getEntrySpeech } from '../model/speechText';
 import { EntryChips } from './EntryChips';
 import { EntryPicture } from './MarkedPicture';
@@ -35,7 +36,7 @@ export function EntryCard({ day, entry, phase = 'upcoming', overline, subtitle, 
   return (
     <Card padded={false} style={[styles.card, styles[phase]]}>
       <Touchable
-        label={getEntrySpeech(entry)}
+        label={[getEntrySpeech(entry), formatOvernightStartDay(entry)].filter(Boolean).join(' ')}
         onPress={() => openEntry(entry, day.date)}
         style={[styles.button, isCramped ? styles.stack : styles.row]}
       >

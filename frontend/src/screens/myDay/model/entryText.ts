@@ -22,8 +22,16 @@ export function formatEntryTime({ start, end, timeZone }: DayEntry): string {
   return end === null ? startTime : `${startTime}–${clockTimeIn(end, timeZone)}`;
 }
 
+/** Set only for an entry that crosses midnight, since a nightly one is listed twice a day with equal times. */
+export function formatOvernightStartDay({ start, end, timeZone }: DayEntry): string | undefined {
+  if (start === null || end === null) return undefined;
+  const startDate = dateIn(start, timeZone);
+  return startDate === dateIn(end, timeZone) ? undefined : formatDateHeading(startDate, 'weekday');
+}
+
 /** Identifies `entry` in accessibility labels. A title alone can occur several times a day. */
-export const getEntryLabel = (entry: DayEntry) => `${entry.title}, ${formatEntryTime(entry)}`;
+export const getEntryLabel = (entry: DayEntry) =>
+  [entry.title, formatOvernightStartDay(entry), formatEntryTime(entry)].filter(Boolean).join(', ');
 
 const formatEndTime = (end: number, timeZone: string) =>
   i18n.t('myDay.until', { time: clockTimeIn(end, timeZone) });

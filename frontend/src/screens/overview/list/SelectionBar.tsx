@@ -82,6 +82,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center' },
   count: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
   button: { flexGrow: 1 },
 }));

@@ -21,6 +21,11 @@ interface ToggleProps<Row> {
   onToggle: (rowId: string) => void;
 }
 
+function useGroupTitle({ name = '', titleKey }: GroupRow | ClosedToggleRow): string {
+  const { t } = useTranslation();
+  return titleKey ? t(`overview.groups.${titleKey}`) : name;
+}
+
 export function ServiceHeader({ row, onToggle }: ToggleProps<ServiceRow>) {
   const { t } = useTranslation();
   const { id, name, index, isExpanded, openCount, overdueCount } = row;
@@ -50,8 +55,8 @@ export function ServiceHeader({ row, onToggle }: ToggleProps<ServiceRow>) {
 export function GroupHeader({ row, date }: { row: GroupRow; date: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { name = '', titleKey, citizenId, citizenPhotoPath = null, closedCount, taskCount } = row;
-  const title = titleKey ? t(`overview.groups.${titleKey}`) : name;
+  const { name = '', citizenId, citizenPhotoPath = null, closedCount, taskCount } = row;
+  const title = useGroupTitle(row);
   const heading = (
     <Text role="heading" aria-level={3} variant="subheading" style={styles.shrinking}>
       {title}
@@ -86,6 +91,7 @@ export function GroupHeader({ row, date }: { row: GroupRow; date: string }) {
 
 export function ClosedToggle({ row, onToggle }: ToggleProps<ClosedToggleRow>) {
   const { t } = useTranslation();
+  const groupTitle = useGroupTitle(row);
   const countsText = CLOSED_STATUSES.filter((status) => row[status] > 0)
     .map((status) => t(`overview.closedCounts.${status}`, { count: row[status] }))
     .join(', ');
@@ -93,7 +99,7 @@ export function ClosedToggle({ row, onToggle }: ToggleProps<ClosedToggleRow>) {
   return (
     <CardSegment isLast={!row.isExpanded}>
       <Touchable
-        label={label}
+        label={`${label}, ${groupTitle}`}
         aria-expanded={row.isExpanded}
         onPress={() => onToggle(row.id)}
         style={[styles.row, styles.cardRow]}

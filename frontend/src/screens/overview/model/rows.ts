@@ -28,7 +28,7 @@ export interface GroupRow {
   taskCount: number;
 }
 
-export interface ClosedToggleRow {
+export interface ClosedToggleRow extends Pick<GroupRow, 'name' | 'titleKey'> {
   kind: 'closedToggle';
   id: string;
   done: number;
@@ -96,6 +96,8 @@ function buildGroupRows(
   const toggle: ClosedToggleRow = {
     kind: 'closedToggle',
     id: toggleId,
+    name: header.name,
+    titleKey,
     isExpanded,
     done: countByStatus(closed, 'done'),
     skipped: countByStatus(closed, 'skipped'),
