@@ -10,6 +10,10 @@ export const REFUSALS = {
   TOOL_OFF: { status: 403, message: 'This tool is switched off' },
   NOT_FOUND: { status: 404, message: 'This is no longer here' },
   STALE: { status: 409, message: 'Someone else changed this while you were editing' },
+  ALREADY_CREATED: {
+    status: 409,
+    message: 'This was already saved, without your latest changes. Go back and change it there',
+  },
   CONFLICT: { status: 409, message: 'This clashes with another change. Try again' },
   INVITATION_CLOSED: { status: 409, message: 'The invitation has already been accepted or revoked' },
   HAS_PASSWORD: { status: 409, message: 'This citizen signs in with a password, and cannot get a code' },

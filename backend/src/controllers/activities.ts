@@ -1,9 +1,10 @@
 import { addDays, type api } from '@dagsro/contract';
 import { Op } from 'sequelize';
-import { createOnce, nextVersion, pageByOffset } from '../database/rows';
+import { nextVersion, pageByOffset } from '../database/rows';
 import { now } from '../database/work';
 import { Activity } from '../models';
 import type { Controller } from '../routes/controller';
+import { createFromInput } from '../services/createFromInput';
 import {
   buildActivityColumns,
   findActivities,
@@ -32,9 +33,10 @@ export const activities: Controller<typeof api.activities> = {
     return activity;
   },
 
-  async create({ id, serviceId, ...fields }, access) {
+  async create(input, access) {
+    const { id, serviceId, ...fields } = input;
     const membership = access.to(serviceId);
-    await createOnce(Activity, id, () =>
+    await createFromInput(Activity, input, () =>
       Activity.create({ id, serviceId, ...buildActivityColumns(fields, membership.timeZone) }),
     );
     signups.announceItem(membership, { type: 'activity', id });

@@ -1,9 +1,10 @@
 import { addDays, type api } from '@dagsro/contract';
 import { Op } from 'sequelize';
-import { createOnce, pageByOffset } from '../database/rows';
+import { pageByOffset } from '../database/rows';
 import { Appointment, Series } from '../models';
 import { Refusal } from '../refusal';
 import type { Controller } from '../routes/controller';
+import { createFromInput } from '../services/createFromInput';
 import { findClashes } from '../services/days/clashes';
 import { idsOf, standingsOver } from '../services/days/scope';
 import { spanOf } from '../services/localTime';
@@ -41,9 +42,10 @@ export const appointments: Controller<typeof api.appointments> = {
     return { ...appointment.get(), repeat, staffNote: await staffNoteOf(appointment) };
   },
 
-  create({ id, serviceId, alsoFor, repeat, ...fields }, access) {
+  create(input, access) {
+    const { id, serviceId, alsoFor, repeat, ...fields } = input;
     const place = access.to(serviceId);
-    return createOnce(Appointment, id, async () => {
+    return createFromInput(Appointment, input, async () => {
       // Locked before the checks, so that nobody leaves between a check and the insert.
       await openPlans(serviceId);
       await requireMembers(serviceId, ['citizen', 'staff'], { ownerUserId: fields.ownerUserId });

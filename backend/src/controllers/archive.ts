@@ -1,9 +1,10 @@
 import { LIMITS, type api, type ArchiveVisibility, type Role } from '@dagsro/contract';
 import { literal, type FindAttributeOptions } from 'sequelize';
-import { createOnce, nextVersion, pageBySequence } from '../database/rows';
+import { nextVersion, pageBySequence } from '../database/rows';
 import { ArchiveFile, RelativeLink, StoredFile } from '../models';
 import { invalid, Refusal } from '../refusal';
 import type { Controller } from '../routes/controller';
+import { createFromInput } from '../services/createFromInput';
 import { requireMembers } from '../services/people';
 import { getReaderRoles } from '../services/visibility';
 import { announce } from '../sockets/announce';
@@ -53,7 +54,7 @@ export const archive: Controller<typeof api.archive> = {
   },
 
   async create(input, access) {
-    const { id, serviceId, ownerUserId, path, visibility = ownerUserId ? 'private' : 'members' } = input;
+    const { serviceId, ownerUserId, path, visibility = ownerUserId ? 'private' : 'members' } = input;
     const uploaderId = access.caller.userId;
     if (ownerUserId !== uploaderId) {
       if (access.to(serviceId).role !== 'staff') throw new Refusal('FORBIDDEN');
@@ -61,7 +62,7 @@ export const archive: Controller<typeof api.archive> = {
     }
     validateVisibility(ownerUserId, visibility);
 
-    const file = await createOnce(ArchiveFile, id, async () => {
+    const file = await createFromInput(ArchiveFile, input, async () => {
       const title = input.title ?? (await getDefaultTitle(path));
       return ArchiveFile.create({ ...input, title, visibility, uploaderId });
     });

@@ -1,9 +1,10 @@
 import { addDays, MISSED_DAYS, type api } from '@dagsro/contract';
 import { Op } from 'sequelize';
 import type { Place } from '../caller';
-import { createOnce, nextVersion } from '../database/rows';
+import { nextVersion } from '../database/rows';
 import { AwayPeriod } from '../models';
 import type { Controller } from '../routes/controller';
+import { createFromInput } from '../services/createFromInput';
 import { requirePlannable, todayIn } from '../services/localTime';
 import { requireMembers } from '../services/people';
 import { openPlans } from '../services/plans/fill';
@@ -31,9 +32,9 @@ export const away: Controller<typeof api.away> = {
   },
 
   create(period, access) {
-    const { id, serviceId, citizenId, from, to } = period;
+    const { serviceId, citizenId, from, to } = period;
     const place = access.to(serviceId);
-    return createOnce(AwayPeriod, id, async () => {
+    return createFromInput(AwayPeriod, period, async () => {
       requirePlannable({ from, to }, place.timeZone);
       await beginChange(place, period);
       await requireMembers(serviceId, ['citizen'], { citizenId });

@@ -4,6 +4,7 @@ import { Album, AlbumItem } from '../models';
 import { found } from '../refusal';
 import { ownTransactions, type Controller } from '../routes/controller';
 import { loadAlbum, loadAlbumPage, loadItemPage } from '../services/albumReads';
+import { createFromInput } from '../services/createFromInput';
 import { getReaderRoles } from '../services/visibility';
 import { announce } from '../sockets/announce';
 
@@ -33,7 +34,7 @@ export const gallery: Controller<typeof api.gallery> = {
   }),
 
   async createAlbum(input) {
-    announceAlbum(await createOnce(Album, input.id, () => Album.create(input)));
+    announceAlbum(await createFromInput(Album, input, () => Album.create(input)));
     return loadAlbum(input.id);
   },
 

@@ -3,6 +3,7 @@ import { Op } from 'sequelize';
 import { createOnce, nextVersion, pageByOffset, pageBySequence, toPage } from '../database/rows';
 import { Group, Message } from '../models';
 import { ownTransactions, type Access, type Controller } from '../routes/controller';
+import { createFromInput } from '../services/createFromInput';
 import { loadGroup, lockGroup, requireGroupTool } from '../services/groups/access';
 import { getGroupName, listMembers, replaceMembers } from '../services/groups/members';
 import {
@@ -32,8 +33,9 @@ export const groups: Controller<typeof api.groups> = {
     return { ...group.get(), name: await getGroupName(group), members };
   },
 
-  async create({ id, serviceId, name, memberIds }) {
-    await createOnce(Group, id, async () => {
+  async create(input) {
+    const { id, serviceId, name, memberIds } = input;
+    await createFromInput(Group, input, async () => {
       const group = await Group.create({ id, serviceId, name, kind: 'community' });
       await replaceMembers(group, memberIds);
       return group;

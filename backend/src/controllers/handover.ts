@@ -1,8 +1,8 @@
 import { addDays, type api } from '@dagsro/contract';
 import { Op } from 'sequelize';
-import { createOnce } from '../database/rows';
 import { HandoverNote, HandoverReader } from '../models';
 import type { Controller } from '../routes/controller';
+import { createFromInput } from '../services/createFromInput';
 import { idsOf } from '../services/days/scope';
 import { readHandover } from '../services/handover';
 import { findUnreadNotes } from '../services/handoverNotes';
@@ -35,7 +35,7 @@ export const handover: Controller<typeof api.handover> = {
     await requireDepartment(input.serviceId, input.departmentId);
     const author = { authorId: caller.userId, authorName: caller.displayName };
     announceNotes([
-      await createOnce(HandoverNote, input.id, () => HandoverNote.create({ ...input, ...author })),
+      await createFromInput(HandoverNote, input, () => HandoverNote.create({ ...input, ...author })),
     ]);
   },
 

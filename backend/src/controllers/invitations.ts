@@ -1,10 +1,10 @@
 import type { api } from '@dagsro/contract';
-import { createOnce } from '../database/rows';
 import { Invitation } from '../models';
 import { Refusal } from '../refusal';
 import { ownTransactions, type Access, type Controller } from '../routes/controller';
 import { sendCitizenCode } from '../services/codes/citizenCodes';
 import { revokeCodes } from '../services/codes/issueCode';
+import { createFromInput } from '../services/createFromInput';
 import { acceptInvitation, acceptJoinCode } from '../services/invitations/accept';
 import { createInvitation, issueInvitationCode } from '../services/invitations/invite';
 import { listInvitations } from '../services/invitations/listInvitations';
@@ -23,11 +23,12 @@ async function lockInvitation(access: Access, id: string): Promise<Invitation> {
 export const invitations: Controller<typeof api.invitations> = {
   list: ownTransactions(listInvitations),
 
-  create({ id, serviceId, email, role, ...input }, access) {
+  create(input, access) {
+    const { id, serviceId, email, role } = input;
     if (role !== 'relative' && !access.to(serviceId).isAdmin) throw new Refusal('FORBIDDEN');
     const citizenId = role === 'relative' ? input.citizenId : null;
     const invitedBy = access.caller.userId;
-    return createOnce(Invitation, id, async () => {
+    return createFromInput(Invitation, input, async () => {
       await requireMembers(serviceId, ['citizen'], { citizenId });
       const invitation = await createInvitation({ id, serviceId, email, role, citizenId, invitedBy });
       await enqueueMail(await issueInvitationCode(invitation));

@@ -1,8 +1,9 @@
 import type { api } from '@dagsro/contract';
 import { Op } from 'sequelize';
-import { createOnce, nextVersion, pageByOffset } from '../database/rows';
+import { nextVersion, pageByOffset } from '../database/rows';
 import { Meal } from '../models';
 import type { Controller } from '../routes/controller';
+import { createFromInput } from '../services/createFromInput';
 import { loadWithAdvisoryLock } from '../services/dayTools/advisoryLock';
 import { buildMealColumns, findMeals, getMeal, toSignupItem } from '../services/dayTools/meals';
 import { listParticipants } from '../services/dayTools/participants';
@@ -25,9 +26,10 @@ export const meals: Controller<typeof api.meals> = {
     return meal;
   },
 
-  async create({ id, serviceId, ...fields }, access) {
+  async create(input, access) {
+    const { id, serviceId, ...fields } = input;
     const membership = access.to(serviceId);
-    await createOnce(Meal, id, () =>
+    await createFromInput(Meal, input, () =>
       Meal.create({ id, serviceId, ...buildMealColumns(fields, membership.timeZone) }),
     );
     signups.announceItem(membership, { type: 'meal', id });

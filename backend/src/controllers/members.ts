@@ -1,9 +1,10 @@
 import { dateIn, type api } from '@dagsro/contract';
-import { createOnce, nextVersion } from '../database/rows';
+import { nextVersion } from '../database/rows';
 import { asSystem } from '../database/work';
 import { User } from '../models';
 import { invalid } from '../refusal';
 import { ownTransactions, type Controller } from '../routes/controller';
+import { createFromInput } from '../services/createFromInput';
 import { endOfDay, requirePlannable, todayIn } from '../services/localTime';
 import { addMembership } from '../services/memberships/addMembership';
 import { announceMemberChange } from '../services/memberships/announceMemberChange';
@@ -46,8 +47,9 @@ export const members: Controller<typeof api.members> = {
     return { ...profile, isAdmin, endDate: getEndDate(endsAt, viewer.timeZone), version };
   },
 
-  createCitizen({ id, serviceId, displayName, departmentIds, assignedStaffIds }) {
-    return createOnce(User, id, async () => {
+  createCitizen(input) {
+    const { id, serviceId, displayName, departmentIds, assignedStaffIds } = input;
+    return createFromInput(User, input, async () => {
       const user = await asSystem(() => User.create({ id, displayName }));
       const membership = await addMembership({ serviceId, userId: id, role: 'citizen', departmentIds });
       await setAssignedStaff(membership, assignedStaffIds);

@@ -1,7 +1,8 @@
 import type { api } from '@dagsro/contract';
-import { createOnce, nextVersion, pageBySequence } from '../database/rows';
+import { nextVersion, pageBySequence } from '../database/rows';
 import { NewsPost } from '../models';
 import type { Controller } from '../routes/controller';
+import { createFromInput } from '../services/createFromInput';
 import { sanitizeNewsBody } from '../services/newsHtml';
 import { getReaderRoles } from '../services/visibility';
 import { announce } from '../sockets/announce';
@@ -20,7 +21,7 @@ export const news: Controller<typeof api.news> = {
   },
 
   create(input, { caller }) {
-    return createOnce(NewsPost, input.id, async () => {
+    return createFromInput(NewsPost, input, async () => {
       const post = await NewsPost.create({
         ...input,
         bodyHtml: sanitizeNewsBody(input.bodyHtml),

@@ -1,8 +1,9 @@
 import { alphabetical, type api } from '@dagsro/contract';
-import { createOnce, nextVersion, pageByOffset } from '../database/rows';
+import { nextVersion, pageByOffset } from '../database/rows';
 import { now } from '../database/work';
 import { Booking, Resource } from '../models';
 import type { Controller } from '../routes/controller';
+import { createFromInput } from '../services/createFromInput';
 import { loadWithAdvisoryLock } from '../services/dayTools/advisoryLock';
 import {
   announceResource,
@@ -33,7 +34,7 @@ export const resources: Controller<typeof api.resources> = {
   },
 
   async create(fields) {
-    const resource = await createOnce(Resource, fields.id, () => Resource.create(fields));
+    const resource = await createFromInput(Resource, fields, () => Resource.create(fields));
     announceResource(resource);
     return resource;
   },

@@ -1,11 +1,11 @@
 import { toggleTool, type api } from '@dagsro/contract';
 import { Transaction } from 'sequelize';
-import { createOnce } from '../database/rows';
 import { asSystem } from '../database/work';
 import { Department, Service } from '../models';
 import { found, invalid } from '../refusal';
 import type { Controller } from '../routes/controller';
 import { endCalls } from '../services/calls/closeCalls';
+import { createFromInput } from '../services/createFromInput';
 import { announceMemberChange } from '../services/memberships/announceMemberChange';
 import { lockMemberships } from '../services/memberships/lockMemberships';
 import { clearFromSeries } from '../services/plans/leaving';
@@ -30,7 +30,7 @@ export const services: Controller<typeof api.services> = {
   },
 
   createDepartment(fields) {
-    return createOnce(Department, fields.id, async () => {
+    return createFromInput(Department, fields, async () => {
       await requireUniqueName(fields);
       announceMemberChange(fields.serviceId);
       return Department.create(fields);

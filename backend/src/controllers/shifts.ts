@@ -1,9 +1,10 @@
 import { addDays, type api, type ShiftFields } from '@dagsro/contract';
 import { Op } from 'sequelize';
 import type { Standing } from '../caller';
-import { createOnce, nextVersion, pageByOffset } from '../database/rows';
+import { nextVersion, pageByOffset } from '../database/rows';
 import { Shift } from '../models';
 import type { Controller } from '../routes/controller';
+import { createFromInput } from '../services/createFromInput';
 import { getWeekRange } from '../services/dayTools/weekRange';
 import { requirePlannable, spanOf } from '../services/localTime';
 import { findMembers, findPeople, requireDepartment, requireMembers } from '../services/people';
@@ -52,10 +53,11 @@ export const shifts: Controller<typeof api.shifts> = {
     return shift;
   },
 
-  create({ id, serviceId, ...fields }, access) {
+  create(input, access) {
+    const { id, serviceId, ...fields } = input;
     const membership = access.to(serviceId);
     announceShift(membership, id);
-    return createOnce(Shift, id, async () =>
+    return createFromInput(Shift, input, async () =>
       Shift.create({ id, serviceId, ...(await buildShiftColumns(membership, fields)) }),
     );
   },

@@ -1,9 +1,10 @@
 import { DAY_MS, isOwnTask, MISSED_DAYS, type api, type TaskFields } from '@dagsro/contract';
-import { createOnce, pageByOffset } from '../database/rows';
+import { pageByOffset } from '../database/rows';
 import { now } from '../database/work';
 import { Series, Task, TaskEvent } from '../models';
 import { invalid, Refusal } from '../refusal';
 import type { Access, Controller } from '../routes/controller';
+import { createFromInput } from '../services/createFromInput';
 import { idsOf } from '../services/days/scope';
 import { departmentOf, findPeople, requireMembers } from '../services/people';
 import { createPlan } from '../services/plans/create';
@@ -67,9 +68,10 @@ export const tasks: Controller<typeof api.tasks> = {
     };
   },
 
-  create({ id, serviceId, alsoFor, repeat, ...given }, access) {
+  create(input, access) {
+    const { id, serviceId, alsoFor, repeat, ...given } = input;
     const place = access.to(serviceId);
-    return createOnce(Task, id, async () => {
+    return createFromInput(Task, input, async () => {
       // Locked before the checks, so that nobody leaves between a check and the insert.
       await openPlans(serviceId);
       const fields = await checkPeople(serviceId, given);

@@ -1,7 +1,15 @@
 import { DAY_MS } from '@dagsro/contract';
 import { Op } from 'sequelize';
 import { now } from '../database/work';
-import { CallSession, Invitation, Notification, OneTimeCode, PlanChange, SignIn } from '../models';
+import {
+  CallSession,
+  CreateRequest,
+  Invitation,
+  Notification,
+  OneTimeCode,
+  PlanChange,
+  SignIn,
+} from '../models';
 import type { Job } from './queue';
 
 const KEPT_DAYS = 90;
@@ -15,6 +23,7 @@ export const forgetExpired: Job = {
     await Invitation.destroy({ where: { expiresAt: old } });
     await OneTimeCode.destroy({ where: { expiresAt: old } });
     await CallSession.destroy({ where: { endedAt: old } });
+    await CreateRequest.destroy({ where: { createdAt: old } });
     await PlanChange.destroy({ where: { expiresAt: old } });
   },
 };

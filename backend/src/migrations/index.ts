@@ -13,6 +13,7 @@ import { groups } from './012-groups';
 import { calls } from './013-calls';
 import { news } from './014-news';
 import { readMarkers } from './015-read-markers';
+import { createRequests } from './016-create-requests';
 
 /** In the order in which they run. A released migration is never edited or renamed. */
 export const migrations = {
@@ -31,4 +32,5 @@ export const migrations = {
   '013-calls': calls,
   '014-news': news,
   '015-read-markers': readMarkers,
+  '016-create-requests': createRequests,
 };

@@ -7,6 +7,7 @@ export { AppointmentStaffNote } from './AppointmentStaffNote';
 export { AwayPeriod } from './AwayPeriod';
 export { Booking } from './Booking';
 export { CallSession } from './CallSession';
+export { CreateRequest } from './CreateRequest';
 export { Credential } from './Credential';
 export { Department } from './Department';
 export { DeviceToken } from './DeviceToken';

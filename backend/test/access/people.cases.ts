@@ -53,6 +53,7 @@ export const tables = {
   },
   migrations: systemOnly(() => ({})),
   attempts: systemOnly(inserted(`INSERT INTO attempts (key) VALUES ('any')`)),
+  create_requests: systemOnly(async ({ planTask }) => ({ id: (await planTask()).id })),
   socket_io_attachments: systemOnly(
     inserted(`INSERT INTO socket_io_attachments (created_at) VALUES ('infinity')`),
   ),

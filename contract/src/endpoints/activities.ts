@@ -68,6 +68,7 @@ export const activitiesApi = {
     summary: 'Create an activity',
     input: z.object({ id, serviceId: id, ...activityFields }),
     reply: activity,
+    refusals: ['ALREADY_CREATED'],
   },
   update: {
     ...writeAccess,

@@ -120,6 +120,7 @@ export const appointmentsApi = {
       })
       .check(endsAfterStart),
     reply: appointment,
+    refusals: ['ALREADY_CREATED'],
   },
   update: {
     ...planning,

@@ -72,6 +72,7 @@ export const archiveApi = {
       visibility: visibility.optional(),
     }),
     reply: archiveFile,
+    refusals: ['ALREADY_CREATED'],
   },
   update: {
     ...forMembers,

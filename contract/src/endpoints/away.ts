@@ -30,6 +30,7 @@ export const awayApi = {
     summary: "Pause the service's repeating items for and about a citizen, both dates included",
     input: z.object({ id, serviceId: id, citizenId: id, from: date, to: date }).check(validRange),
     reply: awayPeriod,
+    refusals: ['ALREADY_CREATED'],
   },
   update: {
     ...forStaff,

@@ -70,6 +70,7 @@ export const galleryApi = {
     summary: 'Create an album',
     input: z.object({ id, serviceId: id, ...albumFields }),
     reply: album,
+    refusals: ['ALREADY_CREATED'],
   },
   updateAlbum: {
     ...forStaff,

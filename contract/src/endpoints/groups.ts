@@ -97,6 +97,7 @@ export const groupsApi = {
     path: '/groups',
     summary: 'Create a community group of citizens and staff',
     input: z.object({ id, serviceId: id, ...groupFields }),
+    refusals: ['ALREADY_CREATED'],
   },
   update: {
     ...staffWrite,

@@ -63,6 +63,7 @@ export const handoverApi = {
     summary: 'Leave a note for the next shift',
     input: z.object({ id, serviceId: id, departmentId: orNull(id), body: note.min(1) }),
     reply: nothing,
+    refusals: ['ALREADY_CREATED'],
   },
   markNotesRead: {
     ...forStaff,

@@ -42,6 +42,7 @@ export const invitationsApi = {
     summary: 'Mail an invitation code. Staff invite a relative for one citizen, and admins invite any role',
     input: newInvitation,
     reply: byId,
+    refusals: ['ALREADY_CREATED'],
   },
   resend: {
     ...forStaff,

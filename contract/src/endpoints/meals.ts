@@ -83,6 +83,7 @@ export const mealsApi = {
     summary: 'Create a meal',
     input: z.object({ id, serviceId: id, ...mealFields }),
     reply: meal,
+    refusals: ['ALREADY_CREATED'],
   },
   update: {
     ...writeAccess,

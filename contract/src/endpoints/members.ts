@@ -48,6 +48,7 @@ export const membersApi = {
       assignedStaffIds: ids().default([]),
     }),
     reply: byId,
+    refusals: ['ALREADY_CREATED'],
   },
   update: {
     ...adminOnly,

@@ -66,6 +66,7 @@ export const newsApi = {
     summary: 'Publish a post. `bodyHtml` is reduced to paragraphs, headings, bold, lists and links',
     input: z.object({ id, serviceId: id, ...postFields }),
     reply: newsPost,
+    refusals: ['ALREADY_CREATED'],
   },
   update: {
     ...forStaff,

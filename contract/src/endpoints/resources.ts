@@ -99,6 +99,7 @@ export const resourcesApi = {
     summary: 'Create a resource',
     input: z.object({ id, serviceId: id, ...resourceFields }).check(slotFitsOpeningHours),
     reply: resource,
+    refusals: ['ALREADY_CREATED'],
   },
   update: {
     ...writeAccess,

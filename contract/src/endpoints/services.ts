@@ -27,6 +27,7 @@ export const servicesApi = {
     topics: ['members'],
     input: z.object({ id, serviceId: id, name: title }),
     reply: department,
+    refusals: ['ALREADY_CREATED'],
   },
   renameDepartment: {
     method: 'PATCH',

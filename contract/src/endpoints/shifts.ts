@@ -58,6 +58,7 @@ export const shiftsApi = {
     summary: 'Create a shift. An end at or before the start means the next day',
     input: z.object({ id, serviceId: id, ...shiftFields }),
     reply: shift,
+    refusals: ['ALREADY_CREATED'],
   },
   update: {
     ...writeAccess,

@@ -176,6 +176,7 @@ export const tasksApi = {
       })
       .check(endsAfterStart),
     reply: task,
+    refusals: ['ALREADY_CREATED'],
   },
   update: {
     ...planning,

@@ -20,6 +20,7 @@ export const da: typeof en = {
     TOOL_OFF: 'Dette værktøj er slået fra',
     NOT_FOUND: 'Dette findes ikke længere',
     STALE: 'En anden har ændret dette, mens du redigerede',
+    ALREADY_CREATED: 'Det er allerede gemt, men uden dine seneste ændringer. Gå tilbage, og ret det der',
     CONFLICT: 'Dette støder sammen med en anden ændring. Prøv igen',
     INVITATION_CLOSED: 'Invitationen er allerede taget imod eller trukket tilbage',
     HAS_PASSWORD: 'Borgeren logger ind med adgangskode og kan ikke få en kode',
