@@ -2,6 +2,7 @@ import { api } from '@dagsro/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { assembleCast } from './access/cast';
+import { pairDevice } from './support/accounts';
 import { useServer } from './support/useServer';
 
 const server = await useServer();
@@ -51,12 +52,17 @@ function createValueArbitrary({ otherService, otherStaff, otherRelative, otherCi
   return fc.oneof({ arbitrary: scalar, weight: 4 }, nested);
 }
 
+/** The caller of an endpoint that refuses every password sign-in. */
+async function createPairedDevice({ service, admin }) {
+  return pairDevice(server, admin, service, await service.add('citizen', { email: null }));
+}
+
 describe('a request with one malformed field never gets a 5xx response', () => {
   test.for(accessCases)('%s', async ([name, { input: buildInput = () => ({}), allow }]) => {
     const [subject, endpointName] = name.split('.');
     const endpoint = api[subject][endpointName];
     const fixture = await assembleCast(server);
-    const caller = fixture[allow[0]];
+    const caller = allow.length > 0 ? fixture[allow[0]] : await createPairedDevice(fixture);
     const fieldNames = [...Object.keys(endpoint.input.shape), 'unknownField'];
     let validInput = await buildInput(fixture, caller);
 
