@@ -53,7 +53,10 @@ export function InputScrollView({ ref, ...props }: Props) {
     TextInput.State.currentlyFocusedInput()?.measureLayout(container, (_left, top, _width, height) => {
       if (requiredRange && !overlaps({ top, height }, requiredRange)) return;
       const offset = getRevealOffset({ top, height }, viewport.current);
-      if (offset !== viewport.current.top) scrollView.current?.scrollTo({ y: offset });
+      if (offset === viewport.current.top) return;
+      // Not animated, because on Android a resize follows at once and needs the final offset.
+      viewport.current.top = offset;
+      scrollView.current?.scrollTo({ y: offset, animated: false });
     });
   }
 

@@ -9,8 +9,8 @@ function toPickedFile(part: { uri: string; name: string; type: string }, size?: 
 }
 
 function toResult({ assets = [], errorCode, errorMessage }: ImagePickerResponse): PickResult {
-  if (errorCode === 'others') throw new Error(errorMessage);
-  if (errorCode) return 'denied';
+  if (errorCode === 'permission') return 'denied';
+  if (errorCode) throw new Error(`The image picker failed with errorCode ${errorCode}: ${errorMessage}`);
   return assets.flatMap(({ uri, fileName = 'photo.jpg', type = 'image/jpeg', fileSize }) =>
     uri ? toPickedFile({ uri, name: fileName, type }, fileSize) : [],
   );
