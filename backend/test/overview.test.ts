@@ -19,6 +19,15 @@ test('the overview covers every service where the caller is staff, and no other'
   expect(titlesOf((await getOverview(staff)).tasks).sort()).toEqual(['Task 0', 'Task 1']);
 });
 
+test('omitted appointments are available from their own endpoint', async () => {
+  const { staff, planAppointment } = await addHome(server);
+  await planAppointment();
+  const { appointments, people } = await getOverview(staff);
+  expect(titlesOf(appointments)).toEqual(['Dentist']);
+  expect((await getOverview(staff, { omit: 'appointments' })).appointments).toEqual([]);
+  expect(await staff.call(api.overview.listAppointments)).toEqual({ items: appointments, people });
+});
+
 describe('overdue and missed', () => {
   test('a one-off task stays listed until it is closed', async () => {
     const { staff, planTask } = await addHome(server);

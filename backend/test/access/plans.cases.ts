@@ -106,6 +106,7 @@ export const endpoints = {
     allow: STAFF,
   },
   'overview.get': { input: afterPlanning(), allow: STAFF, hides: planned },
+  'overview.listAppointments': { input: afterPlanning(), allow: STAFF, hides: planned },
   'planChanges.listUnseen': { input: afterPlanning(), allow: STAFF, hides: planned },
   // Ids that the caller cannot see are passed over; the table's case shows that they stay untouched.
   'planChanges.markSeen': {

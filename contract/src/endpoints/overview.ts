@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../endpoint';
-import { date, id, instant } from '../fields';
+import { date, id, instant, listOf } from '../fields';
 import { department } from './auth';
 import { dayShift, timelineItem } from './myDay';
 import { person } from './profiles';
@@ -39,7 +39,17 @@ export const overviewApi = {
     who: ['staff'],
     tool: 'myDay',
     topics: ['tasks', 'appointments', 'planChanges', 'away', 'shifts', 'members'],
-    input: z.object({ date: date.optional() }),
+    input: z.object({ date: date.optional(), omit: z.enum(['appointments']).optional() }),
     reply: taskOverview,
+  },
+  listAppointments: {
+    method: 'GET',
+    path: '/task-overview/appointments',
+    summary: "The overview's appointments alone, so that a client need not refetch them after each tick",
+    who: ['staff'],
+    tool: 'myDay',
+    topics: ['appointments', 'away', 'shifts', 'members'],
+    input: z.object({ date: date.optional() }),
+    reply: listOf(overviewAppointment).extend({ people: z.array(person) }),
   },
 } as const satisfies Endpoints;

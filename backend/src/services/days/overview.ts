@@ -8,35 +8,53 @@ const APPOINTMENT_COLUMNS = `
   id, service_id AS "serviceId", title, picture, ${SPAN}, place, owner_user_id AS "ownerUserId",
   companion_user_id AS "companionUserId", cancelled, away`;
 
-const read = preparedRead(
+const NIGHT_START = '(SELECT since FROM night)';
+const NIGHT_END = '(SELECT until FROM night)';
+
+/** `night` bounds the caller's shift that is still running from the day before, or that runs into the next. */
+const buildShiftCtes = (services: string, date: string) => `
+  day_shifts AS (
+    SELECT * FROM shifts WHERE service_id = ANY (${services}) AND ${showsOn(date)}
+  ), night AS (
+    SELECT min(starts_at) FILTER (WHERE date < ${date} AND ${NOW} BETWEEN starts_at AND ends_at) AS since,
+      max(ends_at) FILTER (WHERE last_date > ${date}) AS until
+    FROM day_shifts WHERE staff_user_id = (SELECT app.me()))`;
+
+const buildAppointmentCte = (services: string, date: string) => `
+  day_appointments AS (
+    SELECT ${APPOINTMENT_COLUMNS} FROM appointments
+    WHERE service_id = ANY (${services}) AND NOT hidden AND ${showsOn(date)}
+    UNION ALL
+    SELECT ${APPOINTMENT_COLUMNS} FROM appointments
+    WHERE service_id = ANY (${services}) AND NOT hidden
+      AND ${NIGHT_END} IS NOT NULL AND date = ${date} + 1 AND starts_at < ${NIGHT_END})`;
+
+const APPOINTMENT_USER_IDS = 'SELECT unnest(ARRAY["ownerUserId", "companionUserId"]) FROM day_appointments';
+
+const queryAppointments = preparedRead(
+  'overview_appointments',
+  { date: 'date', services: 'uuid[]', roster: 'uuid[]' },
+  ({ date, services, roster }) => `
+    WITH ${buildShiftCtes(roster, date)}, ${buildAppointmentCte(services, date)}
+    SELECT ${jsonRows('TABLE day_appointments')} AS items, ${jsonRows(peopleAmong(APPOINTMENT_USER_IDS))} AS people`,
+);
+
+const queryOverview = preparedRead(
   'task_overview',
-  { date: 'date', services: 'uuid[]', todayIn: 'uuid[]', roster: 'uuid[]' },
-  ({ date, services, todayIn, roster }) => {
+  { date: 'date', services: 'uuid[]', appointmentServices: 'uuid[]', todayIn: 'uuid[]', roster: 'uuid[]' },
+  ({ date, services, appointmentServices, todayIn, roster }) => {
     const ours = `service_id = ANY (${services})`;
-    const [since, until] = ['(SELECT since FROM night)', '(SELECT until FROM night)'];
     return `
-      WITH day_shifts AS (
-        SELECT * FROM shifts WHERE service_id = ANY (${roster}) AND ${showsOn(date)}
-      ), night AS (
-        -- The caller's shift that is still running from the day before, and the one that runs into the next.
-        SELECT min(starts_at) FILTER (WHERE date < ${date} AND ${NOW} BETWEEN starts_at AND ends_at) AS since,
-          max(ends_at) FILTER (WHERE last_date > ${date}) AS until
-        FROM day_shifts WHERE staff_user_id = (SELECT app.me())
-      ), day_tasks AS (
+      WITH ${buildShiftCtes(roster, date)}, day_tasks AS (
         ${tasksOn(TASK_ROW, ours, date, todayIn)}
         UNION ALL
         SELECT ${TASK_ROW} FROM tasks
-        WHERE ${until} IS NOT NULL AND ${ours} AND date = ${date} + 1 AND due_at <= ${until} AND NOT hidden
+        WHERE ${NIGHT_END} IS NOT NULL AND ${ours} AND date = ${date} + 1 AND due_at <= ${NIGHT_END} AND NOT hidden
         UNION ALL
         SELECT ${TASK_ROW} FROM tasks
-        WHERE ${since} IS NOT NULL AND service_id = ANY (${todayIn}) AND date = ${date} - 1 AND due_at >= ${since}
+        WHERE ${NIGHT_START} IS NOT NULL AND service_id = ANY (${todayIn}) AND date = ${date} - 1 AND due_at >= ${NIGHT_START}
           AND status <> 'open' AND listed_until IS NULL AND NOT hidden
-      ), day_appointments AS (
-        SELECT ${APPOINTMENT_COLUMNS} FROM appointments WHERE ${ours} AND ${showsOn(date)} AND NOT hidden
-        UNION ALL
-        SELECT ${APPOINTMENT_COLUMNS} FROM appointments
-        WHERE ${until} IS NOT NULL AND ${ours} AND date = ${date} + 1 AND starts_at < ${until} AND NOT hidden
-      ), unseen AS (
+      ), ${buildAppointmentCte(appointmentServices, date)}, unseen AS (
         SELECT citizen_id AS "citizenId", count(*) FROM plan_changes
         WHERE ${ours} AND seen_at IS NULL AND expires_at > ${NOW} GROUP BY 1
       ), away AS (
@@ -62,18 +80,27 @@ const read = preparedRead(
         ${jsonRows(
           peopleAmong(`
             SELECT unnest(ARRAY["assigneeUserId", "citizenId"]) FROM day_tasks
-            UNION SELECT unnest(ARRAY["ownerUserId", "companionUserId"]) FROM day_appointments
+            UNION ${APPOINTMENT_USER_IDS}
             UNION SELECT "citizenId" FROM unseen UNION SELECT "citizenId" FROM away`),
         )} AS people`;
   },
 );
 
 /** The staff's view of a date in these services as JSON text, under the caller's row rules. */
-export function readOverview(standings: Standing[], date: string): Promise<string> {
-  return read({
+export function readOverview(
+  standings: Standing[],
+  date: string,
+  withAppointments: boolean,
+): Promise<string> {
+  return queryOverview({
     date,
     services: idsOf(standings),
+    appointmentServices: withAppointments ? idsOf(standings) : [],
     todayIn: whereTodayIs(standings, date),
     roster: withTool(standings, 'roster'),
   });
+}
+
+export function readOverviewAppointments(standings: Standing[], date: string): Promise<string> {
+  return queryAppointments({ date, services: idsOf(standings), roster: withTool(standings, 'roster') });
 }

@@ -8,7 +8,7 @@ import { overviewViewChanged, type CountFilter } from '../../store/overviewView'
 import { CountTiles } from './header/CountTiles';
 import { buildEntries } from './model/entries';
 import { countTasks, filterEntries } from './model/filters';
-import { useClock, useOverviewQuery, useOverviewToday, useOverviewView } from './useOverview';
+import { useClock, useFullOverviewQuery, useOverviewToday, useOverviewView } from './useOverview';
 
 /** Today's counts on a staff member's Home. A tile opens the overview with its filter. */
 export function HomeTaskCounts() {
@@ -19,7 +19,8 @@ export function HomeTaskCounts() {
   const clock = useClock();
   const { departmentIds } = useOverviewView();
   // Home stays mounted behind the overview, where a tick must render first.
-  const overview = useDeferredValue(useOverviewQuery(useOverviewToday()).data);
+  // The full query also persists the day's appointments, which the overview needs to open offline.
+  const overview = useDeferredValue(useFullOverviewQuery(useOverviewToday()).data);
   const counts = useMemo(
     () => overview && countTasks(filterEntries(buildEntries(overview, clock), { departmentIds }), userId),
     [overview, clock, departmentIds, userId],

@@ -9,7 +9,7 @@ import { TaskDetailPane } from './detail/TaskDetailPane';
 import { HeaderActions } from './header/HeaderActions';
 import { OverviewSubtitle } from './header/OverviewSubtitle';
 import { OverviewList } from './list/OverviewList';
-import { useOverviewQuery, useOverviewToday } from './useOverview';
+import { useFullOverviewQuery, useOverviewToday } from './useOverview';
 
 const TWO_PANE_MIN_WIDTH = 740;
 
@@ -19,7 +19,7 @@ export function OverviewScreen({ selectedDate }: { selectedDate?: string }) {
   const navigation = useNavigation();
   const today = useOverviewToday();
   const date = selectedDate ?? today;
-  const query = useOverviewQuery(date);
+  const query = useFullOverviewQuery(date);
   const hasDetailPane = !useCramped(TWO_PANE_MIN_WIDTH);
   const [detailTaskId, setDetailTaskId] = useState<string>();
   const [search, setSearch] = useState<string | null>(null);

@@ -17,6 +17,7 @@ const PERSISTED_ENDPOINTS: Endpoint[] = [
   api.myDay.week,
   api.myDay.day,
   api.overview.get,
+  api.overview.listAppointments,
   api.meals.list,
   api.activities.list,
   api.shifts.list,

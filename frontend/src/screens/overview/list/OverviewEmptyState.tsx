@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
-import { useOwnDayQuery } from '../useOverview';
-import { useOverviewToday } from '../useOverview';
+import { useOverviewToday, useOwnDayQuery } from '../useOverview';
 
 interface Props {
   date: string;
