@@ -22,7 +22,7 @@ test('each phase of a call is accessible', async ({ server, openApp }) => {
 
   await getButton(citizenPage, 'Use audio only').click();
   await expect(getButton(staffPage, 'Accept')).toBeVisible();
-  await expectAccessible(staffPage, 'Incoming call');
+  await expectAccessible(staffPage, 'IncomingCallSheet');
 
   await getButton(staffPage, 'Accept').click();
   await getButton(staffPage, 'Mute').click();

@@ -4,6 +4,7 @@ import { uploadFile } from '../../dev/support/uploadFile';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getText } from '../support/locators';
+import { getDialogButton } from '../support/planning';
 
 test('the group screens are accessible', async ({ server, openApp }) => {
   const { service, citizen } = await addHome(server);
@@ -51,13 +52,28 @@ test('the news screens are accessible', async ({ server, openApp }) => {
   await expect(getField(page, 'Title')).toBeVisible();
   await expectAccessible(page, 'NewNewsPost');
 
+  await getButton(page, 'Link').click();
+  await expect(getField(page, 'Address')).toBeVisible();
+  await expectAccessible(page, 'LinkSheet');
+  await getDialogButton(page, 'Close').click();
+
+  await getButton(page, 'Preview').click();
+  await expectAccessible(page, 'News preview');
+  await getDialogButton(page, 'Close').click();
+
   await getButton(page, 'Close').click();
   await getButton(page, /Summer party/).click();
   await expect(page.getByTitle('Summer party')).toBeVisible();
   await expectAccessible(page, 'NewsPost');
 
   await getButton(page, /^Edit or delete/).click();
+  await expectAccessible(page, 'ActionSheet');
   await getButton(page, 'Edit').click();
   await expect(getField(page, 'Title')).toHaveValue('Summer party');
   await expectAccessible(page, 'EditNewsPost');
+
+  await getField(page, 'Title').fill('Winter party');
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'Keep editing')).toBeVisible();
+  await expectAccessible(page, 'Confirmation dialog');
 });

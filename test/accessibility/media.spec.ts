@@ -6,6 +6,7 @@ import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getText } from '../support/locators';
 import { addHomeWithRelative, createPhotoFile, expectImageLoaded, pickFiles } from '../support/mediaSteps';
+import { getDialogButton } from '../support/planning';
 
 async function openEditForm(page, title, titleLabel = 'Title') {
   await getButton(page, `Edit or delete ${title}`).click();
@@ -31,6 +32,10 @@ test('the gallery is accessible', async ({ server, openApp }) => {
   await getButton(page, /^Beach trip/).click();
   await expect(getButton(page, 'Photo 1, Sunset')).toBeVisible();
   await expectAccessible(page, 'Album');
+
+  await getButton(page, 'Add photos').click();
+  await expectAccessible(page, 'AddItemsSheet');
+  await getDialogButton(page, 'Close').click();
 
   await openEditForm(page, 'Beach trip');
   await expectAccessible(page, 'EditAlbum');

@@ -43,4 +43,9 @@ test("a citizen's day and preferences are accessible to staff", async ({ server,
   await getButton(page, 'Set up My day').click();
   await expect(getText(page, 'Weekday colours')).toBeVisible();
   await expectAccessible(page, 'DayPreferences');
+
+  await page.getByRole('radio', { name: 'One thing at a time' }).click();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Next week')).toBeHidden();
+  await expectAccessible(page, 'CitizenDay with one thing at a time');
 });

@@ -5,6 +5,7 @@ import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getText } from '../support/locators';
 import { openOverview, openTask } from '../support/overview';
+import { getDialogButton } from '../support/planning';
 
 test('the overview and the missed tasks are accessible', async ({ server, openApp, setTime }) => {
   const { staff, citizen, planTask, planAppointment } = await addHome(server);
@@ -55,6 +56,30 @@ test("a task's detail, the support note and away periods are accessible", async 
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Away now')).toBeVisible();
   await expectAccessible(page, 'Away');
+});
+
+test("the overview's sheets are accessible", async ({ server, openApp }) => {
+  const { service, staff, planTask } = await addHome(server);
+  await service.addDepartment('Ground floor');
+  await planTask({ title: 'Pack lunch' });
+  const page = await openOverview(openApp, staff);
+  await getButton(page, 'Departments').click();
+  await expectAccessible(page, 'DepartmentSheet');
+  await getDialogButton(page, 'Close').click();
+
+  await openTask(page, 'Pack lunch');
+  await getButton(page, /^Not taken, Take it/).click();
+  await expectAccessible(page, 'AssigneeSheet');
+
+  await getDialogButton(page, 'Reassign').click();
+  await expect(getDialogButton(page, /^Mette Holm/)).toBeVisible();
+  await expectAccessible(page, 'ReassignSheet');
+  await getDialogButton(page, 'Close').click();
+
+  await getButton(page, 'Skip').click();
+  await getDialogButton(page, 'Skip task').click();
+  await expect(getText(page, 'Check the marked fields')).toBeVisible();
+  await expectAccessible(page, 'SkipSheet');
 });
 
 test('the handover and unseen changes are accessible', async ({ server, openApp }) => {

@@ -18,6 +18,14 @@ test('the appointment form and its pickers are accessible', async ({ server, ope
   await expectAccessible(page, 'PictureSheet');
   await getDialogButton(page, 'Close').click();
 
+  await getButton(page, /is busy then/).click();
+  await expectAccessible(page, 'Clash list');
+  await getDialogButton(page, 'Close').click();
+
+  await getButton(page, 'Open calendar: Date').click();
+  await expectAccessible(page, 'CalendarSheet');
+  await getDialogButton(page, 'Close').click();
+
   await getButton(page, 'Choose a time: Starts').click();
   await expectAccessible(page, 'TimeSheet');
 });
@@ -42,4 +50,23 @@ test('Copy day is accessible', async ({ server, openApp }) => {
   await openCopyDay(page);
   await expect(getText(page, 'From Wednesday 10 February')).toBeVisible();
   await expectAccessible(page, 'CopyDay');
+
+  await getButton(page, /^For these citizens/).click();
+  await expect(getDialogButton(page, home.citizen.name)).toBeVisible();
+  await expectAccessible(page, 'PeopleSheet');
+});
+
+test("an item's actions and their dialogs are accessible", async ({ server, openApp }) => {
+  const home = await addHome(server);
+  await home.planAppointment({ repeat: { freq: 'weekly' } });
+  const page = await openCitizenDay(openApp, home.staff, home.citizen);
+  await getButton(page, /^Change Dentist/).click();
+  await expectAccessible(page, 'PlanActionsSheet');
+
+  await getDialogButton(page, 'Delete').click();
+  await expectAccessible(page, 'DeletePlanDialog');
+
+  await getDialogButton(page, 'Cancel it instead').click();
+  await expect(getField(page, 'Reason')).toBeVisible();
+  await expectAccessible(page, 'CancelPlanDialog');
 });

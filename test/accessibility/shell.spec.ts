@@ -23,9 +23,19 @@ test('the service picker and Home are accessible', async ({ server, openApp }) =
   await workshop.admit(staff, 'staff');
   const page = await openApp(staff);
   await expect(getButton(page, /All services/)).toBeVisible();
-  await expectAccessible(page, 'ServicePicker');
+  await expectAccessible(page, 'FirstService');
 
   await getButton(page, /All services/).click();
   await expect(getHeading(page, 'Good morning, Mette')).toBeVisible();
   await expectAccessible(page, 'Home');
+
+  await getButton(page, /All services/).click();
+  await expect(getButton(page, /Harbour Workshop/)).toBeVisible();
+  await expectAccessible(page, 'ServicePicker');
+});
+
+test('the start-up screen is accessible', async ({ server, openApp }) => {
+  const page = await openApp(await server.addPerson());
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expectAccessible(page, 'Startup');
 });
