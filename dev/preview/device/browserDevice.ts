@@ -24,6 +24,7 @@ export function createBrowserDevice(serverUrl: string): Device {
     permissions,
     speech,
     haptics: { tick: () => void navigator.vibrate?.(10) },
+    accessibility: { moveFocus: (view) => view.focus() },
     calls,
     views: { Video: VideoView, Pdf: PdfView, Html: HtmlView, Stream: StreamView },
   };

@@ -24,7 +24,11 @@ Keyboard.addListener(Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHi
 
 function subscribe(listener: () => void): () => void {
   listeners.add(listener);
-  return () => listeners.delete(listener);
+  return () => {
+    listeners.delete(listener);
+    // Android emits no hide event for a keyboard that closes together with its activity.
+    if (listeners.size === 0) keyboardTop = Infinity;
+  };
 }
 
 export function useKeyboard() {

@@ -27,6 +27,7 @@ export function createTestDevice(serverUrl) {
     permissions: { request: async () => false },
     speech: { speak: resolveNothing, stop() {} },
     haptics: { tick() {} },
+    accessibility: { moveFocus() {} },
     calls: {},
     views: { Video: LabelledView, Pdf: LabelledView, Html: LabelledView, Stream: LabelledView },
   };

@@ -4,8 +4,10 @@ import { Button } from '../../src/components/Button';
 import { TextInputBox } from '../../src/components/inputs/TextInputBox';
 import { InputScrollView } from '../../src/components/InputScrollView';
 import { Sheet } from '../../src/components/Sheet';
+import { DeviceContext } from '../../src/contexts/device';
 import '../../src/i18n';
 import { ThemeProvider } from '../../src/theme/ThemeProvider';
+import { createTestDevice } from '../app/testDevice';
 
 const PORTRAIT_KEYBOARD_TOP = 500;
 const LANDSCAPE_KEYBOARD_TOP = 180;
@@ -85,11 +87,18 @@ describe('a sheet with an input', () => {
 
   beforeEach(() =>
     renderAsync(
-      <ThemeProvider dark={false} textScale={1}>
-        <Sheet visible title="Skip" onClose={jest.fn()} footer={<Button label="Save" onPress={jest.fn()} />}>
-          <TextInputBox multiline numberOfLines={8} label="Note" value="" onChange={jest.fn()} />
-        </Sheet>
-      </ThemeProvider>,
+      <DeviceContext value={createTestDevice()}>
+        <ThemeProvider dark={false} textScale={1}>
+          <Sheet
+            visible
+            title="Skip"
+            onClose={jest.fn()}
+            footer={<Button label="Save" onPress={jest.fn()} />}
+          >
+            <TextInputBox multiline numberOfLines={8} label="Note" value="" onChange={jest.fn()} />
+          </Sheet>
+        </ThemeProvider>
+      </DeviceContext>,
     ),
   );
 

@@ -9,8 +9,10 @@ import { Button } from '../../src/components/Button';
 import { ConfirmProvider, useConfirm } from '../../src/components/ConfirmProvider';
 import { TextInputBox } from '../../src/components/inputs/TextInputBox';
 import { Sheet } from '../../src/components/Sheet';
+import { DeviceContext } from '../../src/contexts/device';
 import '../../src/i18n';
 import { ThemeProvider } from '../../src/theme/ThemeProvider';
+import { createTestDevice } from '../app/testDevice';
 
 const Stack = createNativeStackNavigator();
 const answered = jest.fn();
@@ -50,16 +52,18 @@ const IN_SHEET = ['Close', 'Ask', 'Onward'];
 
 async function openSheet() {
   render(
-    <ThemeProvider dark={false} textScale={1}>
-      <ConfirmProvider>
-        <NavigationContainer>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="First" component={First} />
-            <Stack.Screen name="Second" component={Second} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </ConfirmProvider>
-    </ThemeProvider>,
+    <DeviceContext value={createTestDevice()}>
+      <ThemeProvider dark={false} textScale={1}>
+        <ConfirmProvider>
+          <NavigationContainer>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="First" component={First} />
+              <Stack.Screen name="Second" component={Second} />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </ConfirmProvider>
+      </ThemeProvider>
+    </DeviceContext>,
   );
   await press('Open');
 }

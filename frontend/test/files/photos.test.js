@@ -31,6 +31,7 @@ function renderPhotoField({
   const pickFile = async () => pickResult;
   const permissions = { openSettings: jest.fn() };
   const device = {
+    accessibility: { moveFocus: jest.fn() },
     serverUrl: 'https://server.example',
     permissions,
     pickers: { fromLibrary: pickFile, fromCamera: pickFile },

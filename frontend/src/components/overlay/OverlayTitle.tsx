@@ -1,19 +1,20 @@
 import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../contexts/device';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../Text';
 
-/** Is spoken and takes the focus as its overlay opens, since the control that had it is now shut off. */
+/** Is announced and takes the focus as its overlay opens, since the control that had it is now hidden. */
 export function OverlayTitle({ title }: { title: string }) {
+  const { accessibility } = useDevice();
   const heading = useRef<View>(null);
   useAnnouncement(title);
-  // A layout effect runs before a field's `autoFocus` further down, which then wins.
   useLayoutEffect(() => {
-    heading.current?.focus();
-  }, []);
+    if (heading.current) accessibility.moveFocus(heading.current);
+  }, [accessibility]);
   return (
-    <View ref={heading} tabIndex={-1} style={styles.heading}>
-      <Text role="heading" aria-level={2} variant="heading" maxScale={1.75}>
+    <View ref={heading} accessible role="heading" aria-level={2} tabIndex={-1} style={styles.heading}>
+      <Text variant="heading" maxScale={1.75}>
         {title}
       </Text>
     </View>

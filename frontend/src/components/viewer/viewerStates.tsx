@@ -16,7 +16,8 @@ export function ViewerSpinner() {
     <ActivityIndicator
       size="large"
       color={colors.white}
-      aria-label={t('controls.loading')}
+      accessible
+      accessibilityLabel={t('controls.loading')}
       style={styles.center}
     />
   );

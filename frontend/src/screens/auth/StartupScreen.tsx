@@ -17,7 +17,12 @@ export function StartupScreen() {
   if (!data && !error) {
     return (
       <AuthScreen title={t('auth.appName')} hint={t('auth.tagline')}>
-        <ActivityIndicator size="large" color={colors.primary} aria-label={t('controls.loading')} />
+        <ActivityIndicator
+          size="large"
+          color={colors.primary}
+          accessible
+          accessibilityLabel={t('controls.loading')}
+        />
       </AuthScreen>
     );
   }

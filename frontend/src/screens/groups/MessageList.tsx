@@ -74,7 +74,9 @@ export function MessageList({ group, page, queuedMessages, isLoadingOlder, onLoa
       initialNumToRender={15}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       onEndReached={onLoadOlder}
-      ListFooterComponent={isLoadingOlder ? <ActivityIndicator aria-label={t('controls.loading')} /> : null}
+      ListFooterComponent={
+        isLoadingOlder ? <ActivityIndicator accessible accessibilityLabel={t('controls.loading')} /> : null
+      }
       contentContainerStyle={styles.content}
     />
   );

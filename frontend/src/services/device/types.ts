@@ -1,5 +1,6 @@
 import type { FileKind } from '@dagsro/contract';
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 import type { Calls, CallStream } from './callTypes';
 
 /** Everything that the app needs from the thing it runs on. An entry builds one and hands it to App. */
@@ -14,6 +15,7 @@ export interface Device {
   permissions: Permissions;
   speech: Speech;
   haptics: Haptics;
+  accessibility: Accessibility;
   calls: Calls;
   views: DeviceViews;
 }
@@ -103,6 +105,11 @@ export interface Speech {
 
 export interface Haptics {
   tick(): void;
+}
+
+export interface Accessibility {
+  /** Moves the screen reader's focus to `view`. On a phone, `view.focus()` affects only text inputs. */
+  moveFocus(view: View): void;
 }
 
 export interface DeviceViews {

@@ -1,4 +1,5 @@
 import type { Device } from '../types';
+import { accessibility } from './accessibility';
 import { calls } from './calls';
 import { haptics } from './haptics';
 import { HtmlView } from './HtmlView';
@@ -25,6 +26,7 @@ export function createPhoneDevice(serverUrl: string): Device {
     permissions,
     speech,
     haptics,
+    accessibility,
     calls,
     views: { Video: VideoView, Pdf: PdfView, Html: HtmlView, Stream: StreamView },
   };
