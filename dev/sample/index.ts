@@ -1,4 +1,5 @@
 import { dateIn } from '@dagsro/contract';
+import type { Pool } from 'pg';
 import { startServer } from '../../backend/src/app';
 import type { Parts } from '../../backend/src/runtime';
 import { instantAt } from '../../backend/src/services/localTime';
@@ -30,6 +31,15 @@ const SEEDERS: ((context: SeedContext) => Promise<void>)[] = [
   seedGallery,
   seedArchive,
 ];
+
+/** Seeders run by subject and not by time, but notifications are listed in sequence order. */
+async function sortNotificationsByTime(pool: Pool): Promise<void> {
+  const { rows } = await pool.query<{ id: string }>(
+    'SELECT id FROM notifications ORDER BY created_at, sequence',
+  );
+  for (const { id } of rows)
+    await pool.query('UPDATE notifications SET sequence = DEFAULT WHERE id = $1', [id]);
+}
 
 /** Adds the missing sample data around today, through a temporary server with a settable clock. */
 export async function seedSampleData(parts: Parts): Promise<void> {
@@ -63,6 +73,7 @@ export async function seedSampleData(parts: Parts): Promise<void> {
   const people = await signInAllPeople(world);
   const today = dateIn(currentTime, SAMPLE_ZONE);
   for (const seed of SEEDERS) await seed({ world, people, today, runOnce, setPastTime });
+  await sortNotificationsByTime(pool);
   await world.system(() => endSignIns({ id: Object.values(people).map(({ signInId }) => signInId) }));
   await server.stop();
 }
