@@ -44,7 +44,8 @@ export function findClippedText() {
       problems.push(`clipped text: ${textNode.data}`);
     }
     for (const range of getMatchRanges(textNode, SHORT_WORD)) {
-      if (range.getClientRects().length > 1) problems.push(`line break inside a word: ${range}`);
+      const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lineTops.size > 1) problems.push(`line break inside a word: ${range}`);
     }
   }
   return problems;
