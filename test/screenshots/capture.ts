@@ -42,7 +42,7 @@ test.beforeAll(({ server }) => seedSampleData(server.parts));
 test('readme.png', async ({ server, openApp }) => {
   const dayPage = await openMyDay(server, openApp, 'jonas');
   const routinePage = await openMyDay(server, openApp, 'jonas');
-  await getButton(routinePage, /of 4/).last().click();
+  await getButton(routinePage, /^Evening routine/).click();
   const overviewPage = await openMyDay(server, openApp, 'mette', { colorScheme: 'dark' });
   await saveScreenshot('readme', [dayPage, routinePage, overviewPage]);
 });

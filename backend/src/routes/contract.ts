@@ -1,9 +1,9 @@
-import { api, fieldProblems, hasBody, nameProblem, type Endpoint, type Endpoints } from '@dagsro/contract';
+import { api, hasBody, type Endpoint, type Endpoints } from '@dagsro/contract';
 import type { Express, Request, RequestHandler } from 'express';
 import * as controllers from '../controllers';
 import { beginWork, transact } from '../database/work';
 import { authenticate } from '../middleware/access';
-import { invalid } from '../refusal';
+import { parseInput } from '../refusal';
 import type { Runtime } from '../runtime';
 import { Access, hasOwnTransactions, JsonText, type Controller } from './controller';
 
@@ -11,9 +11,7 @@ type AnyHandler = (input: never, access: never) => Promise<unknown>;
 
 function readInput(endpoint: Endpoint, request: Request) {
   const sent = (hasBody(endpoint) ? request.body : request.query) as object | undefined;
-  const { data, error } = endpoint.input.safeParse({ ...sent, ...request.params }, { error: nameProblem });
-  if (error) throw invalid(fieldProblems(error));
-  return data;
+  return parseInput(endpoint.input, { ...sent, ...request.params });
 }
 
 function serve(runtime: Runtime, endpoint: Endpoint, handler: AnyHandler): RequestHandler {
