@@ -1,30 +1,28 @@
 import type { ServerCallEvents } from './callEvents';
 
-export const TOPICS = [
-  'access',
-  'members',
-  'invitations',
-  'devices',
-  'preferences',
-  'notifications',
-  'appointments',
-  'tasks',
-  'planChanges',
-  'away',
-  'supportNotes',
-  'handover',
-  'meals',
-  'activities',
-  'shifts',
-  'bookings',
-  'groups',
-  'messages',
-  'news',
-  'gallery',
-  'archive',
-  'readMarkers',
-] as const;
-export type Topic = (typeof TOPICS)[number];
+export type Topic =
+  | 'access'
+  | 'members'
+  | 'invitations'
+  | 'devices'
+  | 'preferences'
+  | 'notifications'
+  | 'appointments'
+  | 'tasks'
+  | 'planChanges'
+  | 'away'
+  | 'supportNotes'
+  | 'handover'
+  | 'meals'
+  | 'activities'
+  | 'shifts'
+  | 'bookings'
+  | 'groups'
+  | 'messages'
+  | 'news'
+  | 'gallery'
+  | 'archive'
+  | 'readMarkers';
 
 /** Says that something changed and holds ids only. Phones read again under their own row rules. */
 export interface Changed {

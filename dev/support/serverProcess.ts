@@ -18,8 +18,6 @@ const DEFAULT_SETTINGS = {
 
 type RequiredSettings = Record<'DATABASE_URL' | 'MEDIA_DIR' | 'SMTP_URL', string>;
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 /** Runs the production build as a child process on loopback. Resolves once it is listening. */
 export async function startServerProcess(
   settings: RequiredSettings & Record<string, string>,

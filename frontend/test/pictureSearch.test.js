@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { LANGUAGES, PICTURE_KEYS } from '@dagsro/contract';
-import { describe, expect, test } from '@jest/globals';
 import { PICTURE_IMAGES } from '../src/assets/pictures/images';
 import { PICTURE_CATEGORIES, pictureName, searchPictures, suggestPicture } from '../src/utils/pictureSearch';
 

@@ -32,7 +32,7 @@ export const uploadedFile = z.object({
 export type UploadedFile = z.infer<typeof uploadedFile>;
 
 /** Only images have a thumbnail. */
-export const FILE_VARIANTS = ['full', 'thumbnail'] as const;
+const FILE_VARIANTS = ['full', 'thumbnail'] as const;
 export type FileVariant = (typeof FILE_VARIANTS)[number];
 
 /** The query of a signed URL, `GET /media/:kind/:id`. */

@@ -21,15 +21,7 @@ const itemState = z.object({
 export type ItemState = z.infer<typeof itemState>;
 
 /** The weightiest difference. `changed` is another title or place. */
-export const CHANGE_KINDS = [
-  'added',
-  'removed',
-  'cancelled',
-  'restored',
-  'moved',
-  'companion',
-  'changed',
-] as const;
+const CHANGE_KINDS = ['added', 'removed', 'cancelled', 'restored', 'moved', 'companion', 'changed'] as const;
 export type ChangeKind = (typeof CHANGE_KINDS)[number];
 
 /** A further edit replaces an unseen change with one of a new id, so an OK never covers what was not shown. */

@@ -21,7 +21,7 @@ import { problem } from '../problems';
 import { person } from './profiles';
 import { endsAfterStart, repeat, scope } from './series';
 
-export const TASK_STATUSES = ['open', 'done', 'skipped', 'cancelled'] as const;
+const TASK_STATUSES = ['open', 'done', 'skipped', 'cancelled'] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 
 export const SKIP_REASONS = ['declined', 'notNeeded', 'other'] as const;
@@ -89,7 +89,7 @@ export const task = taskRow.extend({
 export type Task = z.infer<typeof task>;
 export type TaskStep = Task['steps'][number];
 
-export const TASK_EVENT_KINDS = [
+const TASK_EVENT_KINDS = [
   'created',
   'edited',
   'deleted',

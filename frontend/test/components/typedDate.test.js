@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import { datesFrom, LANGUAGES } from '@dagsro/contract';
 import { readTypedDate } from '../../src/components/inputs/typedDate';
 import { dateText } from '../../src/utils/dateText';

@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import { createSignedUrlLoader } from '../../src/services/api/signedUrlLoader';
 
 function createLoader() {

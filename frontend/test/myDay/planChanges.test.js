@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import { isExpired } from '../../src/screens/myDay/model/planChanges';
 import { getChangeSpeech } from '../../src/screens/myDay/model/speechText';
 import { TIME_ZONE, TODAY, toInstant, TOMORROW } from './dayBuilders';

@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@dagsro/contract';
-import { describe, expect, test } from '@jest/globals';
 import fc from 'fast-check';
 import { buildDayRows } from '../../src/screens/myDay/model/dayRows';
 import { buildSchedule, findNowAndNext, listPendingTasks } from '../../src/screens/myDay/model/schedule';

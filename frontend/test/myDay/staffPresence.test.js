@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import { listStaffPresence } from '../../src/screens/myDay/model/staffPresence';
 import { buildDay, TIME_ZONE, toEpoch, toInstant, TOMORROW, YESTERDAY } from './dayBuilders';
 
