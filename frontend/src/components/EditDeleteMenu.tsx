@@ -1,12 +1,10 @@
 import type { Endpoint, field } from '@dagsro/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../hooks/useApiMutation';
 import { useOffline } from '../hooks/useOffline';
 import type { Ink } from '../theme/colors';
-import { ActionSheet } from './ActionSheet';
 import { useConfirm } from './ConfirmProvider';
-import { IconButton } from './IconButton';
+import { MenuButton } from './MenuButton';
 import { showToast } from './Toasts';
 
 interface Props {
@@ -34,7 +32,6 @@ export function EditDeleteMenu({
   const confirm = useConfirm();
   const isOffline = useOffline();
   const deletion = useApiMutation(deleteEndpoint);
-  const [isOpen, setIsOpen] = useState(false);
 
   async function deleteRow(): Promise<void> {
     const isConfirmed = await confirm({
@@ -49,29 +46,21 @@ export function EditDeleteMenu({
 
   const availability = { disabled: isOffline, hint: isOffline ? t('offline.noChanges') : undefined };
   return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        color={color}
-        label={t('controls.actionsFor', { title })}
-        disabled={deletion.isPending}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        title={title}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          { ...availability, label: t('common.edit'), icon: 'pencil-outline', onPress: onEdit },
-          {
-            ...availability,
-            label: t('common.delete'),
-            icon: 'trash-can-outline',
-            danger: true,
-            onPress: deleteRow,
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      color={color}
+      label={t('controls.actionsFor', { title })}
+      disabled={deletion.isPending}
+      title={title}
+      actions={[
+        { ...availability, label: t('common.edit'), icon: 'pencil-outline', onPress: onEdit },
+        {
+          ...availability,
+          label: t('common.delete'),
+          icon: 'trash-can-outline',
+          danger: true,
+          onPress: deleteRow,
+        },
+      ]}
+    />
   );
 }

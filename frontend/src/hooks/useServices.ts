@@ -51,3 +51,14 @@ export function useDayRole(): Role | null {
     useSelectedServices().selected.find((membership) => toolsFor(membership).includes('myDay'))?.role ?? null
   );
 }
+
+/** Null under "All services". */
+export function usePickedServiceId(): string | null {
+  const { selected, isAllSelected } = useSelectedServices();
+  return isAllSelected ? null : (selected[0]?.serviceId ?? null);
+}
+
+/** Whether the user is staff of `serviceId`, and that service has My day enabled. */
+export function useCanPlanIn(serviceId: string | undefined): boolean {
+  return useDayServices('staff').some((membership) => membership.serviceId === serviceId);
+}

@@ -2,13 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiForm } from '../../hooks/useApiForm';
 import { addClockMinutes, measureTimeSpan, type TimeSpan } from '../../utils/timeSpan';
-import { useConfirm } from '../ConfirmProvider';
 import { TimeInput } from '../inputs/TimeInput';
 import { FieldRow } from './FieldRow';
 import { DateField } from './fields';
 import { useField, type FieldBinding } from './useField';
-
-const MAX_UNCONFIRMED_HOURS = 12;
 
 interface Props<Values extends TimeSpan> {
   form: ApiForm<Values>;
@@ -55,22 +52,4 @@ export function TimeSpanFields<Values extends TimeSpan & { date: string }>({
       </FieldRow>
     </>
   );
-}
-
-/** Returns a function that resolves to false if the span is over 12 hours and the user does not confirm it. */
-export function useConfirmLongTimeSpan(): (timeSpan: TimeSpan) => Promise<boolean> {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
-  return async (timeSpan) => {
-    const durationMinutes = measureTimeSpan(timeSpan)?.durationMinutes ?? 0;
-    if (durationMinutes <= MAX_UNCONFIRMED_HOURS * 60) return true;
-    const duration = { hours: Math.floor(durationMinutes / 60), minutes: durationMinutes % 60 };
-    const isConfirmed = await confirm({
-      title: t(duration.minutes === 0 ? 'timeSpan.longHours' : 'timeSpan.longHoursAndMinutes', duration),
-      message: t('timeSpan.longMessage'),
-      choices: [{ value: true, label: t('timeSpan.saveAnyway') }],
-      dismissLabel: t('common.keepEditing'),
-    });
-    return isConfirmed === true;
-  };
 }

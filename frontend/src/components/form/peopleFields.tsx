@@ -2,6 +2,7 @@ import { useState, type ComponentProps } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePeople } from '../../hooks/usePeople';
+import { toggleValue } from '../../utils/collections';
 import { Avatar } from '../Avatar';
 import type { FieldProps } from '../inputs/FieldFrame';
 import { PeopleSheet, type PeopleFilterProps } from './PeopleSheet';
@@ -50,7 +51,7 @@ export function PeopleField<Values extends FieldValues>({
 }: FieldBinding<Values, string[]> & LabelProps & PeopleFilterProps) {
   const { value, onChange, error } = useField<Values, string[]>({ form, name }).input;
   function togglePerson(id: string | null): void {
-    if (id) onChange(value.includes(id) ? value.filter((otherId) => otherId !== id) : [...value, id]);
+    if (id) onChange(toggleValue(value, id));
   }
   return <PeoplePicker {...props} multiple error={error} selectedIds={value} onSelect={togglePerson} />;
 }

@@ -1,3 +1,4 @@
+import { toggleValue } from '../../utils/collections';
 import { ChipGroup, type ChoicesProps } from './ChipGroup';
 
 interface Props<Value> extends ChoicesProps<Value> {
@@ -7,7 +8,6 @@ interface Props<Value> extends ChoicesProps<Value> {
 
 export function MultiChoiceChips<Value>({ value, onChange, ...group }: Props<Value>) {
   const isChosen = (option: Value) => value.includes(option);
-  const toggle = (option: Value) =>
-    onChange(isChosen(option) ? value.filter((other) => other !== option) : [...value, option]);
+  const toggle = (option: Value) => onChange(toggleValue(value, option));
   return <ChipGroup {...group} role="checkbox" isChosen={isChosen} onPress={toggle} />;
 }

@@ -7,13 +7,14 @@ import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Picture } from '../../components/Picture';
 import { space } from '../../theme/metrics';
+import { joinDetails } from '../../utils/joinText';
 import { ItemSummary } from '../dayTools/ItemSummary';
 import { useActivityText } from './useActivityText';
 
 export function ActivityCard({ activity, onPress }: { activity: Activity; onPress: () => void }) {
   const { t } = useTranslation();
   const { dayText, timeText, spotsText } = useActivityText(activity);
-  const details = [dayText, [timeText, activity.place].filter(Boolean).join(' · ')];
+  const details = [dayText, joinDetails([timeText, activity.place])];
   const chips: ComponentProps<typeof Chip>[] = [
     { label: spotsText, icon: 'account-multiple', tone: activity.freeSpots === 0 ? 'warning' : 'sky' },
   ];

@@ -2,11 +2,11 @@ import type { Activity } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useNow';
 import { useMembership } from '../../hooks/useServices';
-import { capitalised, dateText } from '../../utils/dateText';
+import { formatDayLabel } from '../../utils/dateLabels';
 import { formatTimeRange } from '../../utils/timeRangeText';
 
 export function useActivityText(activity: Activity) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { serviceId, date, capacity, freeSpots } = activity;
   const { timeZone } = useMembership(serviceId);
   const today = useToday(timeZone);
@@ -18,7 +18,7 @@ export function useActivityText(activity: Activity) {
   }
 
   return {
-    dayText: date === today ? t('common.today') : capitalised(dateText(date, 'long', i18n.language)),
+    dayText: formatDayLabel(date, today, 'long'),
     timeText: formatTimeRange(activity, timeZone),
     spotsText: getSpotsText(),
   };

@@ -2,15 +2,15 @@ import { api } from '@dagsro/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
+import { DevicesRow } from '../../components/members/DevicesRow';
+import { ProfileCard } from '../../components/members/ProfileCard';
+import { RelatedMembers } from '../../components/members/RelatedMembers';
 import { RowGroup } from '../../components/RowGroup';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useOffline } from '../../hooks/useOffline';
 import { useMembership } from '../../hooks/useServices';
 import { QueryScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
-import { DevicesRow } from '../profiles/DevicesRow';
-import { ProfileCard } from '../profiles/ProfileCard';
-import { RelatedMembers } from '../profiles/RelatedMembers';
 import { EndMembershipRow } from './EndMembershipRow';
 import { getStatusLabels } from './getStatusLabels';
 

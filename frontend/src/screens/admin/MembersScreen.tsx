@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Card } from '../../components/Card';
+import { MemberFilterBar, type MemberFilterValue } from '../../components/members/MemberFilterBar';
+import { MemberRow } from '../../components/members/MemberRow';
 import { usePagedQuery } from '../../hooks/useApiQuery';
 import { useMembership } from '../../hooks/useServices';
 import { ListScreen } from '../../layouts/ListScreen';
 import type { RouteProps } from '../../navigation/routes';
-import { MemberFilterBar, type MemberFilterValue } from '../profiles/MemberFilterBar';
-import { MemberRow } from '../profiles/MemberRow';
 import { getStatusLabels } from './getStatusLabels';
 
 export function MembersScreen({ route }: RouteProps<'Members'>) {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
+import { TOOL_ICONS } from '../../components/toolIcons';
 import { useMe } from '../../contexts/me';
 import { useOffline } from '../../hooks/useOffline';
 import { useOptimisticMeMutation } from '../../hooks/useOptimisticMeMutation';
 import { useMembership } from '../../hooks/useServices';
 import { ScrollScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
-import { TOOL_ICONS } from '../home/tools';
 
 export function ToolsScreen({ route }: RouteProps<'Tools'>) {
   const { serviceId } = route.params;

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useMe } from '../../contexts/me';
 import { useMembership } from '../../hooks/useServices';
 import { space } from '../../theme/metrics';
+import { joinDetails } from '../../utils/joinText';
 import { getDestination, getVisibilityLabelKey, VISIBILITY_ICONS } from './audience';
 import { FileThumbnail } from './FileThumbnail';
 
@@ -20,7 +21,7 @@ export function ArchiveFileCard({ file, timestampText }: { file: ArchiveFile; ti
   const destination = getDestination(file, useMe().user.id);
   const { id, title, visibility } = file;
   const ownerText = { own: null, citizen: file.ownerName, service: t('common.wholeService') }[destination];
-  const detailsText = [ownerText, timestampText].filter(Boolean).join(' · ');
+  const detailsText = joinDetails([ownerText, timestampText]);
   const visibilityText = t(getVisibilityLabelKey(destination, visibility));
 
   return (

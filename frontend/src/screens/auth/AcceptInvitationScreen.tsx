@@ -1,12 +1,12 @@
 import { api, LIMITS } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
+import { CodeField } from '../../components/form/CodeField';
 import { PasswordField, TextField } from '../../components/form/fields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSessionManager } from '../../contexts/session';
 import { useApiForm } from '../../hooks/useApiForm';
 import { AuthScreen } from '../../layouts/AuthScreen';
 import { BackToSignInButton } from './BackToSignInButton';
-import { CodeField } from './CodeField';
 
 export function AcceptInvitationScreen() {
   const { t } = useTranslation();

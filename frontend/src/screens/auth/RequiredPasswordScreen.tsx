@@ -1,11 +1,15 @@
 import { api } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import {
+  NewPasswordFields,
+  EMPTY_NEW_PASSWORD,
+  assertPasswordsMatch,
+} from '../../components/form/NewPasswordFields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSessionManager } from '../../contexts/session';
 import { useApiForm } from '../../hooks/useApiForm';
 import { AuthScreen } from '../../layouts/AuthScreen';
-import { NewPasswordFields, EMPTY_NEW_PASSWORD, assertPasswordsMatch } from './NewPasswordFields';
 
 /** The only screen while `mustChangePassword` is true. */
 export function RequiredPasswordScreen() {

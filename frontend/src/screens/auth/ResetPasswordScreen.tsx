@@ -2,6 +2,12 @@ import { api, SHORT_CODE_MINUTES } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { CodeField } from '../../components/form/CodeField';
+import {
+  assertPasswordsMatch,
+  EMPTY_NEW_PASSWORD,
+  NewPasswordFields,
+} from '../../components/form/NewPasswordFields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { showToast } from '../../components/Toasts';
 import { useSessionManager } from '../../contexts/session';
@@ -10,8 +16,6 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { AuthScreen } from '../../layouts/AuthScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { BackToSignInButton } from './BackToSignInButton';
-import { CodeField } from './CodeField';
-import { assertPasswordsMatch, EMPTY_NEW_PASSWORD, NewPasswordFields } from './NewPasswordFields';
 
 export function ResetPasswordScreen({ route }: RouteProps<'ResetPassword'>) {
   const { email } = route.params;

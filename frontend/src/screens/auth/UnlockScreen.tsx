@@ -7,9 +7,9 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { Notice } from '../../components/Notice';
 import { useSessionManager } from '../../contexts/session';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useConfirmSignOut } from '../../hooks/useConfirmSignOut';
 import { AuthScreen } from '../../layouts/AuthScreen';
 import { useAppSelector } from '../../store';
-import { useConfirmSignOut } from './useConfirmSignOut';
 
 /** Rendered when the biometric check at start-up was cancelled or failed. */
 export function UnlockScreen() {

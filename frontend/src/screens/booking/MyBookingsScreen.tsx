@@ -12,21 +12,18 @@ import { useMembership } from '../../hooks/useServices';
 import { ListScreen } from '../../layouts/ListScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
-import { capitalised, dateText } from '../../utils/dateText';
+import { formatDateHeading } from '../../utils/dateLabels';
 import { formatTimeRange } from '../../utils/timeRangeText';
 import { ItemSummary } from '../dayTools/ItemSummary';
 import { useCancelBooking } from './useCancelBooking';
 
 function BookingCard({ booking, hasStarted }: { booking: OwnBooking; hasStarted: boolean }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const offline = useOffline();
   const { name, picture } = booking.resource;
   const { timeZone } = useMembership(booking.serviceId);
   const { cancelBooking, isCancelling } = useCancelBooking(name, timeZone);
-  const details = [
-    capitalised(dateText(booking.date, 'long', i18n.language)),
-    formatTimeRange(booking, timeZone),
-  ];
+  const details = [formatDateHeading(booking.date, 'long'), formatTimeRange(booking, timeZone)];
   return (
     <Card style={styles.card}>
       <ItemSummary image={<Picture picture={picture} />} title={name} details={details}>

@@ -12,6 +12,7 @@ import { useCramped } from '../../hooks/useCramped';
 import { useOffline } from '../../hooks/useOffline';
 import { useMembership } from '../../hooks/useServices';
 import { space } from '../../theme/metrics';
+import { joinLabelParts } from '../../utils/joinText';
 
 export function ContactCard({ contact, serviceId }: { contact: CallContact; serviceId: string }) {
   const { t } = useTranslation();
@@ -35,7 +36,7 @@ export function ContactCard({ contact, serviceId }: { contact: CallContact; serv
   return (
     <Card padded={false}>
       <Touchable
-        label={[t('calls.call', { name: displayName }), roleText, shiftText].filter(Boolean).join(', ')}
+        label={joinLabelParts([t('calls.call', { name: displayName }), roleText, shiftText])}
         disabled={isOffline}
         onPress={() => callManager.startCall(serviceId, contact)}
         style={styles.button}

@@ -1,17 +1,15 @@
 import { datesFrom, WEEK_PAGE_DAYS } from '@dagsro/contract';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { WeekPager } from '../../components/WeekPager';
 import { WeekStrip } from '../../components/WeekStrip';
 import { useMe } from '../../contexts/me';
 import { space } from '../../theme/metrics';
-import { capitalised, dateText } from '../../utils/dateText';
+import { formatDateHeading } from '../../utils/dateLabels';
 import type { DateSelection } from './useDateSelection';
 
 /** Seven date tabs above the selected date, with buttons that move the selection by a week. */
 export function DateTabs({ today, date, firstDate, selectDate }: DateSelection) {
-  const { i18n } = useTranslation();
   const { weekdayColours } = useMe().preferences;
   return (
     <View style={styles.tabs}>
@@ -24,7 +22,7 @@ export function DateTabs({ today, date, firstDate, selectDate }: DateSelection) 
       />
       <WeekPager date={date} onChange={selectDate}>
         <Text role="heading" aria-level={2} weight="semibold" center>
-          {capitalised(dateText(date, 'long', i18n.language))}
+          {formatDateHeading(date, 'long')}
         </Text>
       </WeekPager>
     </View>

@@ -8,6 +8,7 @@ import { RemoteImage } from '../../components/RemoteImage';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../theme/makeStyles';
 import { radius, space } from '../../theme/metrics';
+import { joinLabelParts } from '../../utils/joinText';
 
 interface Props {
   album: Album;
@@ -20,9 +21,7 @@ export function AlbumCard({ album, showsSharing, onPress }: Props) {
   const styles = useStyles();
   const countText = t('gallery.itemCount', { count: album.itemCount });
   const isShared = showsSharing && album.visibility === 'relatives';
-  const label = [album.title, countText, isShared && t('gallery.visibility.relatives')]
-    .filter(Boolean)
-    .join(', ');
+  const label = joinLabelParts([album.title, countText, isShared && t('gallery.visibility.relatives')]);
   return (
     <Card padded={false} label={label} onPress={onPress} style={styles.card}>
       {album.coverPath ? (

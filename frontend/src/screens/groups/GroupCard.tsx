@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { useMe } from '../../contexts/me';
 import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';
 import { space } from '../../theme/metrics';
+import { joinDetails, joinLabelParts } from '../../utils/joinText';
 import { getFirstName } from '../../utils/names';
 
 export function GroupCard({ group, onPress }: { group: GroupSummary; onPress: () => void }) {
@@ -23,21 +24,15 @@ export function GroupCard({ group, onPress }: { group: GroupSummary; onPress: ()
   }
 
   const preview = formatPreview();
-  const details = [
+  const details = joinDetails([
     lastMessage && formatTimestamp(lastMessage.createdAt),
     !group.isMember && t('groups.notMember'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   const hasUnread = unreadCount > 0;
   const heading = hasUnread ? t('home.withUnread', { name, count: unreadCount }) : name;
 
   return (
-    <Card
-      label={[heading, preview, details].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card label={joinLabelParts([heading, preview, details])} onPress={onPress} style={styles.card}>
       <Initials name={name} size={52} />
       <View style={styles.textColumn}>
         <Text variant="subheading">{name}</Text>

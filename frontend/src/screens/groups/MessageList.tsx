@@ -9,7 +9,7 @@ import { useMembership } from '../../hooks/useServices';
 import { listLoadedMessages } from '../../services/chat/messageCache';
 import type { OutboxMessage } from '../../store/outbox';
 import { space } from '../../theme/metrics';
-import { capitalised, dateText } from '../../utils/dateText';
+import { formatDayLabel } from '../../utils/dateLabels';
 import { buildChatRows, type ChatRow } from './chatRows';
 import { QueuedMessage } from './QueuedMessage';
 import { SentMessage } from './SentMessage';
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function MessageList({ group, page, queuedMessages, isLoadingOlder, onLoadOlder }: Props) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { timeZone } = useMembership(group.serviceId);
   const today = useToday(timeZone);
   const list = useRef<FlatList<ChatRow>>(null);
@@ -40,19 +40,13 @@ export function MessageList({ group, page, queuedMessages, isLoadingOlder, onLoa
     if (lastQueuedId) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [lastQueuedId]);
 
-  function formatDate(date: string): string {
-    if (date === today) return t('common.today');
-    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    return capitalised(dateText(date, isCurrentYear ? 'long' : 'full', i18n.language));
-  }
-
   function renderRow({ item: row }: { item: ChatRow }) {
     if (row.type === 'sent')
       return <SentMessage group={group} message={row.message} showsSender={row.showsSender} />;
     if (row.type === 'queued') return <QueuedMessage message={row.message} />;
     return (
       <Text variant="caption" weight="semibold" color="hint" center style={styles.date}>
-        {formatDate(row.date)}
+        {formatDayLabel(row.date, today, 'long')}
       </Text>
     );
   }

@@ -5,12 +5,12 @@ import { DateField } from '../../components/form/fields';
 import { Notice } from '../../components/Notice';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useMemberSubtitle } from '../../hooks/useMemberSubtitle';
 import { useToday } from '../../hooks/useNow';
 import { useMembership } from '../../hooks/useServices';
 import { FormScreen } from '../../layouts/FormScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { createId } from '../../utils/createId';
-import { useCitizenSubtitle } from './useCitizenSubtitle';
 
 /** Creates a period, or edits the one with `route.params.id` from the list that is open behind the form. */
 export function AwayFormScreen({ route }: RouteProps<'AwayForm'>) {
@@ -30,7 +30,7 @@ export function AwayFormScreen({ route }: RouteProps<'AwayForm'>) {
     <FormScreen
       form={form}
       title={t(id ? 'away.changeDates' : 'away.add')}
-      subtitle={useCitizenSubtitle(citizen)}
+      subtitle={useMemberSubtitle(citizen.serviceId, citizen.citizenId)}
     >
       <DateField form={form} name="from" label={t('away.from')} />
       <DateField form={form} name="to" label={t('away.to')} />

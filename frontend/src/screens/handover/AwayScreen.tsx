@@ -8,13 +8,13 @@ import { useConfirm } from '../../components/ConfirmProvider';
 import { ListRow } from '../../components/ListRow';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useMemberSubtitle } from '../../hooks/useMemberSubtitle';
 import { useToday } from '../../hooks/useNow';
 import { useOffline } from '../../hooks/useOffline';
 import { useMembership } from '../../hooks/useServices';
 import { ListScreen } from '../../layouts/ListScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { capitalised, dateText } from '../../utils/dateText';
-import { useCitizenSubtitle } from './useCitizenSubtitle';
 
 function getPhase({ from, to }: AwayPeriod, today: string) {
   if (to < today) return 'ended';
@@ -87,7 +87,7 @@ export function AwayScreen({ route: { params } }: RouteProps<'Away'>) {
   return (
     <ListScreen
       title={t('away.periods')}
-      subtitle={useCitizenSubtitle(params)}
+      subtitle={useMemberSubtitle(params.serviceId, params.citizenId)}
       query={query}
       items={query.data?.items}
       empty={{ icon: 'bag-suitcase-outline', title: t('away.empty'), hint: t('away.hint') }}

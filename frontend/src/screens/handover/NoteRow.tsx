@@ -14,8 +14,8 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useNow } from '../../hooks/useNow';
 import { useOffline } from '../../hooks/useOffline';
 import { space } from '../../theme/metrics';
+import { formatInstant } from '../../utils/dateLabels';
 import { capitalised } from '../../utils/dateText';
-import { formatInstant } from '../overview/model/instantText';
 
 export function NoteRow({ note, timeZone }: { note: HandoverNote; timeZone: string }) {
   const { t } = useTranslation();

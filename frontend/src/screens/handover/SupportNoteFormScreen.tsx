@@ -5,11 +5,11 @@ import { TextField } from '../../components/form/fields';
 import { Notice } from '../../components/Notice';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useMemberSubtitle } from '../../hooks/useMemberSubtitle';
 import { EditLoader } from '../../layouts/EditLoader';
 import { FormScreen } from '../../layouts/FormScreen';
 import type { RouteProps } from '../../navigation/routes';
 import type { CitizenParams } from './routes';
-import { useCitizenSubtitle } from './useCitizenSubtitle';
 
 function SupportNoteForm({ params, note }: { params: CitizenParams; note: SupportNote }) {
   const { t } = useTranslation();
@@ -20,7 +20,11 @@ function SupportNoteForm({ params, note }: { params: CitizenParams; note: Suppor
   });
   const hasConflict = note.version !== initialVersion && form.status === 'editing';
   return (
-    <FormScreen form={form} title={t('supportNote.title')} subtitle={useCitizenSubtitle(params)}>
+    <FormScreen
+      form={form}
+      title={t('supportNote.title')}
+      subtitle={useMemberSubtitle(params.serviceId, params.citizenId)}
+    >
       <TextField
         multiline
         form={form}

@@ -8,13 +8,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useMemberSubtitle } from '../../hooks/useMemberSubtitle';
 import { useNow } from '../../hooks/useNow';
 import { useOffline } from '../../hooks/useOffline';
 import { useMembership } from '../../hooks/useServices';
 import { QueryScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
-import { formatInstant } from '../overview/model/instantText';
-import { useCitizenSubtitle } from './useCitizenSubtitle';
+import { formatInstant } from '../../utils/dateLabels';
 
 export function SupportNoteScreen({ route: { params } }: RouteProps<'SupportNote'>) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function SupportNoteScreen({ route: { params } }: RouteProps<'SupportNote
   return (
     <QueryScreen
       title={t('supportNote.title')}
-      subtitle={useCitizenSubtitle(params)}
+      subtitle={useMemberSubtitle(params.serviceId, params.citizenId)}
       query={useApiQuery(api.supportNotes.get, params)}
       skeleton="cards"
     >

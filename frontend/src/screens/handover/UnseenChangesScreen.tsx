@@ -8,8 +8,8 @@ import { ListRow } from '../../components/ListRow';
 import { usePagedQuery } from '../../hooks/useApiQuery';
 import { languageOf } from '../../i18n';
 import { ListScreen } from '../../layouts/ListScreen';
+import { groupBy } from '../../utils/collections';
 import { ChangeCard } from '../myDay/components/ChangeCard';
-import { groupBy } from '../overview/model/collections';
 
 export function UnseenChangesScreen() {
   const { t, i18n } = useTranslation();

@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { ServiceSwitch } from '../../components/ServiceSwitch';
 import { Text } from '../../components/Text';
 import { useMe } from '../../contexts/me';
 import { useCramped } from '../../hooks/useCramped';
 import { useNow } from '../../hooks/useNow';
+import { useOpenOwnProfile } from '../../hooks/useOpenOwnProfile';
 import { useTimeZoneLookup } from '../../hooks/useServices';
 import { space } from '../../theme/metrics';
 import { getFirstName } from '../../utils/names';
-import { useOpenOwnProfile } from '../profiles/useOpenOwnProfile';
-import { ServiceSwitch } from './ServiceSwitch';
 
 function getPartOfDay(time: string) {
   if (time >= '18:00') return 'evening';

@@ -7,6 +7,7 @@ import { useSelectedServices } from '../../hooks/useServices';
 import { ScrollScreen } from '../../layouts/ScrollScreen';
 import { useAppDispatch } from '../../store';
 import { ALL_SERVICES, serviceSelected } from '../../store/service';
+import { joinDetails } from '../../utils/joinText';
 
 export function ServicePickerScreen() {
   const { t } = useTranslation();
@@ -46,7 +47,7 @@ export function ServicePickerScreen() {
               key={serviceId}
               icon="home-heart"
               title={serviceName}
-              subtitle={[t(`role.${role}`), names].filter(Boolean).join(' · ')}
+              subtitle={joinDetails([t(`role.${role}`), names])}
               selected={!isAllSelected && selected.includes(membership)}
               onPress={() => selectService(serviceId)}
             />

@@ -9,7 +9,8 @@ import { useCramped } from '../../hooks/useCramped';
 import { useSelectedServices } from '../../hooks/useServices';
 import { useUnreadCounts } from '../../hooks/useUnread';
 import { space } from '../../theme/metrics';
-import { TOOL_ROUTES } from './tools';
+import { sumCounts } from '../../utils/collections';
+import { TOOL_ROUTES } from './toolRoutes';
 import { ToolTile } from './ToolTile';
 
 const THREE_COLUMN_MIN_WIDTH = 600;
@@ -28,9 +29,11 @@ export function ToolGrid() {
   const tools = TOOLS.filter((tool) => getServicesWithTool(tool).length > 0);
 
   function countUnread(tool: Tool): number {
-    return unreadCounts
-      .filter((item) => item.tool === tool && selected.some(({ serviceId }) => serviceId === item.serviceId))
-      .reduce((total, { count }) => total + count, 0);
+    return sumCounts(
+      unreadCounts.filter(
+        (item) => item.tool === tool && selected.some(({ serviceId }) => serviceId === item.serviceId),
+      ),
+    );
   }
 
   function openTool(tool: Tool): void {

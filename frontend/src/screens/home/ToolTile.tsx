@@ -5,8 +5,8 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { TOOL_ICONS } from '../../components/toolIcons';
 import { space } from '../../theme/metrics';
-import { TOOL_ICONS } from './tools';
 
 export function ToolTile({
   tool,

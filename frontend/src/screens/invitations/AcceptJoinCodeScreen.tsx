@@ -1,12 +1,12 @@
 import { api } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
+import { CodeField } from '../../components/form/CodeField';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useMembership } from '../../hooks/useServices';
 import { FormScreen } from '../../layouts/FormScreen';
 import type { RouteProps } from '../../navigation/routes';
-import { CodeField } from '../auth/CodeField';
 
 export function AcceptJoinCodeScreen({ route }: RouteProps<'AcceptJoinCode'>) {
   const { t } = useTranslation();

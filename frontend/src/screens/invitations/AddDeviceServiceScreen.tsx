@@ -1,10 +1,10 @@
 import { api } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
+import { CodeField } from '../../components/form/CodeField';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
 import { useApiForm } from '../../hooks/useApiForm';
 import { FormScreen } from '../../layouts/FormScreen';
-import { CodeField } from '../auth/CodeField';
 
 export function AddDeviceServiceScreen() {
   const { t } = useTranslation();

@@ -1,13 +1,11 @@
 import { api, dateIn, type Invitation } from '@dagsro/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionSheet } from '../../components/ActionSheet';
 import { Aside } from '../../components/Aside';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { useConfirm } from '../../components/ConfirmProvider';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
 import { useApiMutation } from '../../hooks/useApiMutation';
@@ -26,7 +24,6 @@ function InvitationMenu({ invitation: { id, email } }: { invitation: Invitation 
   const { t } = useTranslation();
   const confirm = useConfirm();
   const disabled = useOffline();
-  const [isOpen, setIsOpen] = useState(false);
   const resend = useApiMutation(api.invitations.resend);
   const revoke = useApiMutation(api.invitations.revoke);
 
@@ -44,28 +41,21 @@ function InvitationMenu({ invitation: { id, email } }: { invitation: Invitation 
   }
 
   return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        label={t('invitations.actions', { email })}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={email}
-        actions={[
-          { label: t('invitations.resend'), icon: 'email-sync-outline', disabled, onPress: resendInvitation },
-          {
-            label: t('invitations.revoke'),
-            icon: 'cancel',
-            danger: true,
-            disabled,
-            onPress: revokeInvitation,
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      label={t('invitations.actions', { email })}
+
+      title={email}
+      actions={[
+        { label: t('invitations.resend'), icon: 'email-sync-outline', disabled, onPress: resendInvitation },
+        {
+          label: t('invitations.revoke'),
+          icon: 'cancel',
+          danger: true,
+          disabled,
+          onPress: revokeInvitation,
+        },
+      ]}
+    />
   );
 }
 

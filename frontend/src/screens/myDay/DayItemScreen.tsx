@@ -3,12 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { TOOL_ICONS } from '../../components/toolIcons';
 import { useNow } from '../../hooks/useNow';
 import { useTimeZoneLookup } from '../../hooks/useServices';
 import { QueryScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { TextScaleProvider } from '../../theme/ThemeProvider';
-import { TOOL_ICONS } from '../home/tools';
+import { formatDateHeading } from '../../utils/dateLabels';
 import { ChangeCard } from './components/ChangeCard';
 import { CountdownRing } from './components/CountdownRing';
 import { EntryActionsButton } from './components/EntryActionsButton';
@@ -18,7 +19,6 @@ import { TaskFocus } from './components/TaskFocus';
 import { useDayOwner } from './hooks/useDayOwner';
 import { useDayQuery } from './hooks/useDayQuery';
 import { buildDayEntries, getOwnerName, isTaskEntry, type DayEntry } from './model/dayEntries';
-import { formatDateHeading } from './model/entryText';
 import { buildSchedule, isRunning } from './model/schedule';
 
 /** Opens the tool that manages a meal, an activity or a booking. */

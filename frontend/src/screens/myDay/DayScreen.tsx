@@ -6,7 +6,8 @@ import { useTimeZoneLookup } from '../../hooks/useServices';
 import { Screen } from '../../layouts/Screen';
 import { QueryScreen } from '../../layouts/ScrollScreen';
 import { TextScaleProvider } from '../../theme/ThemeProvider';
-import { AddButton } from '../overview/AddButton';
+import { formatDateHeading } from '../../utils/dateLabels';
+import { AddPlanButton } from '../planning/AddPlanButton';
 import { AwayNotices } from './components/AwayNotices';
 import { ChangeCard } from './components/ChangeCard';
 import { CitizenMenuButton } from './components/CitizenMenuButton';
@@ -20,7 +21,6 @@ import { useDayOwner } from './hooks/useDayOwner';
 import { useDayQuery } from './hooks/useDayQuery';
 import { useSelectedDate } from './hooks/useSelectedDate';
 import { buildDayEntries, getOwnerName } from './model/dayEntries';
-import { formatDateHeading } from './model/entryText';
 
 /** A user's day in that user's own layout. The `oneAtATime` layout always shows today. */
 export function DayScreen({ userId, date: dateParam }: { userId: string; date?: string }) {
@@ -89,7 +89,9 @@ export function DayScreen({ userId, date: dateParam }: { userId: string; date?: 
       ) : (
         <Screen
           {...screenProps}
-          floating={owner.canPlan && <AddButton date={date} citizenId={owner.isSelf ? undefined : userId} />}
+          floating={
+            owner.canPlan && <AddPlanButton date={date} citizenId={owner.isSelf ? undefined : userId} />
+          }
         >
           <WholeDayList
             query={query}

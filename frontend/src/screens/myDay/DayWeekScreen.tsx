@@ -1,19 +1,19 @@
-import { addDays, datesFrom, mondayOf } from '@dagsro/contract';
+import { addDays, api, datesFrom, mondayOf } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { WeekPager } from '../../components/WeekPager';
+import { useApiQuery } from '../../hooks/useApiQuery';
 import { QueryScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { getTotalTextScale, space } from '../../theme/metrics';
 import { TextScaleProvider } from '../../theme/ThemeProvider';
+import { formatDateHeading } from '../../utils/dateLabels';
 import { WeekDayCard } from './components/WeekDayCard';
 import { useCachedDay } from './hooks/useCachedDay';
 import { useDayOwner } from './hooks/useDayOwner';
-import { useWeekQuery } from './hooks/useDayQuery';
 import { useSelectedDate } from './hooks/useSelectedDate';
 import { getOwnerName } from './model/dayEntries';
-import { formatDateHeading } from './model/entryText';
 
 /** The width of one picture with its title, at normal text size. */
 const TILE_WIDTH = 100;
@@ -26,7 +26,7 @@ export function DayWeekScreen({ route }: RouteProps<'DayWeek'>) {
   const { today, date, selectDate } = useSelectedDate(route.params.date);
   const monday = mondayOf(date);
   const dates = datesFrom(monday, 7);
-  const weekQuery = useWeekQuery(userId, monday);
+  const weekQuery = useApiQuery(api.myDay.week, { userId, from: monday });
   // The persisted week starts today, so offline a calendar week is only partly available.
   const query = useCachedDay(weekQuery, userId, dates.includes(today) ? today : monday);
 

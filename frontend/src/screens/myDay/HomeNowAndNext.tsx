@@ -1,9 +1,9 @@
 import { useMe } from '../../contexts/me';
+import { useLocalToday } from '../../hooks/useLocalToday';
 import { useDayRole } from '../../hooks/useServices';
 import { ChangeCard } from './components/ChangeCard';
 import { NowAndNextCard } from './components/NowAndNextCard';
 import { useDayQuery } from './hooks/useDayQuery';
-import { useLocalToday } from './hooks/useLocalToday';
 import { affectsDate } from './model/planChanges';
 
 /** Now and Next on a citizen's Home, below the unseen changes that can have altered it. */

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useCramped } from '../../hooks/useCramped';
 import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';
 import { radius, space } from '../../theme/metrics';
+import { joinLabelParts } from '../../utils/joinText';
 
 interface Props {
   post: NewsPost;
@@ -25,11 +26,7 @@ export function NewsCard({ post, showsVisibility, onPress }: Props) {
     showsVisibility && post.visibility === 'relatives' ? t('news.sharedWithRelatives') : null;
 
   return (
-    <Card
-      padded={false}
-      label={[post.title, publishedText, sharedText].filter(Boolean).join(', ')}
-      onPress={onPress}
-    >
+    <Card padded={false} label={joinLabelParts([post.title, publishedText, sharedText])} onPress={onPress}>
       {post.imagePath && <RemoteImage path={post.imagePath} style={styles.image} />}
       <View style={styles.row}>
         {!post.imagePath && !isCramped && <IconTile icon="newspaper-variant" tone="sky" size={52} />}

@@ -3,12 +3,15 @@ import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useMe } from '../../contexts/me';
+import { useLocalToday } from '../../hooks/useLocalToday';
 import { useAppDispatch } from '../../store';
 import { overviewViewChanged, type CountFilter } from '../../store/overviewView';
 import { CountTiles } from './header/CountTiles';
 import { buildEntries } from './model/entries';
 import { countTasks, filterEntries } from './model/filters';
-import { useClock, useFullOverviewQuery, useOverviewToday, useOverviewView } from './useOverview';
+import { useFullOverviewQuery } from './overviewQueries';
+import { useClock } from './useClock';
+import { useOverviewView } from './useOverviewView';
 
 /** Today's counts on a staff member's Home. A tile opens the overview with its filter. */
 export function HomeTaskCounts() {
@@ -20,7 +23,7 @@ export function HomeTaskCounts() {
   const { departmentIds } = useOverviewView();
   // Home stays mounted behind the overview, where a tick must render first.
   // The full query also persists the day's appointments, which the overview needs to open offline.
-  const overview = useDeferredValue(useFullOverviewQuery(useOverviewToday()).data);
+  const overview = useDeferredValue(useFullOverviewQuery(useLocalToday()).data);
   const counts = useMemo(
     () => overview && countTasks(filterEntries(buildEntries(overview, clock), { departmentIds }), userId),
     [overview, clock, departmentIds, userId],

@@ -7,7 +7,7 @@ import { ListScreen } from '../../layouts/ListScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { createTaskEntryMapper } from './model/entries';
 import { TaskLinkRow } from './task/TaskLinkRow';
-import { useClock } from './useOverview';
+import { useClock } from './useClock';
 
 export function MissedTasksScreen({ route }: RouteProps<'MissedTasks'>) {
   const { t } = useTranslation();

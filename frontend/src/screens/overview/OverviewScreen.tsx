@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SearchInput } from '../../components/inputs/SearchInput';
 import { useCramped } from '../../hooks/useCramped';
+import { useLocalToday } from '../../hooks/useLocalToday';
 import { Screen } from '../../layouts/Screen';
 import { TaskDetailPane } from './detail/TaskDetailPane';
 import { HeaderActions } from './header/HeaderActions';
 import { OverviewSubtitle } from './header/OverviewSubtitle';
 import { OverviewList } from './list/OverviewList';
-import { useFullOverviewQuery, useOverviewToday } from './useOverview';
+import { useFullOverviewQuery } from './overviewQueries';
 
 const TWO_PANE_MIN_WIDTH = 740;
 
@@ -17,7 +18,7 @@ const TWO_PANE_MIN_WIDTH = 740;
 export function OverviewScreen({ selectedDate }: { selectedDate?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useOverviewToday();
+  const today = useLocalToday();
   const date = selectedDate ?? today;
   const query = useFullOverviewQuery(date);
   const hasDetailPane = !useCramped(TWO_PANE_MIN_WIDTH);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/form/fields';
 import { PersonField } from '../../components/form/peopleFields';
 import { TimeSpanFields } from '../../components/form/TimeSpanFields';
+import { useMemberSubtitle } from '../../hooks/useMemberSubtitle';
 import { FormScreen } from '../../layouts/FormScreen';
 import { measureTimeSpan } from '../../utils/timeSpan';
 import { AlsoForField } from './AlsoForField';
@@ -13,7 +14,6 @@ import { RepeatFields } from './RepeatFields';
 import { TitleFields } from './TitleFields';
 import { useAppointmentForm } from './useAppointmentForm';
 import { useClashes } from './useClashes';
-import { useFormSubtitle } from './useFormSubtitle';
 
 const DEFAULT_DURATION_MINUTES = 60;
 
@@ -24,7 +24,7 @@ export function AppointmentForm({ title, appointment }: { title: string; appoint
   const form = useAppointmentForm(appointment);
   const planForm = toPlanForm(form);
   const clashes = useClashes(form, appointment);
-  const subtitle = useFormSubtitle(serviceId, isNew ? null : appointment.ownerUserId);
+  const subtitle = useMemberSubtitle(serviceId, isNew ? null : appointment.ownerUserId);
   const savedDurationMinutes = measureTimeSpan(toAppointmentValues(appointment))?.durationMinutes;
   const savedDetails = [
     appointment.place,

@@ -7,12 +7,12 @@ import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { usePeople } from '../../hooks/usePeople';
 import { useMembership } from '../../hooks/useServices';
-import { capitalised, dateText } from '../../utils/dateText';
+import { formatDateHeading } from '../../utils/dateLabels';
 import { formatTimeRange } from '../../utils/timeRangeText';
 
 /** A notice that names who is busy, and opens the list of `clashes`, which must not be empty. */
 export function ClashWarning({ serviceId, clashes }: { serviceId: string; clashes: Clash[] }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { timeZone } = useMembership(serviceId);
   const people = usePeople(serviceId).data;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -20,7 +20,7 @@ export function ClashWarning({ serviceId, clashes }: { serviceId: string; clashe
   const getName = (userId?: string) => people?.find(({ id }) => id === userId)?.displayName ?? '';
 
   function formatPeriod({ startsAt, endsAt }: Clash): string {
-    const date = capitalised(dateText(dateIn(startsAt, timeZone), 'long', i18n.language));
+    const date = formatDateHeading(dateIn(startsAt, timeZone), 'long');
     return `${date}, ${formatTimeRange({ startsAt, endsAt }, timeZone)}`;
   }
 

@@ -8,13 +8,13 @@ import { Picture } from '../../components/Picture';
 import { RowGroup } from '../../components/RowGroup';
 import { showToast } from '../../components/Toasts';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useMemberSubtitle } from '../../hooks/useMemberSubtitle';
 import { useMembership } from '../../hooks/useServices';
 import { FormScreen } from '../../layouts/FormScreen';
 import { createId } from '../../utils/createId';
 import { dateText } from '../../utils/dateText';
 import { listCopyableItems } from './copyableItems';
 import { DatesInput } from './DatesInput';
-import { useFormSubtitle } from './useFormSubtitle';
 
 interface CopyDayValues {
   toDates: string[];
@@ -25,7 +25,7 @@ export function CopyDayForm({ day, serviceId }: { day: MyDay; serviceId: string 
   const { t, i18n } = useTranslation();
   const [id] = useState(createId);
   const items = listCopyableItems(day, useMembership(serviceId));
-  const subtitle = useFormSubtitle(serviceId, day.userId);
+  const subtitle = useMemberSubtitle(serviceId, day.userId);
   const form = useApiForm<CopyDayValues>({
     defaults: { toDates: [], toUserIds: [day.userId] },
     async save(values, sendRequest) {

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CalendarSheet } from '../../components/inputs/CalendarSheet';
 import { MultiChoiceChips } from '../../components/inputs/MultiChoiceChips';
-import { capitalised, dateText } from '../../utils/dateText';
+import { formatDateHeading } from '../../utils/dateLabels';
+import { dateText } from '../../utils/dateText';
 import { AddFieldButton } from './AddFieldButton';
 
 /** From `firstDate` through the same weekday of the next week. */
@@ -24,7 +25,7 @@ export function DatesInput({ firstDate, ...input }: Props) {
   const dates = [...new Set([...datesFrom(firstDate, SUGGESTED_DATE_COUNT), ...input.value])].sort();
   const options = dates.map((date) => ({
     value: date,
-    label: capitalised(dateText(date, 'short', i18n.language)),
+    label: formatDateHeading(date, 'short'),
     accessibilityLabel: dateText(date, 'long', i18n.language),
   }));
   return (

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
-import { IconButton } from '../../components/IconButton';
+import { type SheetAction } from '../../components/ActionSheet';
 import { TextInputBox } from '../../components/inputs/TextInputBox';
+import { MenuButton } from '../../components/MenuButton';
 import { getProblemText } from '../../utils/errorText';
 import { PictureInputRow } from './PictureInputRow';
 import type { StepValues } from './taskValues';
@@ -23,9 +22,24 @@ const getFieldErrorText = (error?: FieldError) => error?.message && getProblemTe
 
 export function StepInput({ step, index, isLast, errors, autoFocus, onChange, onMove, onRemove }: Props) {
   const { t } = useTranslation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const number = index + 1;
   const label = t('stepsField.step', { number });
+  const menuActions: SheetAction[] = [
+    {
+      label: t('stepsField.moveUp'),
+      icon: 'arrow-up',
+      disabled: index === 0,
+      onPress: () => onMove(index - 1),
+    },
+    {
+      label: t('stepsField.moveDown'),
+      icon: 'arrow-down',
+      disabled: isLast,
+      onPress: () => onMove(index + 1),
+    },
+    { label: t('stepsField.remove'), icon: 'trash-can-outline', danger: true, onPress: onRemove },
+  ];
+
   return (
     <PictureInputRow
       label={t('stepsField.picture', { number })}
@@ -45,33 +59,13 @@ export function StepInput({ step, index, isLast, errors, autoFocus, onChange, on
         error={getFieldErrorText(errors?.title)}
         onChange={(title) => onChange({ title })}
         action={
-          <IconButton
-            icon="dots-vertical"
+          <MenuButton
             color="secondary"
             label={t('stepsField.menu', { number })}
-            onPress={() => setIsMenuOpen(true)}
+            title={step.title || label}
+            actions={menuActions}
           />
         }
-      />
-      <ActionSheet
-        visible={isMenuOpen}
-        title={step.title || label}
-        onClose={() => setIsMenuOpen(false)}
-        actions={[
-          {
-            label: t('stepsField.moveUp'),
-            icon: 'arrow-up',
-            disabled: index === 0,
-            onPress: () => onMove(index - 1),
-          },
-          {
-            label: t('stepsField.moveDown'),
-            icon: 'arrow-down',
-            disabled: isLast,
-            onPress: () => onMove(index + 1),
-          },
-          { label: t('stepsField.remove'), icon: 'trash-can-outline', danger: true, onPress: onRemove },
-        ]}
       />
     </PictureInputRow>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, SwitchField, TextField, TimeField } from '../../components/form/fields';
 import { PersonField } from '../../components/form/peopleFields';
 import { Notice } from '../../components/Notice';
+import { useMemberSubtitle } from '../../hooks/useMemberSubtitle';
 import { FormScreen } from '../../layouts/FormScreen';
 import { AlsoForField } from './AlsoForField';
 import { OptionalFields } from './OptionalFields';
@@ -12,7 +13,6 @@ import { StepsField } from './StepsField';
 import { TaskDepartmentField } from './TaskDepartmentField';
 import { listAllowedKinds, type TaskDraft } from './taskValues';
 import { TitleFields } from './TitleFields';
-import { useFormSubtitle } from './useFormSubtitle';
 import { useTaskForm } from './useTaskForm';
 
 export function TaskForm({ title, task }: { title: string; task: TaskDraft }) {
@@ -23,7 +23,7 @@ export function TaskForm({ title, task }: { title: string; task: TaskDraft }) {
   const planForm = toPlanForm(form);
   const [kind, citizenId] = useWatch({ control: form.control, name: ['kind', 'citizenId'] });
   const isCitizenFixed = !isNew && kind === 'own';
-  const subtitle = useFormSubtitle(serviceId, isCitizenFixed ? citizenId : null);
+  const subtitle = useMemberSubtitle(serviceId, isCitizenFixed ? citizenId : null);
 
   return (
     <FormScreen title={title} subtitle={subtitle} form={form}>

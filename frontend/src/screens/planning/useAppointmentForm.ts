@@ -1,6 +1,6 @@
 import { api } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
-import { useConfirmLongTimeSpan } from '../../components/form/TimeSpanFields';
+import { useConfirmLongTimeSpan } from '../../components/form/useConfirmLongTimeSpan';
 import { showToast } from '../../components/Toasts';
 import { useApiForm, type ApiForm } from '../../hooks/useApiForm';
 import type { SendRequest } from '../../hooks/useApiMutation';

@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { DevicesRow } from '../../components/members/DevicesRow';
+import { ProfileCard } from '../../components/members/ProfileCard';
+import { RelatedMembers } from '../../components/members/RelatedMembers';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
+import { SpeakButton } from '../../components/SpeakButton';
 import { Text } from '../../components/Text';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useOffline } from '../../hooks/useOffline';
-import { useDayServices } from '../../hooks/useServices';
+import { useCanPlanIn } from '../../hooks/useServices';
 import { QueryScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
 import { getFirstName } from '../../utils/names';
-import { SpeakButton } from '../myDay/components/SpeakButton';
 import { CitizenDayRows } from './CitizenDayRows';
-import { DevicesRow } from './DevicesRow';
-import { ProfileCard } from './ProfileCard';
-import { RelatedMembers } from './RelatedMembers';
 
 function AboutCard({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function ProfileScreen({ route }: RouteProps<'Profile'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const offline = useOffline();
-  const canPlanDays = useDayServices('staff').some((membership) => membership.serviceId === serviceId);
+  const canPlanDays = useCanPlanIn(serviceId);
   const query = useApiQuery(api.profiles.get, { serviceId, userId });
   const editButton = query.data?.canEdit && (
     <IconButton

@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { MemberFilterBar, type MemberFilterValue } from '../../components/members/MemberFilterBar';
+import { MemberRow } from '../../components/members/MemberRow';
 import { usePagedQuery } from '../../hooks/useApiQuery';
 import { useMembership } from '../../hooks/useServices';
 import { ListScreen } from '../../layouts/ListScreen';
 import type { RouteProps } from '../../navigation/routes';
-import { MemberFilterBar, type MemberFilterValue } from './MemberFilterBar';
-import { MemberRow } from './MemberRow';
 
 export function ProfilesScreen({ route }: RouteProps<'Profiles'>) {
   const { serviceId } = route.params;

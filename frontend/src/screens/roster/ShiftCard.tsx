@@ -8,6 +8,7 @@ import { EditDeleteMenu } from '../../components/EditDeleteMenu';
 import { Text } from '../../components/Text';
 import { useMembership } from '../../hooks/useServices';
 import { dateText } from '../../utils/dateText';
+import { joinDetails } from '../../utils/joinText';
 import { formatTimeRange } from '../../utils/timeRangeText';
 import { ItemSummary } from '../dayTools/ItemSummary';
 
@@ -39,7 +40,7 @@ export function ShiftCard({ shift, selectedDate }: Props) {
       <ItemSummary
         image={<Avatar person={staff} size={64} />}
         title={staff.displayName}
-        details={[[staff.jobTitle ?? t('role.staff'), departmentName].filter(Boolean).join(' · ')]}
+        details={[joinDetails([staff.jobTitle ?? t('role.staff'), departmentName])]}
         trailing={
           role === 'staff' && (
             <EditDeleteMenu

@@ -1,10 +1,14 @@
 import { api } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { PasswordField } from '../../components/form/fields';
+import {
+  NewPasswordFields,
+  EMPTY_NEW_PASSWORD,
+  assertPasswordsMatch,
+} from '../../components/form/NewPasswordFields';
 import { showToast } from '../../components/Toasts';
 import { useApiForm } from '../../hooks/useApiForm';
 import { FormScreen } from '../../layouts/FormScreen';
-import { NewPasswordFields, EMPTY_NEW_PASSWORD, assertPasswordsMatch } from '../auth/NewPasswordFields';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useMe } from '../../contexts/me';
-import { useOpenOwnProfile } from '../profiles/useOpenOwnProfile';
+import { useOpenOwnProfile } from '../../hooks/useOpenOwnProfile';
 
 export function OwnProfileCard() {
   const { t } = useTranslation();

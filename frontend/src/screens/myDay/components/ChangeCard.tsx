@@ -5,20 +5,20 @@ import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
+import { SpeakButton } from '../../../components/SpeakButton';
 import { Text } from '../../../components/Text';
 import { useMe } from '../../../contexts/me';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useLocalToday } from '../../../hooks/useLocalToday';
 import { useOffline } from '../../../hooks/useOffline';
 import { useTimeZoneLookup } from '../../../hooks/useServices';
 import { makeStyles } from '../../../theme/makeStyles';
 import { radius, space } from '../../../theme/metrics';
-import { useLocalToday } from '../hooks/useLocalToday';
 import { getChangeTitle, isExpired, listChangeDetails, type ChangeDetail } from '../model/planChanges';
 import { getChangeSpeech } from '../model/speechText';
 import type { PictureBadge } from './CornerBadge';
 import { MarkedPicture } from './MarkedPicture';
-import { SpeakButton } from './SpeakButton';
 
 const BADGES: Partial<Record<ChangeKind, PictureBadge>> = {
   added: { icon: 'plus-thick', tone: 'success' },

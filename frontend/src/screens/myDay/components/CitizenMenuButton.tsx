@@ -1,9 +1,8 @@
 import type { MyDay } from '@dagsro/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
-import { IconButton } from '../../../components/IconButton';
+import { type SheetAction } from '../../../components/ActionSheet';
+import { MenuButton } from '../../../components/MenuButton';
 import { useOffline } from '../../../hooks/useOffline';
 import { useDayServices } from '../../../hooks/useServices';
 import { getOwnerName } from '../model/dayEntries';
@@ -13,7 +12,6 @@ export function CitizenMenuButton({ day }: { day: MyDay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useOffline();
-  const [isSheetOpen, setSheetOpen] = useState(false);
   const { userId, date } = day;
   const services = useDayServices('staff').filter(({ serviceId }) => day.serviceIds.includes(serviceId));
 
@@ -41,19 +39,11 @@ export function CitizenMenuButton({ day }: { day: MyDay }) {
   ];
 
   return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        tone="sky"
-        label={t('common.more')}
-        onPress={() => setSheetOpen(true)}
-      />
-      <ActionSheet
-        visible={isSheetOpen}
-        title={getOwnerName(day) ?? t('common.more')}
-        actions={actions}
-        onClose={() => setSheetOpen(false)}
-      />
-    </>
+    <MenuButton
+      tone="sky"
+      label={t('common.more')}
+      title={getOwnerName(day) ?? t('common.more')}
+      actions={actions}
+    />
   );
 }

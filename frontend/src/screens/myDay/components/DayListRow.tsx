@@ -2,11 +2,12 @@ import { clockTimeIn, type MyDay } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useTimeZoneLookup } from '../../../hooks/useServices';
+import { formatDateHeading } from '../../../utils/dateLabels';
 import type { DayOwner } from '../hooks/useDayOwner';
 import type { DayRow } from '../model/dayRows';
-import { formatDateHeading } from '../model/entryText';
+import { NowMarker } from './NowMarker';
 import { TaskRow } from './TaskRow';
-import { NowMarker, TimelineRow } from './TimelineRow';
+import { TimelineRow } from './TimelineRow';
 
 interface Props {
   row: DayRow;

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../../components/ActionSheet';
 import { IconButton } from '../../../components/IconButton';
+import { useCanPlanIn } from '../../../hooks/useServices';
 import { PlanActionsSheet } from '../../planning/PlanActionsSheet';
-import { useIsStaffOf } from '../hooks/useIsStaffOf';
 import type { DayEntry } from '../model/dayEntries';
 import { getEntryLabel } from '../model/entryText';
 
@@ -13,7 +13,7 @@ export function EntryActionsButton({ entry, onDeleted }: { entry: DayEntry; onDe
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const isStaff = useIsStaffOf(entry.serviceId);
+  const isStaff = useCanPlanIn(entry.serviceId);
   if (!isStaff || (entry.type !== 'appointment' && entry.type !== 'task')) return null;
 
   const detailsAction: SheetAction = {

@@ -2,8 +2,8 @@ import type { PlanChange } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { useLocalToday } from '../../../hooks/useLocalToday';
 import { space } from '../../../theme/metrics';
-import { useLocalToday } from '../hooks/useLocalToday';
 import type { DayEntry } from '../model/dayEntries';
 import { getMoveDetail } from '../model/planChanges';
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { SpeakButton } from '../../../components/SpeakButton';
 import { Text } from '../../../components/Text';
 import { space, TARGET } from '../../../theme/metrics';
-import { SpeakButton } from './SpeakButton';
 
 const MAX_PICTURE_SIZE = 320;
 /** The screen's padding plus the speak button with its margins. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Aside } from '../../../components/Aside';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
+import { SpeakButton } from '../../../components/SpeakButton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useNow } from '../../../hooks/useNow';
@@ -17,7 +18,6 @@ import { getEntrySpeech, getNowAndNextSpeech } from '../model/speechText';
 import { CountdownRing } from './CountdownRing';
 import { EntryPicture, MarkedPicture } from './MarkedPicture';
 import { NextRow, Overline } from './NextRow';
-import { SpeakButton } from './SpeakButton';
 
 const NOW_PICTURE_SIZE = 88;
 

@@ -1,11 +1,11 @@
 import type { MyDay } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
+import { SpeakButton } from '../../../components/SpeakButton';
 import { useNow } from '../../../hooks/useNow';
 import { useTimeZoneLookup } from '../../../hooks/useServices';
 import type { DayEntry } from '../model/dayEntries';
 import { getDaySpeech } from '../model/speechText';
 import { listStaffPresence } from '../model/staffPresence';
-import { SpeakButton } from './SpeakButton';
 
 export function SpeakDayButton({ day, entries }: { day: MyDay; entries: DayEntry[] }) {
   const { t } = useTranslation();

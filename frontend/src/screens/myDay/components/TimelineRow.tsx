@@ -1,15 +1,15 @@
 import { clockTimeIn, dateIn, type MyDay } from '@dagsro/contract';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/makeStyles';
-import { radius, space } from '../../../theme/metrics';
+import { space } from '../../../theme/metrics';
+import { formatDateHeading } from '../../../utils/dateLabels';
 import { useCompactLayout } from '../hooks/useCompactLayout';
 import type { DayEntry } from '../model/dayEntries';
 import type { Phase } from '../model/dayRows';
-import { formatDateHeading, getEntrySubtitle } from '../model/entryText';
+import { getEntrySubtitle } from '../model/entryText';
 import { EntryActionsButton } from './EntryActionsButton';
 import { EntryCard } from './EntryCard';
 
@@ -65,32 +65,10 @@ export function TimelineRow({ day, entry, phase, canPlan }: Props) {
   );
 }
 
-/** Marks the present between two timeline rows. */
-export function NowMarker({ time }: { time: string }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <View style={styles.row}>
-      <Icon name="arrow-right-bold" color="primary" />
-      <Text variant="small" weight="bold" color="primary">
-        {t('myDay.nowAt', { time })}
-      </Text>
-      <View style={styles.markerLine} />
-    </View>
-  );
-}
-
 const useStyles = makeStyles(({ colors, totalTextScale }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   fill: { flex: 1 },
   timeColumn: { minWidth: 50 * totalTextScale },
   inlineTime: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   companion: { paddingRight: space.sm },
-  markerLine: {
-    flex: 1,
-    height: 2,
-    marginLeft: space.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.accent,
-  },
 }));

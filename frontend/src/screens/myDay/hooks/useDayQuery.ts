@@ -6,7 +6,3 @@ export function useDayQuery(userId: string, date: string, options?: { enabled: b
   const query = useApiQuery(api.myDay.day, { userId, date }, options);
   return useCachedDay(query, userId, date);
 }
-
-export function useWeekQuery(userId: string, from: string) {
-  return useApiQuery(api.myDay.week, { userId, from });
-}

@@ -1,7 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { useLocalToday } from '../../../hooks/useLocalToday';
 import type { MyDayRoutes } from '../routes';
-import { useLocalToday } from './useLocalToday';
 
 /** Stores the selected date in the route's `date` param, and resets it to today when a new day begins. */
 export function useSelectedDate(dateParam: string | undefined) {

@@ -1,7 +1,7 @@
 import type { Task } from '@dagsro/contract';
+import { useLocalToday } from '../../../hooks/useLocalToday';
 import { useOffline } from '../../../hooks/useOffline';
 import { useTaskTicks } from '../../../hooks/useTaskTicks';
-import { useLocalToday } from './useLocalToday';
 
 export function useTaskActions(task: Task) {
   const { setStatus, setStep } = useTaskTicks();

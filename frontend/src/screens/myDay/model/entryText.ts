@@ -1,17 +1,12 @@
 import { clockTimeIn, dateIn } from '@dagsro/contract';
 import { i18n } from '../../../i18n';
-import { capitalised, dateText, type DateStyle } from '../../../utils/dateText';
+import { formatDateHeading } from '../../../utils/dateLabels';
+import { dateText } from '../../../utils/dateText';
+import { joinDetails, joinLabelParts } from '../../../utils/joinText';
 import { getFirstName } from '../../../utils/names';
 import type { DayEntry, TaskEntry } from './dayEntries';
 import type { NowAndNext, Slot } from './schedule';
 import type { StaffPresence } from './staffPresence';
-
-export type TextPart = string | false | null | undefined;
-
-const joinParts = (parts: TextPart[]) => parts.filter(Boolean).join(' · ');
-
-export const formatDateHeading = (date: string, style: DateStyle) =>
-  capitalised(dateText(date, style, i18n.language));
 
 export const formatCompanion = ({ displayName }: { displayName: string }) =>
   i18n.t('myDay.withPerson', { name: getFirstName(displayName) });
@@ -31,7 +26,7 @@ export function formatOvernightStartDay({ start, end, timeZone }: DayEntry): str
 
 /** Identifies `entry` in accessibility labels. A title alone can occur several times a day. */
 export const getEntryLabel = (entry: DayEntry) =>
-  [entry.title, formatOvernightStartDay(entry), formatEntryTime(entry)].filter(Boolean).join(', ');
+  joinLabelParts([entry.title, formatOvernightStartDay(entry), formatEntryTime(entry)]);
 
 const formatEndTime = (end: number, timeZone: string) =>
   i18n.t('myDay.until', { time: clockTimeIn(end, timeZone) });
@@ -39,7 +34,7 @@ const formatEndTime = (end: number, timeZone: string) =>
 /** The second line of a timeline row. */
 export function getEntrySubtitle(entry: DayEntry): string {
   if (entry.cancelled) return entry.cancelReason ?? '';
-  return joinParts([
+  return joinDetails([
     entry.end !== null && formatEndTime(entry.end, entry.timeZone),
     entry.companion && formatCompanion(entry.companion),
     entry.place,
@@ -54,7 +49,7 @@ export function getTaskSubtitle(entry: TaskEntry, date: string): string {
   if (task.status === 'cancelled') return task.cancelReason ?? '';
   if (task.status === 'skipped') return i18n.t('dayTasks.skipped');
   if (task.doneAt) return i18n.t('dayTasks.doneAt', { time: clockTimeIn(task.doneAt, timeZone) });
-  return joinParts([
+  return joinDetails([
     task.date < date
       ? i18n.t('dayTasks.from', { date: dateText(task.date, 'short', i18n.language) })
       : formatEntryTime(entry),

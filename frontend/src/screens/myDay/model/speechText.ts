@@ -1,24 +1,15 @@
 import { clockTimeIn, MINUTE_MS, type PlanChange } from '@dagsro/contract';
 import { i18n } from '../../../i18n';
+import { formatDateHeading } from '../../../utils/dateLabels';
+import { joinSentences } from '../../../utils/joinText';
 import { getFirstName } from '../../../utils/names';
 import { isTaskEntry, type DayEntry } from './dayEntries';
-import {
-  formatCompanion,
-  formatDateHeading,
-  getNextTitle,
-  getPresenceLabel,
-  type TextPart,
-} from './entryText';
+import { formatCompanion, getNextTitle, getPresenceLabel } from './entryText';
 import { getChangeTitle, listChangeDetails } from './planChanges';
 import type { Interval, NowAndNext } from './schedule';
 import type { StaffPresence } from './staffPresence';
 
 const MAX_COUNTDOWN_MINUTES = 90;
-
-/** A full stop after each part makes the synthesizer pause. */
-export function joinSentences(parts: TextPart[]): string {
-  return parts.flatMap((part) => (part ? (/[.!?]$/.test(part) ? part : `${part}.`) : [])).join(' ');
-}
 
 /** The time until the end of `interval`, in minutes or in rounded hours. */
 export function getRemainingTime({ end }: Interval, now: number) {

@@ -9,16 +9,16 @@ import { CalendarSheet } from '../../../components/inputs/CalendarSheet';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { WeekStrip } from '../../../components/WeekStrip';
 import { useMe } from '../../../contexts/me';
+import { useLocalToday } from '../../../hooks/useLocalToday';
 import type { Routes } from '../../../navigation/routes';
 import { space } from '../../../theme/metrics';
-import { capitalised, dateText } from '../../../utils/dateText';
-import { useOverviewToday } from '../useOverview';
+import { formatDateHeading } from '../../../utils/dateLabels';
 
 export const DatePicker = memo(function DatePicker({ date }: { date: string }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<Routes, 'MyDay'>>();
   const { weekdayColours } = useMe().preferences;
-  const today = useOverviewToday();
+  const today = useLocalToday();
   const [isCalendarOpen, setCalendarOpen] = useState(false);
   // Today is stored as undefined, so that the screen follows the date at midnight.
   const selectDate = (newDate: string) =>
@@ -45,7 +45,7 @@ export const DatePicker = memo(function DatePicker({ date }: { date: string }) {
       </View>
       {date !== today && (
         <SectionHeading
-          title={capitalised(dateText(date, 'long', i18n.language))}
+          title={formatDateHeading(date, 'long')}
           trailing={
             <Button kind="tonal" size="small" label={t('common.today')} onPress={() => selectDate(today)} />
           }

@@ -6,8 +6,8 @@ import { Sheet } from '../../../components/Sheet';
 import { useDayServices } from '../../../hooks/useServices';
 import { useAppDispatch } from '../../../store';
 import { overviewViewChanged } from '../../../store/overviewView';
-import { toggleId } from '../model/collections';
-import { useOverviewView } from '../useOverview';
+import { toggleValue } from '../../../utils/collections';
+import { useOverviewView } from '../useOverviewView';
 
 /** The department filter. It is visible while mounted. */
 export function DepartmentSheet({ onClose }: { onClose: () => void }) {
@@ -42,7 +42,7 @@ export function DepartmentSheet({ onClose }: { onClose: () => void }) {
           label={serviceName}
           options={departments.map(({ id, name }) => ({ value: id, label: name }))}
           isChosen={(id) => departmentIds.includes(id)}
-          onPress={(id) => setDepartmentIds(toggleId(departmentIds, id))}
+          onPress={(id) => setDepartmentIds(toggleValue(departmentIds, id))}
         />
       ))}
       <Aside>{t('overview.departmentsHint')}</Aside>

@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Aside } from '../../../components/Aside';
+import { ServiceSwitch } from '../../../components/ServiceSwitch';
 import { useMe } from '../../../contexts/me';
 import { useTimeZoneLookup } from '../../../hooks/useServices';
 import { space } from '../../../theme/metrics';
-import { ServiceSwitch } from '../../home/ServiceSwitch';
 import { formatShifts } from '../model/shifts';
 
 /** The header does not scroll, so its font scale is capped. */

@@ -10,11 +10,11 @@ import { Picture } from '../../../components/Picture';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useOwnDayQuery } from '../useOverview';
 import { space } from '../../../theme/metrics';
+import { joinDetails } from '../../../utils/joinText';
 import { getShortNames } from '../model/entries';
-import { joinDetails } from '../model/taskText';
-import { useClock } from '../useOverview';
+import { useOwnDayQuery } from '../overviewQueries';
+import { useClock } from '../useClock';
 
 const PICTURE_SIZE = 44;
 

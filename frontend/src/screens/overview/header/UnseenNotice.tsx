@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
-import { sumCounts } from '../model/collections';
+import { sumCounts } from '../../../utils/collections';
 import { getShortNames } from '../model/entries';
 
 export const UnseenNotice = memo(function UnseenNotice({

@@ -8,7 +8,7 @@ import { useDayServices } from '../../../hooks/useServices';
 import { useAppDispatch } from '../../../store';
 import { GROUPINGS, overviewViewChanged } from '../../../store/overviewView';
 import { space } from '../../../theme/metrics';
-import { useOverviewView } from '../useOverview';
+import { useOverviewView } from '../useOverviewView';
 import { DepartmentSheet } from './DepartmentSheet';
 
 interface Props {

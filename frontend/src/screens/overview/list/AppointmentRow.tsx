@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../utils/joinText';
 import { formatTimeRange } from '../../../utils/timeRangeText';
 import type { AppointmentEntry } from '../model/entries';
-import { formatOtherDate, getAwayFlag, joinDetails, type Flag } from '../model/taskText';
+import { formatOtherDate, getAwayFlag, type Flag } from '../model/taskText';
 import { LinkRow } from '../task/LinkRow';
 
 interface Props {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
-import { useOverviewToday, useOwnDayQuery } from '../useOverview';
+import { useLocalToday } from '../../../hooks/useLocalToday';
+import { useOwnDayQuery } from '../overviewQueries';
 
 interface Props {
   date: string;
@@ -12,7 +13,7 @@ interface Props {
 
 export function OverviewEmptyState({ date, isFiltering, hasCitizenPlans, onClearFilters }: Props) {
   const { t } = useTranslation();
-  const today = useOverviewToday();
+  const today = useLocalToday();
   const hasOwnTimeline = Boolean(useOwnDayQuery(date).data?.timeline.length);
 
   if (isFiltering) {

@@ -8,11 +8,11 @@ import { QueryFallback } from '../../../layouts/QueryFallback';
 import { useScrollProps } from '../../../layouts/useScrollProps';
 import { useAppDispatch } from '../../../store';
 import { overviewViewChanged } from '../../../store/overviewView';
-import { AddButton } from '../AddButton';
+import { AddPlanButton } from '../../planning/AddPlanButton';
 import { ListHeader } from '../header/ListHeader';
 import { isStaffTask } from '../model/filters';
 import type { Row } from '../model/rows';
-import { useOverviewView } from '../useOverview';
+import { useOverviewView } from '../useOverviewView';
 import { AwayList } from './AwayList';
 import { OverviewEmptyState } from './OverviewEmptyState';
 import { OverviewRow } from './OverviewRow';
@@ -119,7 +119,7 @@ export function OverviewList({ date, query, search, highlightedTaskId, onOpenTas
           onClose={endSelection}
         />
       ) : (
-        <AddButton date={date} />
+        <AddPlanButton date={date} />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { CardSegment } from '../CardSegment';
+import { CardSegment } from '../../../components/CardSegment';
 import type { Row } from '../model/rows';
 import { SelectableTaskRow, TaskListRow, type SetTaskStatus } from '../task/TaskListRow';
 import { AppointmentRow } from './AppointmentRow';

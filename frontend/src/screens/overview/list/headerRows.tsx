@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Aside } from '../../../components/Aside';
 import { Avatar } from '../../../components/Avatar';
+import { CardSegment } from '../../../components/CardSegment';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
@@ -10,7 +11,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { space, TARGET } from '../../../theme/metrics';
-import { CardSegment } from '../CardSegment';
+import { joinLabelParts } from '../../../utils/joinText';
 import type { ClosedToggleRow, GroupRow, ServiceRow } from '../model/rows';
 
 const SERVICE_TONES = ['lilac', 'sky', 'amber', 'pink'] as const;
@@ -33,7 +34,7 @@ export function ServiceHeader({ row, onToggle }: ToggleProps<ServiceRow>) {
   const overdueText = overdueCount > 0 && t('overview.overdueCount', { count: overdueCount });
   return (
     <Touchable
-      label={[name, openText, overdueText].filter(Boolean).join(', ')}
+      label={joinLabelParts([name, openText, overdueText])}
       aria-expanded={isExpanded}
       onPress={() => onToggle(id)}
       style={[styles.row, styles.service]}

@@ -1,13 +1,14 @@
 import { alphabetical, type TaskOverview } from '@dagsro/contract';
 import { useCallback, useMemo, useState } from 'react';
 import { useMe } from '../../../contexts/me';
-import { useSelectedServices } from '../../../hooks/useServices';
-import { toggleId } from '../model/collections';
+import { usePickedServiceId, useSelectedServices } from '../../../hooks/useServices';
+import { toggleValue } from '../../../utils/collections';
 import { buildEntries } from '../model/entries';
 import { countTasks, filterEntries } from '../model/filters';
 import { updatePlacements, type Placements } from '../model/placements';
 import { buildRows } from '../model/rows';
-import { useClock, useOverviewView, usePickedServiceId } from '../useOverview';
+import { useClock } from '../useClock';
+import { useOverviewView } from '../useOverviewView';
 import { useMemberLookup } from './useMemberLookup';
 
 const NO_PLACEMENTS: Placements = new Map();
@@ -64,7 +65,7 @@ export function useOverviewRows(overview: TaskOverview | undefined, search: stri
 
   const toggleRow = useCallback(
     (rowId: string) =>
-      setLayout((current) => ({ ...current, toggledIds: toggleId(current.toggledIds, rowId) })),
+      setLayout((current) => ({ ...current, toggledIds: toggleValue(current.toggledIds, rowId) })),
     [],
   );
   const resetPlacements = useCallback(

@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { BackHandler } from 'react-native';
-import { toggleId } from '../model/collections';
+import { toggleValue } from '../../../utils/collections';
 
 /** The ids of the selected tasks, or null outside selection mode. Android's back button ends the mode. */
 export function useTaskSelection() {
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const isSelecting = selectedIds !== null;
-  const toggleTask = useCallback((id: string) => setSelectedIds((ids) => toggleId(ids ?? [], id)), []);
+  const toggleTask = useCallback((id: string) => setSelectedIds((ids) => toggleValue(ids ?? [], id)), []);
   const toggleMode = useCallback(() => setSelectedIds((ids) => (ids ? null : [])), []);
   const endSelection = useCallback(() => setSelectedIds(null), []);
 

@@ -8,8 +8,8 @@ import {
   type TaskState,
   type OverviewAppointment,
 } from '@dagsro/contract';
+import { groupBy, memoizeByKey } from '../../../utils/collections';
 import { getFirstName } from '../../../utils/names';
-import { groupBy, memoizeByKey } from './collections';
 import { isAssigneeOffShift } from './shifts';
 
 interface EntryFields {

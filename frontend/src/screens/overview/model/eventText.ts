@@ -1,6 +1,6 @@
 import type { TaskEvent } from '@dagsro/contract';
 import { i18n } from '../../../i18n';
-import { formatInstant } from './instantText';
+import { formatInstant } from '../../../utils/dateLabels';
 
 const EDITABLE_FIELDS = [
   'title',

@@ -1,6 +1,6 @@
 import { clockTimeIn, type Person, type TaskOverview } from '@dagsro/contract';
 import type { Grouping } from '../../../store/overviewView';
-import { groupBy, memoizeByKey } from './collections';
+import { groupBy, memoizeByKey } from '../../../utils/collections';
 import { getStartInstant, type Entry } from './entries';
 
 const PERIODS = ['earlier', 'night', 'morning', 'afternoon', 'evening', 'afterMidnight', 'anyTime'] as const;

@@ -1,6 +1,6 @@
 import type { TaskOverview, TaskStatus } from '@dagsro/contract';
 import type { Grouping } from '../../../store/overviewView';
-import { groupBy } from './collections';
+import { groupBy } from '../../../utils/collections';
 import type { Entry, TaskEntry } from './entries';
 import { isStaffTask } from './filters';
 import { GROUP_FUNCTIONS, type Group, type GroupOrder, type GroupTitleKey } from './groups';

@@ -2,10 +2,11 @@ import { clockTimeIn, dateIn, daysBetween, isOwnTask, MINUTE_MS } from '@dagsro/
 import type { IconName } from '../../../components/Icon';
 import { i18n } from '../../../i18n';
 import type { Tone } from '../../../theme/colors';
-import { capitalised, dateText } from '../../../utils/dateText';
+import { formatDateHeading, formatInstant } from '../../../utils/dateLabels';
+import { dateText } from '../../../utils/dateText';
+import { joinDetails } from '../../../utils/joinText';
 import { getFirstName } from '../../../utils/names';
 import type { TaskEntry } from './entries';
-import { formatInstant } from './instantText';
 
 export interface Flag {
   label: string;
@@ -24,9 +25,6 @@ export interface Summary {
 /** Up to this delay, a timed task from the previous date still shows its time, as on a night shift. */
 const MAX_HOURS_SHOWN = 12;
 
-export const joinDetails = (details: (string | false | null | undefined)[]) =>
-  details.filter(Boolean).join(' · ');
-
 export const getAwayFlag = (): Flag => ({
   label: i18n.t('staffTask.away'),
   icon: 'bag-suitcase',
@@ -35,7 +33,7 @@ export const getAwayFlag = (): Flag => ({
 
 /** `date` in words, or undefined if it equals `listDate`. */
 export function formatOtherDate(date: string, listDate?: string): string | undefined {
-  return date === listDate ? undefined : capitalised(dateText(date, 'short', i18n.language));
+  return date === listDate ? undefined : formatDateHeading(date, 'short');
 }
 
 function formatDelay({ date, dueAt, timeZone }: TaskEntry, now: number): string {

@@ -1,9 +1,10 @@
 import { latest, type Member } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { PeopleSheet } from '../../../components/form/PeopleSheet';
+import { useLocalToday } from '../../../hooks/useLocalToday';
 import { useTimeZoneLookup } from '../../../hooks/useServices';
 import { findShifts, formatShifts } from '../model/shifts';
-import { useOverviewQuery, useOverviewToday } from '../useOverview';
+import { useOverviewQuery } from '../overviewQueries';
 
 interface Props {
   serviceId: string;
@@ -17,7 +18,7 @@ interface Props {
 export function ReassignSheet({ serviceId, date, assigneeUserId, ...sheet }: Props) {
   const { t } = useTranslation();
   const getTimeZone = useTimeZoneLookup();
-  const shifts = useOverviewQuery(latest(useOverviewToday(), date)).data?.shifts ?? [];
+  const shifts = useOverviewQuery(latest(useLocalToday(), date)).data?.shifts ?? [];
   const hasRoster = shifts.some((shift) => shift.serviceId === serviceId);
 
   function getShiftText({ id }: Member): string {

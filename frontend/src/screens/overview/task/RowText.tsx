@@ -4,6 +4,7 @@ import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/metrics';
+import { joinLabelParts } from '../../../utils/joinText';
 import type { Summary } from '../model/taskText';
 
 export interface RowTextProps {
@@ -20,9 +21,7 @@ export function getRowLabel({
   citizenName,
   summary: { status, text, flags = [] },
 }: RowTextProps): string {
-  return [title, citizenName, status?.label, text, ...flags.map(({ label }) => label)]
-    .filter(Boolean)
-    .join(', ');
+  return joinLabelParts([title, citizenName, status?.label, text, ...flags.map(({ label }) => label)]);
 }
 
 export function SummaryLine({ status, text, isRepeating, flags = [] }: Summary) {

@@ -2,9 +2,10 @@ import { isOwnTask, type TaskEvent } from '@dagsro/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../hooks/useNow';
+import { joinDetails } from '../../../utils/joinText';
 import type { TaskEntry } from '../model/entries';
 import { getEventDetails, getEventTitle } from '../model/eventText';
-import { formatOtherDate, joinDetails, summarizeTask } from '../model/taskText';
+import { formatOtherDate, summarizeTask } from '../model/taskText';
 import { LinkRow } from './LinkRow';
 
 interface Props {

@@ -13,6 +13,7 @@ import { useDayServices } from '../../../hooks/useServices';
 import type { useTaskTicks } from '../../../hooks/useTaskTicks';
 import { makeStyles } from '../../../theme/makeStyles';
 import { radius, space } from '../../../theme/metrics';
+import { joinLabelParts } from '../../../utils/joinText';
 import type { TaskEntry } from '../model/entries';
 import { formatOtherDate, summarizeTask } from '../model/taskText';
 import { HeightLock } from './HeightLock';
@@ -47,9 +48,7 @@ function useTaskLabel({ task, listDate, serviceName }: TextProps): string {
   const department = departments.find(({ id }) => id === task.departmentId);
   const time = task.dueAt && clockTimeIn(task.dueAt, task.timeZone);
   const date = formatOtherDate(task.date, listDate);
-  return [task.title, task.citizenName ?? department?.name, date, time, serviceName]
-    .filter(Boolean)
-    .join(', ');
+  return joinLabelParts([task.title, task.citizenName ?? department?.name, date, time, serviceName]);
 }
 
 interface Props extends TextProps {

@@ -1,7 +1,6 @@
 import type { Tool } from '@dagsro/contract';
-import type { IconName } from '../../components/Icon';
-import type { Routes } from '../../navigation/routes';
-import type { Tone } from '../../theme/colors';
+import type { Tone } from '../theme/colors';
+import type { IconName } from './Icon';
 
 export const TOOL_ICONS: Record<Tool, { icon: IconName; tone: Tone }> = {
   myDay: { icon: 'calendar-check', tone: 'lilac' },
@@ -17,18 +16,3 @@ export const TOOL_ICONS: Record<Tool, { icon: IconName; tone: Tone }> = {
   archive: { icon: 'folder', tone: 'sky' },
   profiles: { icon: 'account-group', tone: 'lilac' },
 };
-
-/** The route of each single-service tool. My day spans services and has a tab. */
-export const TOOL_ROUTES = {
-  meals: 'MealPlan',
-  activities: 'Activities',
-  roster: 'Roster',
-  groups: 'Groups',
-  news: 'News',
-  booking: 'Booking',
-  calls: 'Calls',
-  relativesGroups: 'RelativesGroups',
-  gallery: 'Gallery',
-  archive: 'Archive',
-  profiles: 'Profiles',
-} as const satisfies Record<Exclude<Tool, 'myDay'>, keyof Routes>;

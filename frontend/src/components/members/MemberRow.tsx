@@ -1,7 +1,7 @@
 import type { ProfileSummary } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
-import { ListRow } from '../../components/ListRow';
+import { Avatar } from '../Avatar';
+import { ListRow } from '../ListRow';
 
 interface Props {
   member: ProfileSummary;

@@ -1,5 +1,5 @@
-import { useToday } from '../../../hooks/useNow';
-import { useSelectedServices, useTimeZoneLookup } from '../../../hooks/useServices';
+import { useToday } from './useNow';
+import { useSelectedServices, useTimeZoneLookup } from './useServices';
 
 /** The current date in the selected service's time zone. */
 export function useLocalToday(): string {

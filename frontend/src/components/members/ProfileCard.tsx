@@ -1,12 +1,13 @@
 import type { Profile } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
-import { Text } from '../../components/Text';
 import { useMembership } from '../../hooks/useServices';
 import { space } from '../../theme/metrics';
+import { joinDetails } from '../../utils/joinText';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
+import { Chip } from '../Chip';
+import { Text } from '../Text';
 
 interface Props {
   serviceId: string;
@@ -29,7 +30,7 @@ export function ProfileCard({ serviceId, profile, avatarSize, statusLabels = [] 
           {profile.displayName}
         </Text>
         <Text color="secondary" center>
-          {[t(`role.${profile.role}`), profile.jobTitle].filter(Boolean).join(' · ')}
+          {joinDetails([t(`role.${profile.role}`), profile.jobTitle])}
         </Text>
         {profile.email !== null && (
           <Text variant="small" color="hint" center selectable>

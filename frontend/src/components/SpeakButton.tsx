@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/IconButton';
-import { useDevice } from '../../../contexts/device';
-import { languageOf } from '../../../i18n';
+import { useDevice } from '../contexts/device';
+import { languageOf } from '../i18n';
+import { IconButton } from './IconButton';
 
 const LANGUAGE_TAGS = { da: 'da-DK', en: 'en-GB' };
 

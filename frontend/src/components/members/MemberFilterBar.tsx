@@ -1,7 +1,7 @@
 import { LIMITS, type Role } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
-import { SearchInput } from '../../components/inputs/SearchInput';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SearchInput } from '../inputs/SearchInput';
+import { SegmentedControl } from '../SegmentedControl';
 
 export interface MemberFilterValue {
   search: string;

@@ -1,7 +1,7 @@
 import { toolsFor } from '@dagsro/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useMe } from '../../contexts/me';
-import { useSelectedServices } from '../../hooks/useServices';
+import { useMe } from '../contexts/me';
+import { useSelectedServices } from './useServices';
 
 /** Returns a function that opens the user's profile, or null when no selected service has Profiles enabled. */
 export function useOpenOwnProfile(): (() => void) | null {

@@ -1,6 +1,6 @@
 import type { Profile } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../components/RowGroup';
+import { RowGroup } from '../RowGroup';
 import { MemberRow } from './MemberRow';
 
 export function RelatedMembers({

@@ -6,7 +6,7 @@ import { CreateButton } from '../../components/CreateButton';
 import { useOffline } from '../../hooks/useOffline';
 
 /** The floating button that creates a task or an appointment on `date`, for `citizenId` if given. */
-export function AddButton({ date, citizenId }: { date: string; citizenId?: string }) {
+export function AddPlanButton({ date, citizenId }: { date: string; citizenId?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const offline = useOffline();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Divider } from '../../components/Divider';
-import { makeStyles } from '../../theme/makeStyles';
-import { radius, space } from '../../theme/metrics';
+import { makeStyles } from '../theme/makeStyles';
+import { radius, space } from '../theme/metrics';
+import { Divider } from './Divider';
 
 interface Props {
   isFirst?: boolean;

@@ -1,8 +1,8 @@
 import { LIMITS } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
-import { PasswordField } from '../../components/form/fields';
 import type { ApiForm } from '../../hooks/useApiForm';
 import { ApiError } from '../../services/api/ApiError';
+import { PasswordField } from './fields';
 
 export const EMPTY_NEW_PASSWORD = { newPassword: '', repeatedPassword: '' };
 type NewPassword = typeof EMPTY_NEW_PASSWORD;

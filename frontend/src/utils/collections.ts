@@ -15,9 +15,9 @@ export function memoizeByKey<Value>(compute: (key: string) => Value): (key: stri
   return (key) => (cache[key] ??= compute(key));
 }
 
-/** A copy of `ids` with `id` added if it was absent, or removed if it was present. */
-export function toggleId(ids: readonly string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
+/** A copy of `values` with `value` added if it was absent, or removed if it was present. */
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
 export const sumCounts = (items: readonly { count: number }[]) =>

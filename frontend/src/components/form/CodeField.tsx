@@ -1,8 +1,8 @@
 import { LIMITS } from '@dagsro/contract';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../components/form/fields';
-import type { FieldBinding } from '../../components/form/useField';
+import { TextField } from './fields';
+import type { FieldBinding } from './useField';
 
 interface Props<Values extends FieldValues> extends FieldBinding<Values, string> {
   /** Called by the keyboard's return key. Without it, that key submits the form. */

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text, type TextProps } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useMe } from '../../contexts/me';
-import { useSelectedServices } from '../../hooks/useServices';
-import { space, TARGET, typeScale } from '../../theme/metrics';
+import { useMe } from '../contexts/me';
+import { useSelectedServices } from '../hooks/useServices';
+import { space, TARGET, typeScale } from '../theme/metrics';
+import { Icon } from './Icon';
+import { Text, type TextProps } from './Text';
+import { Touchable } from './Touchable';
 
 /** The selected service's name. With several memberships, pressing it opens the picker. */
 export function ServiceSwitch({ color = 'secondary', ...text }: Omit<TextProps, 'children'>) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../components/ConfirmProvider';
-import { useSessionManager } from '../../contexts/session';
-import { useAppSelector } from '../../store';
+import { useConfirm } from '../components/ConfirmProvider';
+import { useSessionManager } from '../contexts/session';
+import { useAppSelector } from '../store';
 
 /** Returns a function that asks for confirmation and then signs out. */
 export function useConfirmSignOut({ isPairedDevice }: { isPairedDevice: boolean }): () => Promise<void> {

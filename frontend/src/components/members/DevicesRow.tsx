@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../ListRow';
 
 export function DevicesRow({ serviceId, citizenId }: { serviceId: string; citizenId: string }) {
   const { t } = useTranslation();
