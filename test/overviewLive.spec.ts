@@ -1,8 +1,8 @@
 import { api } from '@dagsro/contract';
 import { addHome, stepsCalled } from '../backend/test/support/home';
 import { expect, test } from './support/fixtures';
-import { getButton, getText } from './support/locators';
-import { getTaskRow, getTaskRows, openOverview } from './support/overview';
+import { getButton, getField, getText } from './support/locators';
+import { getTaskRow, getTaskRows, openOverview, openTask } from './support/overview';
 
 async function addHomeWithColleague(server) {
   const home = await addHome(server);
@@ -35,6 +35,22 @@ test('the second of two who take a task is told who got it', async ({ server, op
   await getButton(page, /^Take Order groceries/).click();
 
   await expect(getText(page, 'Ali Karim took "Order groceries" first')).toBeVisible();
+});
+
+test('the second of two who skip a task is told so, and keeps the note', async ({ server, openApp }) => {
+  const { staff, colleague, planTask } = await addHomeWithColleague(server);
+  const { id } = await planTask({ title: 'Morning walk' });
+  const page = await openOverview(openApp, staff);
+  await openTask(page, 'Morning walk');
+  await getButton(page, 'Skip').click();
+  await page.getByRole('radio', { name: 'Another reason' }).click();
+  await getField(page, 'Note').fill('The path was icy');
+
+  await colleague.call(api.tasks.setStatus, { id, status: 'skipped', skipReason: 'notNeeded' });
+  await getButton(page, 'Skip task').click();
+
+  await expect(getText(page, 'The task is already closed. Undo that first')).toBeVisible();
+  await expect(getField(page, 'Note')).toHaveValue('The path was icy');
 });
 
 test('several tasks are reassigned at once', async ({ server, openApp }) => {

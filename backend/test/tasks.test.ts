@@ -61,6 +61,24 @@ describe('outcomes', () => {
     expect((await setStatus(colleague, id, 'done')).body.code).toBe('TASK_CLOSED');
   });
 
+  test.for([
+    ['skip with a different note', 'skipped', { skipReason: 'declined', note: 'She was ill' }],
+    ['skip with a different reason', 'skipped', { skipReason: 'notNeeded' }],
+    ['cancellation with a different note', 'cancelled', { note: 'She was ill' }],
+  ])('a second %s is refused', async ([, status, input]) => {
+    const { staff, colleague, id } = await createPoolTask();
+    await setStatus(staff, id, status, { skipReason: 'declined', note: 'Not today' });
+    expect((await setStatus(colleague, id, status, input)).body.code).toBe('TASK_CLOSED');
+  });
+
+  test('a retried skip succeeds and is recorded once', async () => {
+    const { staff, id } = await createPoolTask();
+    const input = { skipReason: 'other', note: 'She was ill' };
+    await setStatus(staff, id, 'skipped', input);
+    expect((await setStatus(staff, id, 'skipped', input)).status).toBe(200);
+    expect(await listHistoryKinds(staff, id)).toEqual(['created', 'skipped']);
+  });
+
   test('a citizen cannot skip a task', async () => {
     const { citizen, id } = await createRoutine();
     expect((await setStatus(citizen, id, 'skipped', { skipReason: 'notNeeded' })).status).toBe(403);

@@ -1,7 +1,7 @@
 import { isOwnTask, taskState, type SkipReason, type TaskStatus } from '@dagsro/contract';
 import type { Place } from '../../caller';
 import { now, work } from '../../database/work';
-import type { Task } from '../../models';
+import { TaskEvent, type Task } from '../../models';
 import { found, Refusal } from '../../refusal';
 import { endOfDay, todayIn } from '../localTime';
 import { findMembers } from '../people';
@@ -66,9 +66,30 @@ async function close(
   await recordEvent(task, status, { skipReason: reason, note });
 }
 
-/** Gives a locked task the wanted status. If it has that already, whoever came first keeps the credit. */
+/** Whether `task`, which already has `status`, also has this `skipReason` and `note`, as after a retry. */
+async function isReasonRecorded(
+  task: Task,
+  status: 'skipped' | 'cancelled',
+  { skipReason, note }: Omit<Outcome, 'status'>,
+): Promise<boolean> {
+  if (status === 'skipped' && skipReason !== task.skipReason) return false;
+  if (!note) return true;
+  const closingEvent = await TaskEvent.findOne({
+    where: { taskId: task.id, kind: status },
+    order: [['sequence', 'DESC']],
+  });
+  return closingEvent?.detail.note === note;
+}
+
+/**
+ * Sets the status of a locked task. Repeating its current status changes nothing, and is refused if that
+ * would discard a different reason or note.
+ */
 export async function setOutcome(place: Place, task: Task, { status, ...reason }: Outcome): Promise<void> {
-  if (status === task.status) return;
+  if (status === task.status) {
+    if (status === 'open' || status === 'done') return;
+    if (await isReasonRecorded(task, status, reason)) return;
+  }
   if (status === 'open') return reopen(task);
   if (task.status !== 'open') throw new Refusal('TASK_CLOSED');
   await close(place, task, { status, ...reason });

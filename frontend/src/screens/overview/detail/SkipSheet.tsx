@@ -22,6 +22,7 @@ export function SkipSheet({ task, visible, onClose }: Props) {
     async save(values, sendRequest) {
       await sendRequest(api.tasks.setStatus, { id: task.id, status: 'skipped', ...values });
       AccessibilityInfo.announceForAccessibility(t('ticks.skipped', { title: task.title }));
+      form.reset();
       onClose();
     },
   });
