@@ -38,8 +38,8 @@ export function TaskDetailContent({ task }: { task: TaskDetail }) {
   // The overview is usually cached, and has the shifts and missed counts that the task lacks.
   const overview = useOverviewQuery(latest(today, task.date)).data;
   const missedCount = overview?.missed.find((series) => series.seriesId === seriesId)?.count;
-  const toTaskEntry = createTaskEntryMapper(task.people, clock);
-  const entry = { ...toTaskEntry(task), isOffShift: overview && isAssigneeOffShift(task, overview) };
+  const entry = createTaskEntryMapper(task.people, clock)(task);
+  const isOffShift = overview && isAssigneeOffShift(entry, overview, clock.now);
 
   return (
     <>
@@ -54,7 +54,7 @@ export function TaskDetailContent({ task }: { task: TaskDetail }) {
             <Aside>{joinDetails([citizen?.displayName, department?.name, service?.serviceName])}</Aside>
           </View>
         </View>
-        {!deletedAt && <SummaryLine {...summarizeTask(entry, { now: clock.now })} />}
+        {!deletedAt && <SummaryLine {...summarizeTask({ ...entry, isOffShift }, { now: clock.now })} />}
         {!deletedAt && <OutcomeButtons task={task} />}
       </Card>
 

@@ -101,9 +101,9 @@ export function buildEntries(overview: TaskOverview, clock: Clock): Entry[] {
     overview.missed.map(({ seriesId, count }) => [seriesId, count]),
   );
 
-  const tasks = overview.tasks.map((task) =>
-    Object.assign(toTaskEntry(task), {
-      isOffShift: isAssigneeOffShift(task, overview),
+  const tasks = overview.tasks.map(toTaskEntry).map((task) =>
+    Object.assign(task, {
+      isOffShift: isAssigneeOffShift(task, overview, clock.now),
       missedCount: missedCounts.get(task.seriesId),
     }),
   );

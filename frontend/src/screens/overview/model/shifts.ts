@@ -1,4 +1,4 @@
-import { isOwnTask, type DayShift, type TaskOverview, type TaskRow } from '@dagsro/contract';
+import { dateIn, isOwnTask, type DayShift, type TaskOverview, type TaskRow } from '@dagsro/contract';
 import { formatTimeRange } from '../../../utils/timeRangeText';
 
 export function findShifts(shifts: DayShift[], serviceId: string, userId: string): DayShift[] {
@@ -6,12 +6,14 @@ export function findShifts(shifts: DayShift[], serviceId: string, userId: string
 }
 
 /**
- * Whether an open staff task's assignee has no shift at its due time. An untimed or carried-over task only
- * needs a shift at some time on `date`. False for a service without shifts on `date`.
+ * Whether an open staff task's assignee has no shift at its due time, or at `now` if it was due earlier today.
+ * An untimed or carried-over task only needs a shift at some time on `date`. False for a service without
+ * shifts on `date`.
  */
 export function isAssigneeOffShift(
-  task: TaskRow,
+  task: TaskRow & { timeZone: string },
   { date, shifts }: Pick<TaskOverview, 'date' | 'shifts'>,
+  now: number,
 ): boolean {
   // `shifts` lacks those that start after `date`.
   if (task.status !== 'open' || !task.assigneeUserId || isOwnTask(task) || task.date > date) return false;
@@ -20,8 +22,9 @@ export function isAssigneeOffShift(
   const assigneeShifts = findShifts(shifts, task.serviceId, task.assigneeUserId);
   if (!task.dueAt || task.date < date) return assigneeShifts.length === 0;
   const dueAt = Date.parse(task.dueAt);
+  const instant = dueAt < now && dateIn(now, task.timeZone) === date ? now : dueAt;
   return !assigneeShifts.some(
-    ({ startsAt, endsAt }) => Date.parse(startsAt) <= dueAt && dueAt <= Date.parse(endsAt),
+    ({ startsAt, endsAt }) => Date.parse(startsAt) <= instant && instant <= Date.parse(endsAt),
   );
 }
 
