@@ -46,6 +46,19 @@ test('an unseen change can be marked as told in person', async ({ server, openAp
   expect((await citizen.call(api.myDay.day)).changes).toEqual([]);
 });
 
+test("an away period's last day follows its first day", async ({ server, openApp }) => {
+  const { staff, citizen, planTask } = await addHome(server);
+  await planTask({ title: 'Air the flat', citizenId: citizen.id });
+  const page = await openOverview(openApp, staff);
+  await openTask(page, 'Air the flat');
+  await getButton(page, 'Away periods').click();
+  await getButton(page, 'Add a period').click();
+
+  await getField(page, 'First day away').fill('20/02/2027');
+
+  await expect(getField(page, 'Last day away')).toHaveValue('20/02/2027');
+});
+
 test('a new away period pauses the repeating tasks about a citizen', async ({ server, openApp }) => {
   const { staff, citizen, planTask } = await addHome(server);
   await planTask({ title: 'Evening check-in', citizenId: citizen.id, repeat: { freq: 'daily' } });

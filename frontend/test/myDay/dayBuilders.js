@@ -38,6 +38,7 @@ export function buildDay(fields) {
     date: TODAY,
     userId: 'jonas',
     serviceIds: [],
+    awayServiceIds: [],
     timeline: [],
     busy: [],
     tasks: [],

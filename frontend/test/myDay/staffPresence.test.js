@@ -28,3 +28,15 @@ test('lists a person with two shifts once', () => {
 test('a future day omits the night shift that ends on its morning', () => {
   expect(getPeriods([PREVIOUS_NIGHT_SHIFT], toEpoch('23:30', YESTERDAY))).toEqual([]);
 });
+
+test('omits the staff of a service that the citizen is away from', () => {
+  const [startsAt, endsAt] = DAY_SHIFT;
+  const shifts = [
+    { serviceId: 'home', staffUserId: 'mette', startsAt, endsAt },
+    { serviceId: 'workshop', staffUserId: 'ali', startsAt, endsAt },
+  ];
+  const day = buildDay({ shifts, people: [{ id: 'mette' }, { id: 'ali' }], awayServiceIds: ['home'] });
+  expect(listStaffPresence(day, toEpoch('08:00'), () => TIME_ZONE)).toMatchObject([
+    { person: { id: 'ali' } },
+  ]);
+});

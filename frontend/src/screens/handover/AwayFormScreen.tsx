@@ -1,7 +1,9 @@
-import { api } from '@dagsro/contract';
+import { api, field } from '@dagsro/contract';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../components/form/fields';
+import { useSuggestedValue } from '../../components/form/useSuggestedValue';
 import { Notice } from '../../components/Notice';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useApiQuery } from '../../hooks/useApiQuery';
@@ -26,6 +28,10 @@ export function AwayFormScreen({ route }: RouteProps<'AwayForm'>) {
         ? sendRequest(api.away.update, { id, version, ...dates })
         : sendRequest(api.away.create, { id: newId, ...citizen, ...dates }),
   });
+  const [from, to] = useWatch({ control: form.control, name: ['from', 'to'] });
+  useSuggestedValue(to, field.date.safeParse(from).data, (date) =>
+    form.setValue('to', date, { shouldDirty: true }),
+  );
   return (
     <FormScreen
       form={form}

@@ -10,7 +10,7 @@ export interface StaffPresence {
   timeZone: string;
 }
 
-/** Each staff member's first remaining shift of `day`, sorted by start. */
+/** Each staff member's first remaining shift of `day`, sorted by start. Omits `day.awayServiceIds`. */
 export function listStaffPresence(
   day: MyDay,
   now: number,
@@ -18,6 +18,7 @@ export function listStaffPresence(
 ): StaffPresence[] {
   const presenceByUserId = new Map<string, StaffPresence>();
   for (const shift of day.shifts) {
+    if (day.awayServiceIds.includes(shift.serviceId)) continue;
     const person = day.people.find(({ id }) => id === shift.staffUserId);
     const timeZone = getTimeZone(shift.serviceId);
     const start = Date.parse(shift.startsAt);
