@@ -100,5 +100,6 @@ export const activitiesApi = {
     ...listSignupsEndpoint,
     path: '/activities/:id/signups',
     summary: 'The people signed up for an activity, by name',
+    topics: ['activities', 'away', 'members'],
   },
 } as const satisfies Endpoints;

@@ -154,7 +154,7 @@ export const appointmentsApi = {
     path: '/appointments/clashes',
     summary:
       'What these people already have at that time, over the first four weeks of a series. Stores nothing',
-    topics: ['appointments'],
+    topics: ['appointments', 'activities', 'bookings'],
     input: z.object({
       serviceId: id,
       userIds: ids(),

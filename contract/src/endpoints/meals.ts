@@ -56,7 +56,7 @@ const meal = signupStatus.extend({
 });
 export type Meal = z.infer<typeof meal>;
 
-const readAccess = { who: ['citizen', 'staff'], tool: 'meals', topics: ['meals'] } as const;
+const readAccess = { who: ['citizen', 'staff'], tool: 'meals', topics: ['meals', 'away'] } as const;
 const writeAccess = { who: ['staff'], tool: 'meals', topics: ['meals', 'planChanges'] } as const;
 
 export const mealsApi = {
@@ -115,5 +115,6 @@ export const mealsApi = {
     ...listSignupsEndpoint,
     path: '/meals/:id/signups',
     summary: 'The people signed up for a meal, by name',
+    topics: ['meals', 'away', 'members'],
   },
 } as const satisfies Endpoints;

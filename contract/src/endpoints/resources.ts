@@ -89,6 +89,7 @@ export const resourcesApi = {
     method: 'GET',
     path: '/resources/:id/slots',
     summary: 'The slots that start on a date',
+    topics: ['bookings', 'members'],
     input: z.object({ id, date: field.date }),
     reply: field.listOf(slot),
   },
