@@ -1,22 +1,18 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../contexts/device';
-import { languageOf } from '../i18n';
+import { useSpeech, useStopSpeechOnBlur } from '../hooks/useSpeech';
 import { IconButton } from './IconButton';
-
-const LANGUAGE_TAGS = { da: 'da-DK', en: 'en-GB' };
 
 /** Reads `text` aloud. A second press, or leaving the screen, stops it. */
 export function SpeakButton({ text, label }: { text: string; label: string }) {
-  const { t, i18n } = useTranslation();
-  const { speech } = useDevice();
+  const { t } = useTranslation();
+  const { speakText, stopSpeech } = useSpeech();
   const [isSpeaking, setSpeaking] = useState(false);
-  useFocusEffect(useCallback(() => () => speech.stop(), [speech]));
+  useStopSpeechOnBlur();
 
   function startSpeech(): void {
     setSpeaking(true);
-    void speech.speak(text, LANGUAGE_TAGS[languageOf(i18n.language)]).finally(() => setSpeaking(false));
+    void speakText(text).finally(() => setSpeaking(false));
   }
 
   return (
@@ -24,7 +20,7 @@ export function SpeakButton({ text, label }: { text: string; label: string }) {
       tone="lilac"
       icon={isSpeaking ? 'stop' : 'volume-high'}
       label={isSpeaking ? t('myDay.stopReading') : label}
-      onPress={isSpeaking ? () => speech.stop() : startSpeech}
+      onPress={isSpeaking ? stopSpeech : startSpeech}
     />
   );
 }

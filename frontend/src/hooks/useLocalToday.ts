@@ -1,8 +1,8 @@
 import { useToday } from './useNow';
-import { useSelectedServices, useTimeZoneLookup } from './useServices';
+import { useTimeZoneLookup } from './useServices';
 
-/** The current date in the selected service's time zone. */
-export function useLocalToday(): string {
+/** The current date in the time zone of `serviceId`, or else of the first selected service. */
+export function useLocalToday(serviceId?: string): string {
   const getTimeZone = useTimeZoneLookup();
-  return useToday(getTimeZone(useSelectedServices().selected[0]?.serviceId));
+  return useToday(getTimeZone(serviceId));
 }

@@ -1,4 +1,4 @@
-import { dateIn, MINUTE_MS } from '@dagsro/contract';
+import { dateIn, earliest, MINUTE_MS } from '@dagsro/contract';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -30,4 +30,12 @@ export function useNow(): number {
 /** The current date in `timeZone`. It updates at midnight, also offline. */
 export function useToday(timeZone: string): string {
   return useSyncExternalStore(subscribeToMinuteChange, () => dateIn(Date.now(), timeZone));
+}
+
+/** The earliest of the current dates in the given time zones. */
+export function useEarliestToday([firstZone = 'UTC', ...otherZones]: string[]): string {
+  const getToday = (timeZone: string) => dateIn(Date.now(), timeZone);
+  return useSyncExternalStore(subscribeToMinuteChange, () =>
+    earliest(getToday(firstZone), ...otherZones.map(getToday)),
+  );
 }

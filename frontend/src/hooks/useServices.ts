@@ -11,13 +11,13 @@ export function useMembership(serviceId: string): Membership {
   return membership;
 }
 
-/** Returns a function from `serviceId` to its time zone, defaulting to the first membership's. */
+/** Returns a function from `serviceId` to its time zone, defaulting to the first selected service's. */
 export function useTimeZoneLookup(): (serviceId?: string) => string {
   const { memberships } = useMe();
+  const defaultTimeZone = (useSelectedServices().selected[0] ?? memberships[0])?.timeZone ?? 'UTC';
   return useCallback(
-    (serviceId) =>
-      (memberships.find((item) => item.serviceId === serviceId) ?? memberships[0])?.timeZone ?? 'UTC',
-    [memberships],
+    (serviceId) => memberships.find((item) => item.serviceId === serviceId)?.timeZone ?? defaultTimeZone,
+    [memberships, defaultTimeZone],
   );
 }
 
@@ -28,6 +28,11 @@ export function useDayServices(role: Role): Membership[] {
     () => memberships.filter((item) => item.role === role && toolsFor(item).includes('myDay')),
     [memberships, role],
   );
+}
+
+/** Whether any of the user's services gives them My day. */
+export function useHasMyDay(): boolean {
+  return useMe().memberships.some((membership) => toolsFor(membership).includes('myDay'));
 }
 
 /** The service picker's state. `selected` is empty while there is no valid selection. */

@@ -1,19 +1,13 @@
 import { api, type InputOf, type Task, type TaskRow, type TaskStep } from '@dagsro/contract';
-import {
-  notifyManager,
-  useMutation,
-  useQueryClient,
-  type Query,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { notifyManager, useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useDevice } from '../contexts/device';
 import { useMe } from '../contexts/me';
 import { parseQueryKey } from '../services/api/queryKeys';
-import { OPTIMISTIC_MUTATION_KEY } from '../services/realtime/invalidator';
-import { showErrorToast, useSendRequest } from './useApiMutation';
+import { useSendRequest } from './useApiMutation';
+import { useOptimisticMutation } from './useOptimisticMutation';
 
 type TickableTask = TaskRow & { steps?: TaskStep[] };
 type StatusInput = Omit<InputOf<typeof api.tasks.setStatus>, 'id'>;
@@ -52,25 +46,17 @@ export function useTaskTicks() {
   const queryClient = useQueryClient();
   const sendRequest = useSendRequest();
 
-  const { mutate } = useMutation({
-    mutationKey: OPTIMISTIC_MUTATION_KEY,
-    // A scope serializes the requests, so an undo cannot reach the server before its tick.
-    scope: { id: 'taskTicks' },
-    mutationFn: ({ request }: TaskMutation) => request(),
-    onError(error, { task, optimisticFields }) {
-      const previousFields = Object.entries(task).filter(([name]) => name in optimisticFields);
-      patchCachedTask(queryClient, task.id, Object.fromEntries(previousFields));
-      showErrorToast(error);
-    },
-  });
+  const mutate = useOptimisticMutation();
 
   return useMemo(() => {
-    function applyMutation(mutation: TaskMutation, announcement: string): void {
+    function applyMutation({ task, optimisticFields, request }: TaskMutation, announcement: string): void {
+      const previousFields = Object.entries(task).filter(([name]) => name in optimisticFields);
+      const rollBack = () => patchCachedTask(queryClient, task.id, Object.fromEntries(previousFields));
       // One notification for all patched queries, so that hidden screens cannot render before the visible one.
       notifyManager.batch(() => {
         void queryClient.cancelQueries(TASK_QUERY_FILTER);
-        patchCachedTask(queryClient, mutation.task.id, mutation.optimisticFields);
-        mutate(mutation);
+        patchCachedTask(queryClient, task.id, optimisticFields);
+        mutate({ targetId: task.id, request, rollBack });
       });
       haptics.tick();
       AccessibilityInfo.announceForAccessibility(announcement);

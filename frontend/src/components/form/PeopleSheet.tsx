@@ -28,6 +28,8 @@ interface Props extends PeopleFilterProps {
   noneLabel?: string;
   /** Keeps the sheet open after a selection. */
   multiple?: boolean;
+  /** Disables every row. */
+  disabled?: boolean;
 }
 
 /** A staff-only picker for a service's members. It is visible while mounted. */
@@ -41,6 +43,7 @@ export function PeopleSheet({
   onClose,
   noneLabel,
   multiple,
+  disabled,
 }: Props) {
   const { t } = useTranslation();
   const people = usePeople(serviceId);
@@ -81,6 +84,7 @@ export function PeopleSheet({
               tone="neutral"
               title={noneLabel}
               selected={selectedIds.length === 0}
+              disabled={disabled}
               onPress={() => selectPerson(null)}
             />
           ) : null
@@ -100,6 +104,7 @@ export function PeopleSheet({
               getSubtitle?.(item) ?? item.jobTitle ?? (roles.length > 1 ? t(`role.${item.role}`) : undefined)
             }
             selected={selectedIds.includes(item.id)}
+            disabled={disabled}
             onPress={() => selectPerson(item.id)}
           />
         )}

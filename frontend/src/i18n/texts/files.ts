@@ -5,6 +5,10 @@ export const en = {
     removePhoto: 'Remove photo',
     uploading: 'Uploading {{name}}',
     cancelUpload: 'Cancel upload of {{name}}',
+    leaveTitle_one: '{{count}} file has not been added',
+    leaveTitle_other: '{{count}} files have not been added',
+    leave: 'Leave anyway',
+    stay: 'Stay here',
     retry: 'Retry',
     couldNotPick: 'The file could not be read. Try another one',
     denied: {
@@ -31,6 +35,10 @@ export const da: typeof en = {
     removePhoto: 'Fjern foto',
     uploading: 'Sender {{name}}',
     cancelUpload: 'Stop med at sende {{name}}',
+    leaveTitle_one: '{{count}} fil er ikke tilføjet',
+    leaveTitle_other: '{{count}} filer er ikke tilføjet',
+    leave: 'Gå alligevel',
+    stay: 'Bliv her',
     retry: 'Prøv igen',
     couldNotPick: 'Filen kunne ikke læses. Prøv en anden',
     denied: {

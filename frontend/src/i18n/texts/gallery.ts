@@ -23,10 +23,6 @@ export const en = {
     hideNewHint: 'Applies to what you add now',
     moreUploads_one: '{{count}} more file is waiting',
     moreUploads_other: '{{count}} more files are waiting',
-    leaveTitle_one: '{{count}} file has not been added',
-    leaveTitle_other: '{{count}} files have not been added',
-    leave: 'Leave anyway',
-    stay: 'Stay here',
   },
 };
 
@@ -55,9 +51,5 @@ export const da: typeof en = {
     hideNewHint: 'Gælder det, du tilføjer nu',
     moreUploads_one: '{{count}} fil mere venter',
     moreUploads_other: '{{count}} filer mere venter',
-    leaveTitle_one: '{{count}} fil er ikke tilføjet',
-    leaveTitle_other: '{{count}} filer er ikke tilføjet',
-    leave: 'Gå alligevel',
-    stay: 'Bliv her',
   },
 };

@@ -11,6 +11,7 @@ import { Picture } from '../../components/Picture';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useOffline } from '../../hooks/useOffline';
 import { useMembership } from '../../hooks/useServices';
 import { QueryScreen } from '../../layouts/ScrollScreen';
@@ -23,6 +24,7 @@ import { useActivityText } from './useActivityText';
 function ActivityMenu({ activity: { id, serviceId, title } }: { activity: Activity }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { role } = useMembership(serviceId);
   if (role !== 'staff') return null;
   return (
@@ -32,7 +34,7 @@ function ActivityMenu({ activity: { id, serviceId, title } }: { activity: Activi
       deleteEndpoint={api.activities.remove}
       deleteMessage={t('activities.deleteMessage')}
       onEdit={() => navigation.navigate('EditActivity', { id, serviceId })}
-      onDeleted={navigation.goBack}
+      onDeleted={closeScreen}
     />
   );
 }

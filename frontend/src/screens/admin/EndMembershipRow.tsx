@@ -1,16 +1,16 @@
 import { api, type MemberDetails } from '@dagsro/contract';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { ListRow } from '../../components/ListRow';
 import { showToast } from '../../components/Toasts';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useOffline } from '../../hooks/useOffline';
 import { useMembership } from '../../hooks/useServices';
 
 export function EndMembershipRow({ serviceId, member }: { serviceId: string; member: MemberDetails }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const confirm = useConfirm();
   const offline = useOffline();
   const removeMember = useApiMutation(api.members.remove);
@@ -28,7 +28,7 @@ export function EndMembershipRow({ serviceId, member }: { serviceId: string; mem
     });
     if (!isConfirmed || !(await removeMember.mutate({ serviceId, userId: member.id }))) return;
     showToast({ tone: 'success', text: t('leaving.done', names) });
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

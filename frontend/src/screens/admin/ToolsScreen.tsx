@@ -6,7 +6,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { TOOL_ICONS } from '../../components/toolIcons';
 import { useMe } from '../../contexts/me';
 import { useOffline } from '../../hooks/useOffline';
-import { useOptimisticMeMutation } from '../../hooks/useOptimisticMeMutation';
+import { useOptimisticMeMutation } from '../../hooks/useOptimisticQueryMutation';
 import { useMembership } from '../../hooks/useServices';
 import { ScrollScreen } from '../../layouts/ScrollScreen';
 import type { RouteProps } from '../../navigation/routes';

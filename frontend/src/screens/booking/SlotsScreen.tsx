@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EditDeleteMenu } from '../../components/EditDeleteMenu';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCramped } from '../../hooks/useCramped';
 import { useNow } from '../../hooks/useNow';
 import { useMembership } from '../../hooks/useServices';
@@ -26,6 +27,7 @@ function isSlotListed({ taken, startsAt, endsAt }: Slot, now: number): boolean {
 export function SlotsScreen({ route }: RouteProps<'Slots'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const now = useNow();
   const columnCount = useCramped(TWO_COLUMN_MIN_WIDTH) ? 1 : 2;
   const { resourceId: id, serviceId } = route.params;
@@ -54,7 +56,7 @@ export function SlotsScreen({ route }: RouteProps<'Slots'>) {
             deleteEndpoint={api.resources.remove}
             deleteMessage={t('booking.deleteMessage')}
             onEdit={() => navigation.navigate('EditResource', { id })}
-            onDeleted={navigation.goBack}
+            onDeleted={closeScreen}
           />
         )
       }

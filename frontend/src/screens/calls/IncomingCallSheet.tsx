@@ -6,25 +6,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { useDevice } from '../../contexts/device';
 import { useSession } from '../../contexts/session';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useSpeech } from '../../hooks/useSpeech';
 import { makeStyles } from '../../theme/makeStyles';
 import { radius, space } from '../../theme/metrics';
 import { CallButton } from './CallButton';
 import { CallModal } from './CallModal';
 
 export function IncomingCallSheet({ caller }: { caller: Person }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const avatarSize = useIsShortWindow() ? 72 : 144;
-  const { speech } = useDevice();
+  const { speakText, stopSpeech } = useSpeech();
   const { callManager } = useSession();
   const title = t('calls.incoming', { name: caller.displayName });
   useAnnouncement(title);
-  useEffect(() => () => speech.stop(), [speech]);
+  useEffect(() => stopSpeech, [stopSpeech]);
 
   return (
     <CallModal label={title} style={[styles.sheet, { marginTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -38,7 +38,7 @@ export function IncomingCallSheet({ caller }: { caller: Person }) {
             tone="lilac"
             icon="volume-high"
             label={t('calls.sayName')}
-            onPress={() => void speech.speak(title, i18n.language)}
+            onPress={() => void speakText(title)}
           />
         </View>
       </ScrollView>

@@ -72,6 +72,7 @@ export function ParticipantList({ id, serviceId, title, endpoints, awayText }: P
           roles={['citizen']}
           title={t('signup.addCitizen')}
           selectedIds={participantIds}
+          disabled={offline}
           onSelect={toggleSignup}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -10,13 +10,14 @@ export type DateSelection = ReturnType<typeof useDateSelection>;
  */
 export function useDateSelection(timeZone: string, initialDate?: string) {
   const today = useToday(timeZone);
-  const [fixedDate, setFixedDate] = useState(initialDate === today ? undefined : initialDate);
+  const [fixedDate, setFixedDate] = useState(initialDate);
+  if (fixedDate === today) setFixedDate(undefined);
   const date = fixedDate ?? today;
   const pageIndex = Math.floor(daysBetween(today, date) / WEEK_PAGE_DAYS);
   return {
     today,
     date,
     firstDate: addDays(today, pageIndex * WEEK_PAGE_DAYS),
-    selectDate: (nextDate: string) => setFixedDate(nextDate === today ? undefined : nextDate),
+    selectDate: (nextDate: string) => setFixedDate(nextDate),
   };
 }

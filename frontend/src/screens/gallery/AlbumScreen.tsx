@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditDeleteMenu } from '../../components/EditDeleteMenu';
 import { useApiQuery, usePagedQuery } from '../../hooks/useApiQuery';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCramped } from '../../hooks/useCramped';
 import { useMembership } from '../../hooks/useServices';
 import { ListScreen } from '../../layouts/ListScreen';
@@ -17,6 +18,7 @@ export function AlbumScreen({ route }: RouteProps<'Album'>) {
   const { serviceId, albumId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isStaff = useMembership(serviceId).role === 'staff';
   const album = useApiQuery(api.gallery.getAlbum, { id: albumId }).data;
   const query = usePagedQuery(api.gallery.listItems, { albumId });
@@ -39,7 +41,7 @@ export function AlbumScreen({ route }: RouteProps<'Album'>) {
               deleteEndpoint={api.gallery.removeAlbum}
               deleteMessage={t('gallery.deleteAlbumMessage')}
               onEdit={() => navigation.navigate('EditAlbum', { albumId })}
-              onDeleted={navigation.goBack}
+              onDeleted={closeScreen}
             />
           )
         }

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { IconButton } from '../../components/IconButton';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useStopSpeechOnBlur } from '../../hooks/useSpeech';
 import { useMarkGroupRead } from '../../hooks/useUnread';
 import { QueryFallback } from '../../layouts/QueryFallback';
 import { Screen } from '../../layouts/Screen';
@@ -30,6 +31,7 @@ export function ChatScreen({ route }: RouteProps<'Chat'>) {
   const group = groupQuery.data;
   const { serviceId, name = t('chat.title') } = group ?? summary ?? {};
   useMarkGroupRead(groupId, messagesQuery.data?.syncedThrough);
+  useStopSpeechOnBlur();
 
   function getSubtitle(): string | undefined {
     if (group?.kind === 'relatives') return t('chat.relativesGroup');

@@ -1,5 +1,5 @@
 import { api, type GroupDetail } from '@dagsro/contract';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useOffline } from '../../hooks/useOffline';
 import { useMembership } from '../../hooks/useServices';
 import { ListScreen } from '../../layouts/ListScreen';
@@ -20,6 +21,7 @@ const GROUP_SCREEN_COUNT = 2;
 function StaffActions({ group }: { group: GroupDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen(GROUP_SCREEN_COUNT);
   const confirm = useConfirm();
   const isOffline = useOffline();
   const removal = useApiMutation(api.groups.remove);
@@ -30,8 +32,7 @@ function StaffActions({ group }: { group: GroupDetail }) {
       message: t('groups.deleteMessage'),
       choices: [{ value: true, label: t('common.delete'), danger: true }],
     });
-    if (isConfirmed && (await removal.mutate({ id: group.id })))
-      navigation.dispatch(StackActions.pop(GROUP_SCREEN_COUNT));
+    if (isConfirmed && (await removal.mutate({ id: group.id }))) closeScreen();
   }
 
   return (

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { TextInputBox } from '../../components/inputs/TextInputBox';
 import { RemoteImage } from '../../components/RemoteImage';
 import { UploadStatus } from '../../components/UploadStatus';
+import { useConfirmLeaveDuringUpload } from '../../hooks/useConfirmLeaveDuringUpload';
 import { useFilePicker } from '../../hooks/useFilePicker';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOffline } from '../../hooks/useOffline';
@@ -33,6 +34,7 @@ export function MessageComposer({ serviceId, groupId }: { serviceId: string; gro
   const { pickFromLibrary, pickFromCamera } = useFilePicker(startUpload);
 
   const [upload] = uploads;
+  useConfirmLeaveDuringUpload(uploads.length);
   const bodyProblem = field.note.safeParse(body, { error: nameProblem }).error?.issues[0]?.message;
   const canSend = !upload && !bodyProblem && (body.trim() !== '' || mediaPath !== null);
 

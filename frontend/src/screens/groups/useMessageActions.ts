@@ -2,16 +2,16 @@ import { api, type ChatMessage } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../components/ActionSheet';
 import { useConfirm } from '../../components/ConfirmProvider';
-import { useDevice } from '../../contexts/device';
 import { showErrorToast, useSendRequest } from '../../hooks/useApiMutation';
 import { useOffline } from '../../hooks/useOffline';
+import { useSpeech } from '../../hooks/useSpeech';
 
 export function useMessageActions(
   { id, body }: ChatMessage,
   { canDelete }: { canDelete: boolean },
 ): SheetAction[] {
-  const { t, i18n } = useTranslation();
-  const { speech } = useDevice();
+  const { t } = useTranslation();
+  const { speakText } = useSpeech();
   const confirm = useConfirm();
   const sendRequest = useSendRequest();
   const isOffline = useOffline();
@@ -30,7 +30,7 @@ export function useMessageActions(
     actions.push({
       label: t('chat.readAloud'),
       icon: 'volume-high',
-      onPress: () => void speech.speak(body, i18n.language),
+      onPress: () => void speakText(body),
     });
   if (canDelete)
     actions.push({

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TOOL_ICONS } from '../../components/toolIcons';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useNow } from '../../hooks/useNow';
 import { useTimeZoneLookup } from '../../hooks/useServices';
 import { QueryScreen } from '../../layouts/ScrollScreen';
@@ -61,7 +62,7 @@ export function DayItemScreen({ route }: RouteProps<'DayItem'>) {
   const { t } = useTranslation();
   const getTimeZone = useTimeZoneLookup();
   const { isSelf, textScale } = useDayOwner(userId);
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const query = useDayQuery(userId, date);
   const entries = query.data ? buildDayEntries(query.data, getTimeZone) : [];
   const entry = entries.find((candidate) => candidate.id === id);
@@ -75,7 +76,7 @@ export function DayItemScreen({ route }: RouteProps<'DayItem'>) {
         skeleton="cards"
         title={formatDateHeading(date, 'long')}
         subtitle={isSelf ? undefined : getOwnerName(query.data)}
-        actions={entry && <EntryActionsButton entry={entry} onDeleted={navigation.goBack} />}
+        actions={entry && <EntryActionsButton entry={entry} onDeleted={closeScreen} />}
       >
         {(day) => (
           <>

@@ -1,5 +1,4 @@
 import {
-  api,
   datesFrom,
   DAY_LAYOUTS,
   mondayOf,
@@ -15,7 +14,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useMe } from '../../contexts/me';
-import { useApiQuery } from '../../hooks/useApiQuery';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useOffline } from '../../hooks/useOffline';
 import { useDayServices } from '../../hooks/useServices';
@@ -48,18 +46,16 @@ function PalettePreview({ palette }: { palette: Preferences['weekdayColours'] })
   );
 }
 
-function PreferenceFields({
-  userId,
-  saved,
-  isCitizen,
-}: {
-  userId: string;
-  saved: Preferences;
+interface PreferenceFieldsProps {
+  preferences: Preferences;
   isCitizen: boolean;
-}) {
+  onChange: (changes: Partial<Preferences>) => void;
+}
+
+function PreferenceFields({ preferences, isCitizen, onChange }: PreferenceFieldsProps) {
   const { t } = useTranslation();
   const disabled = useOffline();
-  const { preferences, updatePreferences } = useOptimisticPreferences(userId, saved);
+
   return (
     <>
       <Card style={styles.card}>
@@ -73,7 +69,7 @@ function PreferenceFields({
             }))}
             value={preferences.dayLayout}
             disabled={disabled}
-            onChange={(dayLayout) => updatePreferences({ dayLayout })}
+            onChange={(dayLayout) => onChange({ dayLayout })}
           />
         )}
         <ChoiceChips
@@ -81,14 +77,14 @@ function PreferenceFields({
           options={TEXT_SIZES.map((value) => ({ value, label: t(`settings.textSizes.${value}`) }))}
           value={preferences.textSize}
           disabled={disabled}
-          onChange={(textSize) => updatePreferences({ textSize })}
+          onChange={(textSize) => onChange({ textSize })}
         />
         <ChoiceChips
           label={t('dayPreferences.weekdayColours')}
           options={WEEKDAY_COLOURS.map((value) => ({ value, label: t(`dayPreferences.palettes.${value}`) }))}
           value={preferences.weekdayColours}
           disabled={disabled}
-          onChange={(weekdayColours) => updatePreferences({ weekdayColours })}
+          onChange={(weekdayColours) => onChange({ weekdayColours })}
         />
         <PalettePreview palette={preferences.weekdayColours} />
       </Card>
@@ -98,7 +94,7 @@ function PreferenceFields({
           hint={t('dayPreferences.openOnMyDayHint')}
           value={preferences.openOnMyDay}
           disabled={disabled}
-          onChange={(openOnMyDay) => updatePreferences({ openOnMyDay })}
+          onChange={(openOnMyDay) => onChange({ openOnMyDay })}
         />
       </RowGroup>
       <Card>
@@ -114,7 +110,7 @@ function PreferenceFields({
           ]}
           value={preferences.reminderLeadMinutes}
           disabled={disabled}
-          onChange={(reminderLeadMinutes) => updatePreferences({ reminderLeadMinutes })}
+          onChange={(reminderLeadMinutes) => onChange({ reminderLeadMinutes })}
         />
       </Card>
     </>
@@ -124,19 +120,20 @@ function PreferenceFields({
 export function DayPreferencesScreen({ route }: RouteProps<'DayPreferences'>) {
   const { userId } = route.params;
   const { t } = useTranslation();
-  const me = useMe();
-  const isSelf = me.user.id === userId;
+  const isSelf = useMe().user.id === userId;
   const isCitizen = useDayServices('citizen').length > 0 || !isSelf;
-  const query = useApiQuery(api.preferences.get, { userId });
+  const { query, updatePreferences } = useOptimisticPreferences(userId);
   const ownerName = getOwnerName(useDayQuery(userId, useLocalToday()).data);
   return (
     <QueryScreen
       title={t('dayPreferences.title')}
       subtitle={isSelf ? undefined : ownerName}
-      query={isSelf ? { ...query, data: query.data ?? me.preferences } : query}
+      query={query}
       skeleton="form"
     >
-      {(saved) => <PreferenceFields userId={userId} saved={saved} isCitizen={isCitizen} />}
+      {(preferences) => (
+        <PreferenceFields preferences={preferences} isCitizen={isCitizen} onChange={updatePreferences} />
+      )}
     </QueryScreen>
   );
 }

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { EditDeleteMenu } from '../../components/EditDeleteMenu';
 import { RemoteImage } from '../../components/RemoteImage';
 import { Touchable } from '../../components/Touchable';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useMembership } from '../../hooks/useServices';
 import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';
 import { QueryFallback } from '../../layouts/QueryFallback';
@@ -20,6 +21,7 @@ export function NewsPostScreen({ route }: RouteProps<'NewsPost'>) {
   const { serviceId, postId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { role } = useMembership(serviceId);
   const formatTimestamp = useTimestampFormatter(serviceId);
   const query = useNewsPost(serviceId, postId);
@@ -45,7 +47,7 @@ export function NewsPostScreen({ route }: RouteProps<'NewsPost'>) {
             deleteEndpoint={api.news.remove}
             deleteMessage={t('news.deleteMessage')}
             onEdit={() => navigation.navigate('EditNewsPost', { postId })}
-            onDeleted={navigation.goBack}
+            onDeleted={closeScreen}
           />
         )
       }

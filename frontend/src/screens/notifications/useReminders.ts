@@ -1,23 +1,22 @@
-import { toolsFor } from '@dagsro/contract';
 import { useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device';
 import { useMe } from '../../contexts/me';
 import { useOwnWeekQuery } from '../../hooks/useOwnWeekQuery';
-import { useTimeZoneLookup } from '../../hooks/useServices';
+import { useHasMyDay, useTimeZoneLookup } from '../../hooks/useServices';
 import { buildReminders } from './buildReminders';
 
 /** Reschedules the device's reminders after each fetch of the user's week. */
 export function useReminders(): void {
   const { language } = useTranslation().i18n;
   const { reminders } = useDevice();
-  const { memberships, preferences } = useMe();
+  const { preferences } = useMe();
   const getTimeZone = useTimeZoneLookup();
   const weekQuery = useOwnWeekQuery();
   // Deferred, so that an optimistic tick is displayed before the reminders are rescheduled.
   const week = useDeferredValue(weekQuery.data);
   const updatedAt = useDeferredValue(weekQuery.updatedAt);
-  const hasMyDay = memberships.some((membership) => toolsFor(membership).includes('myDay'));
+  const hasMyDay = useHasMyDay();
   const leadMinutes = hasMyDay ? preferences.reminderLeadMinutes : null;
 
   // `updatedAt` is a dependency because the device holds a limited number, which each fetch refills.

@@ -5,11 +5,11 @@ import { Card } from '../../components/Card';
 import { ChoiceChips } from '../../components/inputs/ChoiceChips';
 import { useMe } from '../../contexts/me';
 import { useOffline } from '../../hooks/useOffline';
+import { useUpdateOwnPreferences } from '../../hooks/useUpdateOwnPreferences';
 import { languageOf } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { appearanceChanged, THEMES } from '../../store/appearance';
 import { space } from '../../theme/metrics';
-import { useUpdateOwnPreferences } from './useUpdateOwnPreferences';
 
 export function AppearanceCard() {
   const { t, i18n } = useTranslation();

@@ -5,8 +5,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useMe } from '../../contexts/me';
 import { useOffline } from '../../hooks/useOffline';
+import { useUpdateOwnPreferences } from '../../hooks/useUpdateOwnPreferences';
 import type { Tone } from '../../theme/colors';
-import { useUpdateOwnPreferences } from './useUpdateOwnPreferences';
 
 /** `roles` lists the roles that can receive the switch's notifications. */
 const SWITCHES: Record<NotificationSwitch, { icon: IconName; tone: Tone; roles: readonly Role[] }> = {

@@ -10,7 +10,7 @@ import { getMoveDetail } from '../model/planChanges';
 /** The status labels of `entry`, including its unseen change among `changes`. */
 export function EntryChips({ entry, changes = [] }: { entry: DayEntry; changes?: PlanChange[] }) {
   const { t } = useTranslation();
-  const today = useLocalToday();
+  const today = useLocalToday(entry.serviceId);
   const change = changes.find(({ itemId }) => itemId === entry.id);
   const move = change && getMoveDetail(change, { today, timeZone: entry.timeZone, dateStyle: 'short' });
   const chips = [

@@ -65,7 +65,7 @@ export function TimelineRow({ day, entry, phase, canPlan }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ colors, totalTextScale }) => ({
+const useStyles = makeStyles(({ totalTextScale }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   fill: { flex: 1 },
   timeColumn: { minWidth: 50 * totalTextScale },

@@ -1,28 +1,27 @@
 import { api, type Preferences } from '@dagsro/contract';
-import { useQueryClient } from '@tanstack/react-query';
-import { startTransition, useOptimistic } from 'react';
-import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useMe } from '../../../contexts/me';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useMeQuery } from '../../../hooks/useMeQuery';
+import { useOptimisticQueryMutation } from '../../../hooks/useOptimisticQueryMutation';
+import { useUpdateOwnPreferences } from '../../../hooks/useUpdateOwnPreferences';
 import { buildQueryKey } from '../../../services/api/queryKeys';
 
-/** Returns `saved` with the pending updates applied. A failed update is reverted and shows an error toast. */
-export function useOptimisticPreferences(userId: string, saved: Preferences) {
-  const queryClient = useQueryClient();
-  const { mutate } = useApiMutation(api.preferences.update);
-  const [preferences, applyOptimistically] = useOptimistic(
-    saved,
-    (current, changes: Partial<Preferences>) => ({
-      ...current,
-      ...changes,
-    }),
+/** The preferences of `userId` with the pending updates applied. The signed-in user's are part of `me`. */
+export function useOptimisticPreferences(userId: string) {
+  const me = useMe();
+  const isSelf = me.user.id === userId;
+  const meQuery = useMeQuery();
+  const updateOwnPreferences = useUpdateOwnPreferences();
+  const citizenQuery = useApiQuery(api.preferences.get, { userId }, { enabled: !isSelf });
+  const mutate = useOptimisticQueryMutation(
+    api.preferences.update,
+    buildQueryKey(api.preferences.get, { userId }),
   );
 
-  function updatePreferences(changes: Partial<Preferences>): void {
-    startTransition(async () => {
-      applyOptimistically(changes);
-      const reply = await mutate({ userId, ...changes });
-      if (reply) queryClient.setQueryData(buildQueryKey(api.preferences.get, { userId }), reply);
-    });
+  function updateCitizenPreferences(changes: Partial<Preferences>): void {
+    mutate({ userId, ...changes }, { ...citizenQuery.data, ...changes });
   }
 
-  return { preferences, updatePreferences };
+  if (isSelf) return { query: { ...meQuery, data: me.preferences }, updatePreferences: updateOwnPreferences };
+  return { query: citizenQuery, updatePreferences: updateCitizenPreferences };
 }

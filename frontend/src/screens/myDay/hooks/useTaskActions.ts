@@ -6,7 +6,7 @@ import { useTaskTicks } from '../../../hooks/useTaskTicks';
 export function useTaskActions(task: Task) {
   const { setStatus, setStep } = useTaskTicks();
   const isOffline = useOffline();
-  const today = useLocalToday();
+  const today = useLocalToday(task.serviceId);
   const [currentStep, nextStep] = task.steps.filter(({ done }) => !done);
   const lastDoneStep = task.steps.filter(({ done }) => done).pop();
   const completeTask = () => setStatus(task, { status: 'done' });

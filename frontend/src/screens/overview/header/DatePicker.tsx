@@ -1,6 +1,6 @@
 import { datesFrom, mondayOf } from '@dagsro/contract';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -23,6 +23,9 @@ export const DatePicker = memo(function DatePicker({ date }: { date: string }) {
   // Today is stored as undefined, so that the screen follows the date at midnight.
   const selectDate = (newDate: string) =>
     navigation.setParams({ date: newDate === today ? undefined : newDate });
+  useEffect(() => {
+    if (date === today) navigation.setParams({ date: undefined });
+  }, [date, today, navigation]);
 
   return (
     <View>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
 import { useMe } from '../../../contexts/me';
+import { useOffline } from '../../../hooks/useOffline';
 import type { TaskEntry } from '../model/entries';
 import { ReassignSheet } from './ReassignSheet';
 import { useTaskAssignment } from './useTaskAssignment';
@@ -9,6 +10,7 @@ import { useTaskAssignment } from './useTaskAssignment';
 /** Take, give back and reassign for one open staff task. It is visible while mounted. */
 export function AssigneeSheet({ task, onClose }: { task: TaskEntry; onClose: () => void }) {
   const { t } = useTranslation();
+  const isOffline = useOffline();
   const userId = useMe().user.id;
   const { takeTasks, assignTasks } = useTaskAssignment();
   const [isReassigning, setReassigning] = useState(false);
@@ -51,5 +53,12 @@ export function AssigneeSheet({ task, onClose }: { task: TaskEntry; onClose: () 
     keepOpen: true,
     onPress: () => setReassigning(true),
   });
-  return <ActionSheet visible title={task.title} actions={actions} onClose={onClose} />;
+  return (
+    <ActionSheet
+      visible
+      title={task.title}
+      actions={actions.map((action) => ({ ...action, disabled: isOffline }))}
+      onClose={onClose}
+    />
+  );
 }

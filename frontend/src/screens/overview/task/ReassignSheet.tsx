@@ -2,6 +2,7 @@ import { latest, type Member } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { PeopleSheet } from '../../../components/form/PeopleSheet';
 import { useLocalToday } from '../../../hooks/useLocalToday';
+import { useOffline } from '../../../hooks/useOffline';
 import { useTimeZoneLookup } from '../../../hooks/useServices';
 import { findShifts, formatShifts } from '../model/shifts';
 import { useOverviewQuery } from '../overviewQueries';
@@ -17,6 +18,7 @@ interface Props {
 
 export function ReassignSheet({ serviceId, date, assigneeUserId, ...sheet }: Props) {
   const { t } = useTranslation();
+  const isOffline = useOffline();
   const getTimeZone = useTimeZoneLookup();
   const shifts = useOverviewQuery(latest(useLocalToday(), date)).data?.shifts ?? [];
   const hasRoster = shifts.some((shift) => shift.serviceId === serviceId);
@@ -33,6 +35,7 @@ export function ReassignSheet({ serviceId, date, assigneeUserId, ...sheet }: Pro
       roles={['staff']}
       title={t('staffTask.reassignTo')}
       selectedIds={assigneeUserId ? [assigneeUserId] : []}
+      disabled={isOffline}
       getSubtitle={hasRoster ? getShiftText : undefined}
     />
   );

@@ -1,6 +1,6 @@
 import { api, type Preferences } from '@dagsro/contract';
-import { useMe } from '../../contexts/me';
-import { useOptimisticMeMutation } from '../../hooks/useOptimisticMeMutation';
+import { useMe } from '../contexts/me';
+import { useOptimisticMeMutation } from './useOptimisticQueryMutation';
 
 export function useUpdateOwnPreferences(): (changes: Partial<Preferences>) => void {
   const me = useMe();
