@@ -32,6 +32,16 @@ test('a notification from before the app opened is displayed once, also across a
   await expect.poll(() => getPushMessages(page)).toMatchObject([{ body: 'Haircut, Wednesday 10 February' }]);
 });
 
+test("a plan change's notification shows the item's picture", async ({ server, openApp }) => {
+  const { citizen, planAppointment } = await addHome(server);
+  await planAppointment({ picture: 'haircut' });
+  const page = await openApp(citizen);
+
+  await getTab(page, 'Notifications').click();
+
+  await expect(getButton(page, /^New in your plan/).getByTestId('picture-haircut')).toBeVisible();
+});
+
 test('tapping a notification opens its task and marks it as read', async ({ server, openApp }) => {
   const { service, planTask } = await addHome(server);
   const colleague = await service.add('staff');

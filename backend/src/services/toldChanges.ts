@@ -85,7 +85,14 @@ async function tellGroup(
     serviceId,
     kind: 'planChanged',
     tool: ITEM_TOOLS[summary.itemType],
-    params: { title: state.title, date: state.date, change: summary.kind, itemType: summary.itemType, count },
+    params: {
+      title: state.title,
+      picture: state.picture,
+      date: state.date,
+      change: summary.kind,
+      itemType: summary.itemType,
+      count,
+    },
     targetId: summary.itemId,
     key,
   });

@@ -7,7 +7,7 @@ export type NotificationSwitch = (typeof NOTIFICATION_SWITCHES)[number];
 
 /** Each kind with the switch that silences it. Notices about paired devices guard citizens, and have none. */
 export const NOTIFICATION_KINDS = {
-  /** Params: `title`, `change` (a plan change's kind), `itemType`, `date`, `count`. Target: the item. */
+  /** Params: `title`, `picture`, `change` (a plan change's kind), `itemType`, `date`, `count`. Target: the item. */
   planChanged: 'changes',
   /** Params: `title`, `byName`, `date`, `count`. Target: the first task. */
   taskAssigned: 'tasks',

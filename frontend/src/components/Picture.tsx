@@ -19,6 +19,7 @@ export const Picture = memo(function Picture({ picture, size = 64 }: { picture: 
       ) : (
         <Image
           source={PICTURE_IMAGES[isBundled(picture) ? picture : 'appointment']}
+          recyclingKey={picture}
           alt=""
           contentFit="contain"
           style={styles.image}

@@ -24,9 +24,14 @@ test.each([
     'Dentist has moved. Before: 10:00. Now: 13:30.',
   ],
   [
-    'a move to another day',
+    'a move to a later day',
+    buildChange('moved', buildState('2027-02-12', '10:00', '11:00')),
+    'Dentist has moved. Before: Today 10:00. Now: Friday 12 February 10:00.',
+  ],
+  [
+    'a move to tomorrow',
     buildChange('moved', buildState(TOMORROW, '10:00', '11:00')),
-    'Dentist has moved. Before: Today 10:00. Now: Thursday 11 February 10:00.',
+    'Dentist has moved. Before: Today 10:00. Now: Tomorrow 10:00.',
   ],
   [
     'a new end time',

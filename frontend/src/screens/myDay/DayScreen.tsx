@@ -69,7 +69,7 @@ export function DayScreen({ userId, date: dateParam }: { userId: string; date?: 
   };
   const notices = day && (
     <>
-      <ChangeCard changes={day.changes} people={day.people} />
+      <ChangeCard changes={day.changes} people={day.people} palette={weekdayColours} />
       <AwayNotices day={day} />
     </>
   );

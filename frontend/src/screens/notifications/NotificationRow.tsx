@@ -1,15 +1,17 @@
-import type { AppNotification, NotificationKind } from '@dagsro/contract';
+import type { AppNotification, ChangeKind, NotificationKind } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';
 import type { Tone } from '../../theme/colors';
+import { ChangePicture } from '../myDay/components/ChangePicture';
 import { formatNotification } from './formatNotification';
 
-const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
-  planChanged: { icon: 'calendar-sync', tone: 'amber' },
+const SYMBOL_SIZE = 48;
+const KIND_ICONS: Record<Exclude<NotificationKind, 'planChanged'>, { icon: IconName; tone: Tone }> = {
   taskAssigned: { icon: 'clipboard-check-outline', tone: 'lilac' },
   activityDeleted: { icon: 'calendar-remove', tone: 'amber' },
   bookingCancelled: { icon: 'calendar-remove', tone: 'amber' },
@@ -19,6 +21,13 @@ const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   deviceSignedOut: { icon: 'cellphone-link-off', tone: 'sky' },
 };
 
+function NotificationSymbol({ notification: { kind, params } }: { notification: AppNotification }) {
+  if (kind !== 'planChanged') return <IconTile {...KIND_ICONS[kind]} size={SYMBOL_SIZE} />;
+  return (
+    <ChangePicture kind={params.change as ChangeKind} picture={String(params.picture)} size={SYMBOL_SIZE} />
+  );
+}
+
 export function NotificationRow({
   notification,
   onPress,
@@ -27,7 +36,7 @@ export function NotificationRow({
   onPress: () => void;
 }) {
   const { t } = useTranslation();
-  const { kind, serviceId, createdAt, readAt } = notification;
+  const { serviceId, createdAt, readAt } = notification;
   const formatTimestamp = useTimestampFormatter(serviceId);
   const { title, body } = formatNotification(notification);
   const isUnread = readAt === null;
@@ -37,7 +46,7 @@ export function NotificationRow({
   return (
     <Card padded={false} highlighted={isUnread}>
       <ListRow
-        {...KIND_ICONS[kind]}
+        leading={<NotificationSymbol notification={notification} />}
         title={title}
         label={`${title}, ${body}, ${caption}`}
         onPress={onPress}

@@ -1,4 +1,4 @@
-import { api, type ChangeKind, type Person, type PlanChange } from '@dagsro/contract';
+import { api, type Person, type PlanChange, type Preferences } from '@dagsro/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,16 +17,8 @@ import { makeStyles } from '../../../theme/makeStyles';
 import { radius, space } from '../../../theme/metrics';
 import { getChangeTitle, isExpired, listChangeDetails, type ChangeDetail } from '../model/planChanges';
 import { getChangeSpeech } from '../model/speechText';
-import type { PictureBadge } from './CornerBadge';
-import { MarkedPicture } from './MarkedPicture';
-
-const BADGES: Partial<Record<ChangeKind, PictureBadge>> = {
-  added: { icon: 'plus-thick', tone: 'success' },
-  restored: { icon: 'plus-thick', tone: 'success' },
-  moved: { icon: 'swap-horizontal-bold', tone: 'warning' },
-  companion: { icon: 'account-switch', tone: 'warning' },
-  changed: { icon: 'pencil', tone: 'warning' },
-};
+import { ChangePicture } from './ChangePicture';
+import { WeekdaySwatch } from './WeekdaySwatch';
 
 function DetailLine({ before, after }: ChangeDetail) {
   const styles = useStyles();
@@ -55,8 +47,15 @@ function NewCompanion({ change: { before, after }, people }: { change: PlanChang
   return <Avatar person={person} />;
 }
 
+interface Props {
+  changes: PlanChange[];
+  people: Person[];
+  /** Colours the item's weekday, which tells a citizen who cannot read what day the change is about. */
+  palette?: Preferences['weekdayColours'];
+}
+
 /** Shows the oldest of the unseen `changes`. OK marks only that one as seen. */
-export function ChangeCard({ changes, people }: { changes: PlanChange[]; people: Person[] }) {
+export function ChangeCard({ changes, people, palette = 'off' }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { user } = useMe();
@@ -74,11 +73,10 @@ export function ChangeCard({ changes, people }: { changes: PlanChange[]; people:
   return (
     <View testID="told-change" style={styles.card}>
       <View style={styles.row}>
-        <MarkedPicture
-          picture={state.picture}
-          crossedOut={change.kind === 'cancelled' || change.kind === 'removed'}
-          badge={BADGES[change.kind]}
-        />
+        <View style={styles.picture}>
+          <ChangePicture kind={change.kind} picture={state.picture} />
+          <WeekdaySwatch date={state.date} palette={palette} />
+        </View>
         {/* Screen readers ignore strikethrough, so the label says which value is the old one. */}
         <View accessible role="group" aria-label={speech} style={styles.fill}>
           <Text variant="subheading" color="warning">
@@ -119,6 +117,7 @@ const useStyles = makeStyles(({ colors, totalTextScale }) => ({
     backgroundColor: colors.tones.warning.tint,
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  picture: { gap: space.sm },
   fill: { flexGrow: 1, flexShrink: 1, flexBasis: 100 * totalTextScale },
   detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   detailText: { flexShrink: 1 },

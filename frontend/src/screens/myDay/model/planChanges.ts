@@ -1,4 +1,4 @@
-import { clockTimeIn, type ItemState, type PlanChange } from '@dagsro/contract';
+import { addDays, clockTimeIn, type ItemState, type PlanChange } from '@dagsro/contract';
 import { i18n } from '../../../i18n';
 import { dateText, type DateStyle } from '../../../utils/dateText';
 import { formatCompanion } from './entryText';
@@ -27,6 +27,12 @@ export function getChangeTitle({ kind, before, after }: PlanChange): string {
   return i18n.t(`dayChanges.${kind}`, { title: (after ?? before)?.title });
 }
 
+function formatDate(date: string, { today, dateStyle }: ChangeContext): string {
+  if (date === today) return i18n.t('common.today');
+  if (date === addDays(today, 1)) return i18n.t('dayChanges.tomorrow');
+  return dateText(date, dateStyle, i18n.language);
+}
+
 function formatWhen(
   state: ItemState,
   context: ChangeContext,
@@ -38,11 +44,7 @@ function formatWhen(
     .flatMap((instant) => (instant ? clockTimeIn(instant, context.timeZone) : []))
     .join('–');
   if (!includeDate) return time || i18n.t('myDay.anyTime');
-  const date =
-    state.date === context.today
-      ? i18n.t('common.today')
-      : dateText(state.date, context.dateStyle, i18n.language);
-  return `${date} ${time}`.trim();
+  return `${formatDate(state.date, context)} ${time}`.trim();
 }
 
 /** The previous and the new time, or undefined if the item has not moved. */
@@ -64,7 +66,7 @@ function listTimeDetails(change: PlanChange, state: ItemState, context: ChangeCo
   const move = getMoveDetail(change, context);
   if (!move) return [{ after: formatWhen(state, context, true) }];
   const needsDate = change.before?.date === state.date && state.date !== context.today;
-  return needsDate ? [{ after: dateText(state.date, context.dateStyle, i18n.language) }, move] : [move];
+  return needsDate ? [{ after: formatDate(state.date, context) }, move] : [move];
 }
 
 const FIELD_FORMATTERS: ((state: ItemState) => string)[] = [
