@@ -17,13 +17,9 @@ interface Listener {
 
 /** The sign-ins that open the service to the audience at this moment. */
 export function findListeners({ serviceId, roles = [], userIds = [] }: Audience): Promise<Listener[]> {
-  return asSystem(() =>
-    select<Listener>(
-      `SELECT sign_in_id AS "signInId", role FROM app.access_at($now) LEFT JOIN accounts USING (user_id)
-       WHERE service_id = $serviceId AND (role = ANY ($roles) OR user_id = ANY ($userIds))
-         AND must_change_password IS NOT TRUE`,
-      { now: now(), serviceId, roles, userIds },
-    ),
+  return select<Listener>(
+    'SELECT sign_in_id AS "signInId", role FROM app.find_listeners($serviceId, $roles, $userIds, $now)',
+    { serviceId, roles, userIds, now: now() },
   );
 }
 
