@@ -22,6 +22,7 @@ describe.each([
     '<p><a href="https://example.org/?a=1&amp;b=&quot;2&quot;">Map</a></p>',
   ],
   ['See https://example.org.', '<p>See <a href="https://example.org">https://example.org</a>.</p>'],
+  ['See www.example.org.', '<p>See <a href="https://www.example.org">www.example.org</a>.</p>'],
   ['<b>1 &lt; 2</b>', '<p>&lt;b&gt;1 &amp;lt; 2&lt;/b&gt;</p>'],
   ['[Run](javascript:alert)', '<p>[Run](javascript:alert)</p>'],
   ['', ''],

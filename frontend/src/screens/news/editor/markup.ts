@@ -3,7 +3,8 @@
 
 const BOLD = /\*\*(.+?)\*\*/g;
 /** A Markdown link, or a bare URL without its trailing punctuation. */
-const LINK = /\[([^[\]]+)\]\(((?:https?:\/\/|mailto:|tel:)[^\s()*]+)\)|https?:\/\/[^\s*]*[^\s*.,:;!?)]/gi;
+const LINK =
+  /\[([^[\]]+)\]\(((?:https?:\/\/|mailto:|tel:)[^\s()*]+)\)|(?:https?:\/\/|\bwww\.)[^\s*]*[^\s*.,:;!?)]/gi;
 const HEADING_LINE = /^# +(.*)/;
 const BULLET_LINE = /^[-•] +(.*)/;
 const NUMBERED_LINE = /^([1-9]\d?)\. +(.*)/;
@@ -26,7 +27,11 @@ function unescapeHtml(html: string): string {
     .replace(/&amp;/g, '&');
 }
 
-function renderLink(bareUrl: string, text = bareUrl, url = bareUrl): string {
+function addMissingScheme(bareUrl: string): string {
+  return /^www\./i.test(bareUrl) ? `https://${bareUrl}` : bareUrl;
+}
+
+function renderLink(bareUrl: string, text = bareUrl, url = addMissingScheme(bareUrl)): string {
   return `<a href="${url.replace(/"/g, '&quot;')}">${text}</a>`;
 }
 
@@ -81,7 +86,7 @@ export function convertHtmlToMarkup(html: string): string {
   const markup = html
     .replace(/\s*\n\s*/g, ' ')
     .replace(/<a href="([^"]*)">(.*?)<\/a>/g, (_link, url, text) =>
-      url === text ? url : `[${text}](${url})`,
+      url === addMissingScheme(text) ? text : `[${text}](${url})`,
     )
     .replace(/<\/?strong>/g, '**')
     .replace(/<ol>.*?<\/ol>/g, convertNumberedItems)
