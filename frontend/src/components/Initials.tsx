@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { roundedSquare, TARGET, typeScale } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { getInitials } from '../utils/names';
 import { Text } from './Text';
 
 const PASTELS = ['sky', 'amber', 'pink', 'lilac'] as const;
@@ -9,14 +10,6 @@ const PASTELS = ['sky', 'amber', 'pink', 'lilac'] as const;
 function pastelOf(name: string): Tone {
   const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
   return PASTELS[sum % PASTELS.length] ?? 'lilac';
-}
-
-function initialsOf(name: string): string {
-  const [first = '', ...others] = name
-    .trim()
-    .split(/\s+/)
-    .map((word) => [...word][0]);
-  return (first + (others.pop() ?? '')).toUpperCase();
 }
 
 /** Hidden from screen readers, which get the name from the text or label beside it. */
@@ -27,7 +20,7 @@ export function Initials({ name, size = TARGET }: { name: string; size?: number 
   return (
     <View aria-hidden style={[roundedSquare(size), { backgroundColor: colors.tones[tone].tint }]}>
       <Text weight="bold" color={tone} maxScale={1} style={{ fontSize, lineHeight: fontSize * 1.25 }}>
-        {initialsOf(name)}
+        {getInitials(name)}
       </Text>
     </View>
   );
