@@ -26,7 +26,7 @@ export const REFUSALS = {
   ALREADY_IN_CALL: { status: 409, message: 'You are already in a call' },
   LAST_ADMIN: {
     status: 409,
-    message: 'The service needs an administrator with no end date. Make someone else one first',
+    message: 'The service needs an administrator with no last day. Make someone else one first',
   },
   OTHER_ROLE: { status: 409, message: 'This person already has another role in the service' },
   TOO_LARGE: { status: 413, message: 'This is too large' },

@@ -2,7 +2,7 @@ export const en = {
   activities: {
     one: 'Activity',
     empty: 'No upcoming activities',
-    emptyHint: 'New activities show here when staff have planned them.',
+    emptyHint: 'Trips, clubs and other planned activities will show here.',
     add: 'Add activity',
     new: 'New activity',
     edit: 'Edit activity',
@@ -17,6 +17,8 @@ export const en = {
     full_other: 'Full · {{count}} spots',
     participantAway: 'Away that day',
     deleteMessage: 'Everyone who is signed up is told.',
+    endedTitle: 'That time has already passed',
+    endedMessage: 'An activity that is over does not show in Activities. Check the date.',
   },
 };
 
@@ -24,7 +26,7 @@ export const da: typeof en = {
   activities: {
     one: 'Aktivitet',
     empty: 'Ingen kommende aktiviteter',
-    emptyHint: 'Nye aktiviteter vises her, når personalet har planlagt dem.',
+    emptyHint: 'Her kommer ture, klubber og andre planlagte aktiviteter.',
     add: 'Tilføj aktivitet',
     new: 'Ny aktivitet',
     edit: 'Rediger aktivitet',
@@ -35,9 +37,11 @@ export const da: typeof en = {
     unlimited: 'Plads til alle',
     freeSpots_one: '{{freeSpots}} af {{count}} plads tilbage',
     freeSpots_other: '{{freeSpots}} af {{count}} pladser tilbage',
-    full_one: 'Fuldt booket · {{count}} plads',
-    full_other: 'Fuldt booket · {{count}} pladser',
-    participantAway: 'Væk den dag',
+    full_one: 'Fyldt op · {{count}} plads',
+    full_other: 'Fyldt op · {{count}} pladser',
+    participantAway: 'Fraværende den dag',
     deleteMessage: 'Alle tilmeldte får besked.',
+    endedTitle: 'Tidspunktet er allerede forbi',
+    endedMessage: 'En aktivitet, der er slut, vises ikke under Aktiviteter. Tjek datoen.',
   },
 };

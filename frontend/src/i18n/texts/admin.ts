@@ -79,7 +79,7 @@ export const da: typeof en = {
     deleteDepartmentMessage:
       'Afdelingens personer, opgaver, vagter og overleveringer flyttes til hele tilbuddet.',
     addMember: 'Tilføj medlem',
-    inviteByEmail: 'Invitér på e-mail',
+    inviteByEmail: 'Invitér via e-mail',
     citizenWithoutEmail: 'Borger uden e-mail',
     pairingHint: 'Åbn bagefter borgeren, og vælg Enheder for at logge ind på borgerens telefon eller tablet',
     citizenCreated: '{{name}} er tilføjet',
@@ -101,9 +101,9 @@ export const da: typeof en = {
   },
   leaving: {
     endMembership: 'Afslut medlemskab',
-    title: 'Afslut medlemskab for {{name}}?',
+    title: 'Vil du afslutte medlemskabet for {{name}}?',
     accessEnds: 'Adgangen til {{service}} ophører nu på alle enheder.',
-    endDateTitle: 'Sæt en sidste dag for {{name}}?',
+    endDateTitle: 'Vil du sætte en sidste dag for {{name}}?',
     accessEndsAfter: 'Adgangen ophører ved midnat efter {{date}}.',
     consequences: {
       citizen:

@@ -1,7 +1,7 @@
 export const en = {
   booking: {
     empty: 'Nothing to book yet',
-    emptyHint: 'Staff add what can be booked, such as the laundry or a game console.',
+    emptyHint: 'What can be booked, such as the laundry or a game console, will show here.',
     openingHours: 'Open {{openFrom}}–{{openTo}}',
     alwaysOpen: 'Open day and night',
     weeklyLimit_one: 'Up to {{count}} booking a week',
@@ -38,7 +38,7 @@ export const en = {
 export const da: typeof en = {
   booking: {
     empty: 'Der er intet at booke endnu',
-    emptyHint: 'Personalet tilføjer det, der kan bookes, fx vaskeriet eller en spillekonsol.',
+    emptyHint: 'Her kommer det, der kan bookes, fx vaskeriet eller en spillekonsol.',
     openingHours: 'Åbent {{openFrom}}–{{openTo}}',
     alwaysOpen: 'Åbent hele døgnet',
     weeklyLimit_one: 'Højst {{count}} booking om ugen',

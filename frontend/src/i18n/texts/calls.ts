@@ -4,7 +4,8 @@ export const en = {
     onShiftUntil: 'On shift until {{time}}',
     empty: 'Nobody to call yet',
     emptyHint: 'You can call the staff here when they have joined the service.',
-    emptyStaffHint: 'You can call the citizens here when an admin has added them.',
+    emptyStaffHint: 'You can call the citizens here when an administrator has added them.',
+    offlineHint: 'Calls need a connection.',
     incoming: '{{name}} is calling',
     sayName: 'Say who is calling',
     accept: 'Accept',
@@ -43,10 +44,11 @@ export const en = {
 export const da: typeof en = {
   calls: {
     call: 'Ring til {{name}}',
-    onShiftUntil: 'På vagt til {{time}}',
+    onShiftUntil: 'På vagt til kl. {{time}}',
     empty: 'Ingen at ringe til endnu',
     emptyHint: 'Her kan du ringe til personalet, når de er kommet med i tilbuddet.',
     emptyStaffHint: 'Her kan du ringe til borgerne, når en administrator har tilføjet dem.',
+    offlineHint: 'Opkald kræver forbindelse.',
     incoming: '{{name}} ringer',
     sayName: 'Sig, hvem der ringer',
     accept: 'Svar',

@@ -28,7 +28,7 @@ export const da: typeof en = {
   dayTools: {
     name: 'Navn',
     description: 'Beskrivelse',
-    savedFor: 'Gemt til {{date}}',
+    savedFor: 'Gemt under {{date}}',
   },
   signup: {
     signUp: 'Tilmeld',

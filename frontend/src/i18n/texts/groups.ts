@@ -20,7 +20,7 @@ export const en = {
     },
     relatives: {
       emptyTitle: 'No relatives groups yet',
-      emptyStaffHint: "You join a citizen's group when an admin assigns you to that citizen.",
+      emptyStaffHint: "You join a citizen's group when an administrator assigns you to that citizen.",
       readers: 'Only the citizen, their relatives and their assigned staff can read this group.',
     },
   },
@@ -92,7 +92,7 @@ export const da: typeof en = {
     failedNotice: 'En besked kunne ikke sendes',
     signOutWarning_one: 'Én besked er ikke sendt og bliver kasseret.',
     signOutWarning_other: '{{count}} beskeder er ikke sendt og bliver kasseret.',
-    readAloud: 'Læs højt',
+    readAloud: 'Læs op',
     delete: 'Slet besked',
     deleteTitle: 'Vil du slette beskeden?',
     deleteMessage: 'Den slettes for alle i gruppen.',

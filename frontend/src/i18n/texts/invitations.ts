@@ -72,8 +72,8 @@ export const da: typeof en = {
   invitations: {
     title: 'Invitationer',
     empty: 'Ingen invitationer endnu',
-    emptyHintAdmin: 'Invitér medarbejdere, borgere og pårørende på mail.',
-    emptyHintStaff: 'Invitér en borgers pårørende på mail. Her ser du de invitationer, du har sendt.',
+    emptyHintAdmin: 'Invitér medarbejdere, borgere og pårørende via e-mail.',
+    emptyHintStaff: 'Invitér en borgers pårørende via e-mail. Her ser du de invitationer, du har sendt.',
     invite: 'Invitér',
     new: 'Ny invitation',
     inviteRelative: 'Invitér en pårørende',
@@ -89,7 +89,7 @@ export const da: typeof en = {
     send: 'Send invitation',
     sent: 'Invitationen er på vej',
     status: {
-      pending: 'Afventer til {{date}}',
+      pending: 'Afventer svar indtil {{date}}',
       accepted: 'Taget imod',
       expired: 'Udløb {{date}}',
       revoked: 'Trukket tilbage',

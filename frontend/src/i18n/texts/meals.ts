@@ -1,7 +1,7 @@
 export const en = {
   meals: {
     empty: 'No meals on this day',
-    emptyHint: 'The menu shows here when staff have added it.',
+    emptyHint: "The day's menu will show here.",
     add: 'Add meal',
     new: 'New meal',
     edit: 'Edit meal',
@@ -34,7 +34,7 @@ export const en = {
 export const da: typeof en = {
   meals: {
     empty: 'Ingen måltider denne dag',
-    emptyHint: 'Menuen vises her, når personalet har lagt den ind.',
+    emptyHint: 'Her kommer dagens menu.',
     add: 'Tilføj måltid',
     new: 'Nyt måltid',
     edit: 'Rediger måltid',
@@ -42,8 +42,8 @@ export const da: typeof en = {
     servingTime: 'Serveres kl.',
     allergens: 'Allergener',
     contains: 'Indeholder',
-    away: 'Du er væk den dag, så du tæller ikke med.',
-    participantAway: 'Væk, tæller ikke med',
+    away: 'Du er fraværende den dag, så du tæller ikke med.',
+    participantAway: 'Fraværende, tæller ikke med',
     deleteMessage: 'Tilmeldingerne slettes også. Borgere, der har måltidet i den kommende uge, får besked.',
   },
   allergen: {

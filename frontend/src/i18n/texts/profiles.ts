@@ -34,7 +34,7 @@ export const da: typeof en = {
     emptyHint: 'Prøv et andet navn, eller vælg Alle.',
     profile: 'Profil',
     about: 'Om {{name}}',
-    readAloud: 'Læs højt',
+    readAloud: 'Læs op',
     noAbout: 'Der er ikke skrevet noget endnu.',
     assignedStaff: 'Kontaktpersoner',
     assignedTo: 'Kontaktperson for',

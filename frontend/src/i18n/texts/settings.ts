@@ -9,7 +9,7 @@ export const en = {
     language: 'Language',
     languages,
     theme: 'Theme',
-    themes: { system: 'As the device', light: 'Light', dark: 'Dark' },
+    themes: { system: 'Match device', light: 'Light', dark: 'Dark' },
     textSize: 'Text size',
     textSizes: { normal: 'Normal', large: 'Large', largest: 'Largest' },
     notifyMe: 'Notify me about',
@@ -57,7 +57,7 @@ export const da: typeof en = {
     language: 'Sprog',
     languages,
     theme: 'Tema',
-    themes: { system: 'Som enheden', light: 'Lyst', dark: 'Mørkt' },
+    themes: { system: 'Følg enheden', light: 'Lyst', dark: 'Mørkt' },
     textSize: 'Tekststørrelse',
     textSizes: { normal: 'Normal', large: 'Stor', largest: 'Størst' },
     notifyMe: 'Giv mig besked om',
@@ -79,7 +79,7 @@ export const da: typeof en = {
     failed: 'Dagsro blev ikke låst op. Prøv igen, eller brug din adgangskode',
   },
   credits: {
-    title: 'Kreditering',
+    title: 'Licenser',
     openLink: '{{label}}, åbner i browseren',
     pictures: {
       title: 'Billeder',

@@ -29,6 +29,7 @@ export function CallsScreen({ route }: RouteProps<'Calls'>) {
     <ListScreen
       title={t('tool.calls')}
       subtitle={serviceName}
+      offlineHint={t('calls.offlineHint')}
       query={query}
       items={query.data}
       header={

@@ -21,7 +21,7 @@ export function AlbumCard({ album, showsSharing, onPress }: Props) {
   const styles = useStyles();
   const countText = t('gallery.itemCount', { count: album.itemCount });
   const isShared = showsSharing && album.visibility === 'relatives';
-  const label = joinLabelParts([album.title, countText, isShared && t('gallery.visibility.relatives')]);
+  const label = joinLabelParts([album.title, countText, isShared && t('gallery.audience.relatives')]);
   return (
     <Card padded={false} label={label} onPress={onPress} style={styles.card}>
       {album.coverPath ? (
@@ -36,7 +36,7 @@ export function AlbumCard({ album, showsSharing, onPress }: Props) {
         <Text variant="small" color="secondary">
           {countText}
         </Text>
-        {isShared && <Chip tone="amber" icon="account-heart" label={t('gallery.visibility.relatives')} />}
+        {isShared && <Chip tone="amber" icon="account-heart" label={t('gallery.audience.relatives')} />}
       </View>
     </Card>
   );
