@@ -54,6 +54,17 @@ test('staff create an activity', async ({ server, openApp }) => {
   await expect(getButton(page, 'Bowling, Today, 14:00–15:30 · The hall, 6 of 6 spots free')).toBeVisible();
 });
 
+test('saving an activity that has already ended asks for confirmation', async ({ server, openApp }) => {
+  const page = await openApp((await addHome(server)).staff);
+  await openTool(page, 'Activities');
+
+  await getButton(page, 'Add activity').click();
+  await fillFields(page, { Title: 'Morning walk', Starts: '6', Ends: '7' });
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, 'That time has already passed')).toBeVisible();
+});
+
 test('deleting an activity returns to the list', async ({ server, openApp }) => {
   const home = await addHome(server);
   await createActivity(home);

@@ -1,4 +1,4 @@
-import { field } from '@dagsro/contract';
+import { addDays, clockTimeIn, dateIn, field } from '@dagsro/contract';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -6,6 +6,10 @@ const MINUTES_PER_DAY = 24 * 60;
 export interface TimeSpan {
   startTime: string;
   endTime: string;
+}
+
+export interface DatedTimeSpan extends TimeSpan {
+  date: string;
 }
 
 function parseMinuteOfDay(clockTime: string): number | null {
@@ -20,6 +24,17 @@ export function measureTimeSpan({ startTime, endTime }: TimeSpan) {
   if (startMinute === null || endMinute === null) return null;
   const endsNextDay = endMinute <= startMinute;
   return { endsNextDay, durationMinutes: endMinute - startMinute + (endsNextDay ? MINUTES_PER_DAY : 0) };
+}
+
+/** `now` is in epoch milliseconds. Returns false if `date` or either clock time is invalid. */
+export function hasTimeSpanEnded(timeSpan: DatedTimeSpan, now: number, timeZone: string): boolean {
+  const startDate = field.date.safeParse(timeSpan.date).data;
+  const endTime = field.endClockTime.safeParse(timeSpan.endTime).data;
+  const measurement = measureTimeSpan(timeSpan);
+  if (!startDate || !endTime || !measurement) return false;
+  const endDate = measurement.endsNextDay ? addDays(startDate, 1) : startDate;
+  const today = dateIn(now, timeZone);
+  return endDate < today || (endDate === today && endTime <= clockTimeIn(now, timeZone));
 }
 
 /** Formats minutes since midnight as `HH:mm`, wrapping at 24 hours. */

@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { addClockMinutes, formatClockTime, measureTimeSpan } from '../../src/utils/timeSpan';
+import {
+  addClockMinutes,
+  formatClockTime,
+  hasTimeSpanEnded,
+  measureTimeSpan,
+} from '../../src/utils/timeSpan';
 
 test.each([
   ['10:00', '11:30', 90, false],
@@ -26,3 +31,19 @@ test('measureTimeSpan is the inverse of addClockMinutes', () => {
     { seed: 1 },
   );
 });
+
+test.each([
+  ['2027-02-10', '7', '8', true],
+  ['2027-02-10', '7', '8.01', false],
+  ['2027-02-10', '20', '24', false],
+  ['2027-02-09', '20', '24', true],
+  ['2027-02-09', '22', '9', false],
+  ['2027-02-11', '6', '7', false],
+  ['', '6', '7', false],
+])(
+  'at 08:00 on 2027-02-10, hasTimeSpanEnded for %j from %s to %s is %s',
+  (date, startTime, endTime, expected) => {
+    const now = Date.parse('2027-02-10T08:00:00+01:00');
+    expect(hasTimeSpanEnded({ date, startTime, endTime }, now, 'Europe/Copenhagen')).toBe(expected);
+  },
+);

@@ -14,6 +14,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { createId } from '../../utils/createId';
 import { DeadlineFields, getDeadlineValues } from '../dayTools/DeadlineFields';
 import { showSavedToast } from '../dayTools/showSavedToast';
+import { useConfirmEndedActivity } from './useConfirmEndedActivity';
 
 function toFormValues(activity: Activity, timeZone: string) {
   const { id, serviceId, version, title, picture, date } = activity;
@@ -54,16 +55,19 @@ interface Props {
 
 function ActivityForm({ title, endpoint, defaults }: Props) {
   const { t } = useTranslation();
+  const { serviceName, timeZone } = useMembership(defaults.serviceId);
   const confirmLongTimeSpan = useConfirmLongTimeSpan();
+  const confirmEndedActivity = useConfirmEndedActivity(timeZone);
   const form = useApiForm({
     defaults,
     async save(values, sendRequest) {
       if (!(await confirmLongTimeSpan(values))) return false;
+      if (!(await confirmEndedActivity(values))) return false;
       showSavedToast(await sendRequest(endpoint, values));
     },
   });
   return (
-    <FormScreen title={title} form={form}>
+    <FormScreen title={title} subtitle={serviceName} form={form}>
       <TextField form={form} name="title" label={t('activities.title')} />
       <PictureField form={form} name="picture" titleName="title" defaultPicture="activity" />
       <TimeSpanFields form={form} />
