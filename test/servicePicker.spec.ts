@@ -1,3 +1,5 @@
+import { publishPost } from '../backend/test/support/community';
+import { addHome } from '../backend/test/support/home';
 import { expect, test } from './support/fixtures';
 import { getButton, getText } from './support/locators';
 
@@ -34,4 +36,19 @@ test('the "All services" selection persists across a restart', async ({ server, 
 
   await page.reload();
   await expect(getToolTiles(page)).toHaveText([/My day/, /Meal plan/, /News/]);
+});
+
+test('under "All services", a tool says which service has the unread items', async ({ server, openApp }) => {
+  const home = await addHome(server);
+  const workshop = await server.addService({ name: 'Harbour Workshop' });
+  const colleague = await home.service.add('staff');
+  await workshop.admit(colleague, 'staff');
+  await publishPost(home);
+  const page = await openApp(colleague);
+  await getButton(page, /All services/).click();
+
+  await getButton(page, 'News, 1 new').click();
+
+  await expect(getButton(page, `${home.service.name}, 1 new`)).toBeVisible();
+  await expect(getButton(page, 'Harbour Workshop')).toBeVisible();
 });

@@ -36,6 +36,13 @@ export function ToolGrid() {
     );
   }
 
+  function formatUnreadHint(tool: Tool, serviceId: string): string | undefined {
+    const count = sumCounts(
+      unreadCounts.filter((item) => item.tool === tool && item.serviceId === serviceId),
+    );
+    return count > 0 ? t('notifications.unreadCount', { count }) : undefined;
+  }
+
   function openTool(tool: Tool): void {
     const [firstService, secondService] = getServicesWithTool(tool);
     if (tool === 'myDay') navigation.navigate('MyDayTab');
@@ -60,6 +67,7 @@ export function ToolGrid() {
           onClose={() => setPendingTool(null)}
           actions={getServicesWithTool(pendingTool).map(({ serviceId, serviceName }) => ({
             label: serviceName,
+            hint: formatUnreadHint(pendingTool, serviceId),
             icon: 'home-heart',
             onPress: () => navigation.navigate(TOOL_ROUTES[pendingTool], { serviceId }),
           }))}
