@@ -39,6 +39,15 @@ test('an admin creates a department', async ({ server, openApp }) => {
   await expect(getButton(page, 'Ground floor')).toBeVisible();
 });
 
+test('"Invite by email" opens the invitation form', async ({ server, openApp }) => {
+  const page = await openApp((await addHomeWithAdmin(server)).admin);
+  await openAdministration(page);
+  await getButton(page, /^Members/).click();
+  await getButton(page, 'Add member').click();
+  await getButton(page, /^Invite by email/).click();
+  await expect(getHeading(page, 'New invitation')).toBeVisible();
+});
+
 test('a citizen created from a name can have a device paired', async ({ server, openApp }) => {
   const page = await openApp((await addHomeWithAdmin(server)).admin);
   await openAdministration(page);

@@ -54,7 +54,7 @@ export function MembersScreen({ route }: RouteProps<'Members'>) {
             label: t('admin.inviteByEmail'),
             hint: t('admin.membersHint'),
             icon: 'email-plus-outline',
-            onPress: () => navigation.navigate('Invitations', { serviceId }),
+            onPress: () => navigation.navigate('InvitationForm', { serviceId }),
           },
           {
             label: t('admin.citizenWithoutEmail'),
