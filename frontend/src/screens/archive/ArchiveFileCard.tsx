@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { useMe } from '../../contexts/me';
 import { useMembership } from '../../hooks/useServices';
 import { space } from '../../theme/metrics';
-import { joinDetails } from '../../utils/joinText';
+import { joinDetails, joinLabelParts } from '../../utils/joinText';
 import { getDestination, getVisibilityLabelKey, VISIBILITY_ICONS } from './audience';
 import { FileThumbnail } from './FileThumbnail';
 
@@ -22,25 +22,27 @@ export function ArchiveFileCard({ file, timestampText }: { file: ArchiveFile; ti
   const { id, title, visibility } = file;
   const ownerText = { own: null, citizen: file.ownerName, service: t('common.wholeService') }[destination];
   const detailsText = joinDetails([ownerText, timestampText]);
-  const visibilityText = t(getVisibilityLabelKey(destination, visibility));
+  const visibilityText = role !== 'relative' && t(getVisibilityLabelKey(destination, visibility));
 
   return (
     <Card padded={false} style={styles.card}>
       <ListRow
         flush
         title={title}
-        label={[title, t(`files.kind.${file.kind}`), detailsText, visibilityText].join(', ')}
+        label={joinLabelParts([title, t(`files.kind.${file.kind}`), detailsText, visibilityText])}
         leading={<FileThumbnail file={file} />}
         subtitle={
           <View style={styles.details}>
             <Text variant="small" color="secondary">
               {detailsText}
             </Text>
-            <Chip
-              label={visibilityText}
-              icon={VISIBILITY_ICONS[visibility]}
-              tone={visibility === 'relatives' ? 'amber' : 'neutral'}
-            />
+            {visibilityText && (
+              <Chip
+                label={visibilityText}
+                icon={VISIBILITY_ICONS[visibility]}
+                tone={visibility === 'relatives' ? 'amber' : 'neutral'}
+              />
+            )}
           </View>
         }
         trailing={
