@@ -5,6 +5,7 @@ import { TextField } from '../../components/form/fields';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/Toasts';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useMembership } from '../../hooks/useServices';
 import { FormScreen } from '../../layouts/FormScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { createId } from '../../utils/createId';
@@ -14,6 +15,7 @@ import { DepartmentsField } from './DepartmentsField';
 export function CitizenFormScreen({ route }: RouteProps<'CitizenForm'>) {
   const { serviceId } = route.params;
   const { t } = useTranslation();
+  const { serviceName } = useMembership(serviceId);
   const [id] = useState(createId);
   const form = useApiForm({
     defaults: { displayName: '', departmentIds: [] as string[], assignedStaffIds: [] as string[] },
@@ -24,7 +26,7 @@ export function CitizenFormScreen({ route }: RouteProps<'CitizenForm'>) {
   });
 
   return (
-    <FormScreen title={t('admin.citizenWithoutEmail')} form={form}>
+    <FormScreen title={t('admin.citizenWithoutEmail')} subtitle={serviceName} form={form}>
       <TextField
         form={form}
         name="displayName"

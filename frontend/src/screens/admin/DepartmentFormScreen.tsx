@@ -12,7 +12,8 @@ export function DepartmentFormScreen({ route }: RouteProps<'DepartmentForm'>) {
   const { serviceId, id } = route.params;
   const { t } = useTranslation();
   const [newId] = useState(createId);
-  const department = useMembership(serviceId).departments.find((item) => item.id === id);
+  const { serviceName, departments } = useMembership(serviceId);
+  const department = departments.find((item) => item.id === id);
   const form = useApiForm({
     defaults: { name: department?.name ?? '' },
     save: ({ name }, sendRequest) =>
@@ -22,7 +23,11 @@ export function DepartmentFormScreen({ route }: RouteProps<'DepartmentForm'>) {
   });
 
   return (
-    <FormScreen title={t(id ? 'admin.renameDepartment' : 'admin.newDepartment')} form={form}>
+    <FormScreen
+      title={t(id ? 'admin.renameDepartment' : 'admin.newDepartment')}
+      subtitle={serviceName}
+      form={form}
+    >
       <TextField
         form={form}
         name="name"

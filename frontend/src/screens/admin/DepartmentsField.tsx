@@ -10,7 +10,13 @@ export function DepartmentsField<Values extends FieldValues>({
   ...binding
 }: FieldBinding<Values, string[]> & { serviceId: string }) {
   const { t } = useTranslation();
-  const options = useMembership(serviceId).departments.map(({ id, name }) => ({ value: id, label: name }));
-  if (options.length === 0) return null;
-  return <MultiChoiceField<Values, string> {...binding} label={t('admin.departments')} options={options} />;
+  const { departments } = useMembership(serviceId);
+  if (departments.length === 0) return null;
+  return (
+    <MultiChoiceField<Values, string>
+      {...binding}
+      label={t('admin.departments')}
+      options={departments.map(({ id, name }) => ({ value: id, label: name, icon: 'plus' }))}
+    />
+  );
 }

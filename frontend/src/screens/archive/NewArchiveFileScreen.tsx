@@ -30,7 +30,8 @@ export function NewArchiveFileScreen({ route }: RouteProps<'NewArchiveFile'>) {
   const { serviceId, citizenId = null } = route.params;
   const { t } = useTranslation();
   const { user } = useMe();
-  const isStaff = useMembership(serviceId).role === 'staff';
+  const { role, serviceName } = useMembership(serviceId);
+  const isStaff = role === 'staff';
   const people = useAllPagesQuery(api.profiles.people, { serviceId }, { enabled: isStaff }).data;
   const [id] = useState(createId);
   const form = useApiForm<FormValues>({
@@ -58,7 +59,7 @@ export function NewArchiveFileScreen({ route }: RouteProps<'NewArchiveFile'>) {
   }
 
   return (
-    <FormScreen title={t('archive.add')} form={form}>
+    <FormScreen title={t('archive.add')} subtitle={serviceName} form={form}>
       <FileField form={form} name="path" />
       <TextField form={form} name="title" label={t('files.title')} hint={t('archive.titleHint')} />
       {isStaff && (

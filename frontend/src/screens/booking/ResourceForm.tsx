@@ -7,6 +7,7 @@ import { TextField, TimeField } from '../../components/form/fields';
 import { PictureField } from '../../components/form/PictureField';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useMembership } from '../../hooks/useServices';
 import { EditLoader } from '../../layouts/EditLoader';
 import { FormScreen } from '../../layouts/FormScreen';
 import type { RouteProps } from '../../navigation/routes';
@@ -39,11 +40,13 @@ interface Props {
 
 function ResourceForm({ title, endpoint, defaults }: Props) {
   const { t } = useTranslation();
+  const { serviceName } = useMembership(defaults.serviceId);
+  const isEdit = endpoint === api.resources.update;
   const form = useApiForm({ defaults, save: (values, sendRequest) => sendRequest(endpoint, values) });
   const [startTime, endTime] = useWatch({ control: form.control, name: ['openFrom', 'openTo'] });
   const closesNextDay = measureTimeSpan({ startTime, endTime })?.endsNextDay;
   return (
-    <FormScreen title={title} form={form}>
+    <FormScreen title={title} subtitle={serviceName} form={form}>
       <TextField form={form} name="name" label={t('dayTools.name')} />
       <PictureField form={form} name="picture" titleName="name" defaultPicture="booking" />
       <FieldRow>
@@ -60,7 +63,7 @@ function ResourceForm({ title, endpoint, defaults }: Props) {
         name="slotMinutes"
         inputMode="numeric"
         label={t('booking.slotMinutes')}
-        hint={t('booking.slotMinutesHint')}
+        hint={isEdit ? t('booking.slotMinutesHint') : undefined}
       />
       <TextField form={form} name="maxPerUserPerWeek" inputMode="numeric" label={t('booking.maxPerWeek')} />
     </FormScreen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField, TextField } from '../../components/form/fields';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useMembership } from '../../hooks/useServices';
 import { EditLoader } from '../../layouts/EditLoader';
 import { FormScreen } from '../../layouts/FormScreen';
 import type { RouteProps } from '../../navigation/routes';
@@ -11,6 +12,7 @@ import { createId } from '../../utils/createId';
 
 function AlbumForm({ serviceId, album }: { serviceId: string; album?: Album }) {
   const { t } = useTranslation();
+  const { serviceName } = useMembership(serviceId);
   const [newId] = useState(createId);
   const form = useApiForm<Pick<Album, 'title' | 'visibility' | 'version'>>({
     defaults: album ?? { title: '', visibility: 'members', version: 0 },
@@ -20,7 +22,11 @@ function AlbumForm({ serviceId, album }: { serviceId: string; album?: Album }) {
         : sendRequest(api.gallery.createAlbum, { ...values, id: newId, serviceId }),
   });
   return (
-    <FormScreen title={t(album ? 'gallery.editAlbum' : 'gallery.newAlbum')} form={form}>
+    <FormScreen
+      title={t(album ? 'gallery.editAlbum' : 'gallery.newAlbum')}
+      subtitle={serviceName}
+      form={form}
+    >
       <TextField form={form} name="title" label={t('files.title')} />
       <ChoiceField
         form={form}

@@ -6,6 +6,7 @@ import { PeopleField } from '../../components/form/peopleFields';
 import { useMe } from '../../contexts/me';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useMembership } from '../../hooks/useServices';
 import { EditLoader } from '../../layouts/EditLoader';
 import { FormScreen } from '../../layouts/FormScreen';
 import type { RouteProps } from '../../navigation/routes';
@@ -14,6 +15,7 @@ import { createId } from '../../utils/createId';
 function GroupForm({ serviceId, group }: { serviceId: string; group?: GroupDetail }) {
   const { t } = useTranslation();
   const { user } = useMe();
+  const { serviceName } = useMembership(serviceId);
   const [newId] = useState(createId);
   const form = useApiForm({
     defaults: {
@@ -28,7 +30,7 @@ function GroupForm({ serviceId, group }: { serviceId: string; group?: GroupDetai
   });
 
   return (
-    <FormScreen title={t(group ? 'groups.edit' : 'groups.new')} form={form}>
+    <FormScreen title={t(group ? 'groups.edit' : 'groups.new')} subtitle={serviceName} form={form}>
       <TextField form={form} name="name" label={t('groups.name')} />
       <PeopleField
         form={form}

@@ -48,6 +48,7 @@ interface Props {
 
 function MealForm({ title, endpoint, defaults }: Props) {
   const { t } = useTranslation();
+  const { serviceName } = useMembership(defaults.serviceId);
   const form = useApiForm({
     defaults,
     async save(values, sendRequest) {
@@ -55,7 +56,7 @@ function MealForm({ title, endpoint, defaults }: Props) {
     },
   });
   return (
-    <FormScreen title={title} form={form}>
+    <FormScreen title={title} subtitle={serviceName} form={form}>
       <TextField form={form} name="name" label={t('dayTools.name')} />
       <PictureField form={form} name="picture" titleName="name" defaultPicture="meal" />
       <DateField form={form} name="date" label={t('timeSpan.date')} />

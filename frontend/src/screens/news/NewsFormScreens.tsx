@@ -8,6 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { useMe } from '../../contexts/me';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useMembership } from '../../hooks/useServices';
 import { EditLoader } from '../../layouts/EditLoader';
 import { FormScreen } from '../../layouts/FormScreen';
 import type { RouteProps } from '../../navigation/routes';
@@ -28,6 +29,7 @@ const EMPTY_POST: NewsValues = {
 function NewsForm({ serviceId, post }: { serviceId: string; post?: NewsPost }) {
   const { t } = useTranslation();
   const { user } = useMe();
+  const { serviceName } = useMembership(serviceId);
   const [newId] = useState(createId);
   const [previewValues, setPreviewValues] = useState<NewsValues | null>(null);
   const form = useApiForm<NewsValues>({
@@ -42,6 +44,7 @@ function NewsForm({ serviceId, post }: { serviceId: string; post?: NewsPost }) {
   return (
     <FormScreen
       title={t(post ? 'news.edit' : 'news.new')}
+      subtitle={serviceName}
       saveLabel={t(post ? 'common.save' : 'news.publish')}
       form={form}
     >

@@ -28,7 +28,7 @@ interface Props {
 
 function ShiftForm({ title, endpoint, defaults }: Props) {
   const { t } = useTranslation();
-  const { serviceId, departments } = useMembership(defaults.serviceId);
+  const { serviceId, serviceName, departments } = useMembership(defaults.serviceId);
   const confirmLongTimeSpan = useConfirmLongTimeSpan();
   const form = useApiForm({
     defaults,
@@ -42,7 +42,7 @@ function ShiftForm({ title, endpoint, defaults }: Props) {
     ...departments.map(({ id, name }) => ({ value: id, label: name })),
   ];
   return (
-    <FormScreen title={title} form={form}>
+    <FormScreen title={title} subtitle={serviceName} form={form}>
       <PersonField
         form={form}
         name="staffUserId"
