@@ -162,7 +162,7 @@ describe('notifications', () => {
     await sendMessage(staff, groupId, 'Second');
     const notifications = await listNotifications(citizen);
     expect(notifications.map(({ kind, targetId, params }) => ({ kind, targetId, params }))).toEqual([
-      { kind: 'message', targetId: groupId, params: { groupName: 'Music club' } },
+      { kind: 'message', targetId: groupId, params: { groupName: 'Music club', groupKind: 'community' } },
     ]);
   });
 

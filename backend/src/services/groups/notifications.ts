@@ -13,7 +13,7 @@ export async function notifyGroupMembers(group: Group, memberIds: string[]): Pro
     serviceId: group.serviceId,
     kind: 'message',
     tool: GROUP_TOOLS[group.kind],
-    params: { groupName: await getGroupName(group) },
+    params: { groupName: await getGroupName(group), groupKind: group.kind },
     targetId: group.id,
     key: getNotificationKey(group),
   });

@@ -9,6 +9,12 @@ function formatItem({ title, date, count = 1 }: AppNotification['params']): stri
   return `${name}, ${dateText(String(date), 'long', i18n.language)}`;
 }
 
+/** A relatives group has its citizen's name, which alone would read as the message's sender. */
+function formatGroup({ groupName, groupKind }: AppNotification['params']): string {
+  if (groupKind === 'relatives') return i18n.t('notifications.relativesGroup', { name: groupName });
+  return String(groupName);
+}
+
 export function formatNotification({ kind, params }: AppNotification): { title: string; body: string } {
   const { t } = i18n;
   switch (kind) {
@@ -26,7 +32,7 @@ export function formatNotification({ kind, params }: AppNotification): { title: 
     case 'bookingCancelled':
       return { title: t(`notifications.${kind}`), body: formatItem(params) };
     case 'message':
-      return { title: t('notifications.message'), body: String(params.groupName) };
+      return { title: t('notifications.message'), body: formatGroup(params) };
     case 'missedCall':
       return { title: t('notifications.missedCall'), body: String(params.byName) };
     case 'devicePaired':
