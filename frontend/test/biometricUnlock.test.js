@@ -41,6 +41,7 @@ async function coldStartApp() {
     tokens,
     reminders: { replaceAll: jest.fn() },
     push: { unregister: jest.fn() },
+    pickers: { removeCopies: jest.fn() },
   };
   const sessionManager = createSessionManager(device, store);
   await persistSlices(store);

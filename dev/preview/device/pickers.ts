@@ -28,4 +28,6 @@ export const pickers: Pickers = {
     chooseFiles({ accept: videos ? 'image/*,video/*' : 'image/*', multiple: several }),
   fromCamera: () => chooseFiles({ accept: 'image/*', capture: 'environment' }),
   document: () => chooseFiles({ accept: DOCUMENT_TYPE }),
+  // A browser makes no copies.
+  removeCopies: async () => {},
 };

@@ -23,7 +23,7 @@ export function createTestDevice(serverUrl) {
       onMessage: () => () => {},
     },
     reminders: { replaceAll: resolveNothing },
-    pickers: {},
+    pickers: { removeCopies: resolveNothing },
     permissions: { request: async () => false },
     speech: { speak: resolveNothing, stop() {} },
     haptics: { tick() {} },

@@ -8,8 +8,6 @@ import { createSignedInApp } from './signedInApp';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
-// With a cold cache, the first render compiles much of React Native.
-jest.setTimeout(120_000);
 jest.useFakeTimers();
 
 const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));

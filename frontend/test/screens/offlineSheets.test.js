@@ -7,8 +7,6 @@ import { buildQueryKey } from '../../src/services/api/queryKeys';
 import { reachabilityChanged } from '../../src/store/connection';
 import { createSignedInApp } from './signedInApp';
 
-// With a cold cache, the first render compiles much of React Native.
-jest.setTimeout(120_000);
 jest.useFakeTimers();
 
 const TASK = { id: 'task', serviceId: 'home', title: 'Pack lunch', date: '2027-01-08', assigneeUserId: null };

@@ -14,6 +14,9 @@ import { createStore } from '../../src/store';
 import { ThemeProvider } from '../../src/theme/ThemeProvider';
 import { createTestDevice } from '../app/testDevice';
 
+// With a cold cache, the first render compiles much of React Native.
+jest.setTimeout(120_000);
+
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;
 const SAFE_AREA = {

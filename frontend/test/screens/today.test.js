@@ -1,3 +1,4 @@
+import { DAY_MS } from '@dagsro/contract';
 import { act, renderHook, screen } from '@testing-library/react-native';
 import { useOwnWeekQuery } from '../../src/hooks/useOwnWeekQuery';
 import { OfflineBanner } from '../../src/layouts/OfflineBanner';
@@ -6,8 +7,6 @@ import { useTaskActions } from '../../src/screens/myDay/hooks/useTaskActions';
 import { DatePicker } from '../../src/screens/overview/header/DatePicker';
 import { serviceSelected } from '../../src/store/service';
 import { buildMembership, createSignedInApp } from './signedInApp';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 // It is 00:30 on 9 January in Copenhagen, and 21:30 on 8 January in Nuuk.
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-08T23:30:00Z') }));

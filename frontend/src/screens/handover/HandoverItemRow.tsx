@@ -1,6 +1,7 @@
 import type { PlanChange } from '@dagsro/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useNow';
 import { joinDetails } from '../../utils/joinText';
 import { getChangeTitle, listChangeDetails } from '../myDay/model/planChanges';
@@ -41,6 +42,8 @@ export const HandoverItemRow = memo(function HandoverItemRow({
   item: HandoverItem;
   timeZone: string;
 }) {
+  // Subscribes the memoised row to language changes.
+  useTranslation();
   const today = useToday(timeZone);
   if (item.kind === 'note') return <NoteRow note={item.note} timeZone={timeZone} />;
   if (item.kind === 'planChange')

@@ -90,6 +90,8 @@ export interface Pickers {
   fromLibrary(options: { videos: boolean; several: boolean }): Promise<PickResult>;
   fromCamera(): Promise<PickResult>;
   document(): Promise<PickResult>;
+  /** Deletes the copies that the pickers have made of the chosen files. */
+  removeCopies(): Promise<void>;
 }
 
 export interface Permissions {

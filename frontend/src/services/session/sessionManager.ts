@@ -43,6 +43,7 @@ export function createSessionManager(device: Device, store: AppStore) {
     await persistQueries(session.queryClient, session.signal, () =>
       store.dispatch(corruptionFlagChanged(true)),
     );
+    if (session.signal.aborted) return;
     if (mustChangePassword) store.dispatch(phaseChanged('mustChangePassword'));
     else completeSignIn();
   }
@@ -54,6 +55,7 @@ export function createSessionManager(device: Device, store: AppStore) {
       clearPersistedQueries(),
       device.reminders.replaceAll([]),
       device.push.unregister(),
+      device.pickers.removeCopies(),
       Image.clearMemoryCache(),
       Image.clearDiskCache(),
     ]);

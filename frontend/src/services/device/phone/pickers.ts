@@ -3,6 +3,7 @@ import { type ImagePickerResponse, launchCamera, launchImageLibrary } from 'reac
 import { DOCUMENT_TYPE, fileKindOf } from '../fileKind';
 import type { PickedFile, Pickers, PickResult } from '../types';
 import { permissions } from './permissions';
+import { recordCopy, removeCopies } from './pickedCopies';
 
 function toPickedFile(part: { uri: string; name: string; type: string }, size?: number): PickedFile {
   return { name: part.name, kind: fileKindOf(part.type), size: size ?? null, uri: part.uri, part };
@@ -16,6 +17,11 @@ function toResult({ assets = [], errorCode, errorMessage }: ImagePickerResponse)
   );
 }
 
+async function recordCopies(result: PickResult): Promise<PickResult> {
+  if (result !== 'denied') await Promise.allSettled(result.map(({ uri }) => recordCopy(uri)));
+  return result;
+}
+
 export const pickers: Pickers = {
   // The system's own picker hands over only what is chosen, and so needs no permission.
   fromLibrary: ({ videos, several }) =>
@@ -24,17 +30,22 @@ export const pickers: Pickers = {
       selectionLimit: several ? 0 : 1,
       // An iPhone then gives H.264 in place of HEVC, which some Android phones cannot play.
       assetRepresentationMode: 'compatible',
-    }).then(toResult),
+    })
+      .then(toResult)
+      .then(recordCopies),
 
   async fromCamera() {
     if (!(await permissions.request('camera'))) return 'denied';
-    return toResult(await launchCamera({ mediaType: 'photo', saveToPhotos: false }));
+    return recordCopies(toResult(await launchCamera({ mediaType: 'photo', saveToPhotos: false })));
   },
 
   async document() {
     const { assets } = await getDocumentAsync({ type: DOCUMENT_TYPE });
-    return (assets ?? []).map(({ uri, name, size }) =>
+    const files = (assets ?? []).map(({ uri, name, size }) =>
       toPickedFile({ uri, name, type: DOCUMENT_TYPE }, size),
     );
+    return recordCopies(files);
   },
+
+  removeCopies,
 };
