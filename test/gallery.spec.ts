@@ -65,6 +65,18 @@ test('a damaged file is explained and does not stop the other uploads', async ({
   await expect(getPhotoTiles(page)).toHaveCount(1);
 });
 
+test('a second refused file is counted as failed', async ({ server, openApp }) => {
+  const { page } = await openAlbum({ server, openApp }, 'staff');
+  const emptyFiles = ['a.jpg', 'b.jpg'].map((name) => ({
+    name,
+    mimeType: 'image/jpeg',
+    buffer: Buffer.alloc(0),
+  }));
+  await getButton(page, 'Add photos').click();
+  await pickFiles(page, 'Choose photos and videos', emptyFiles);
+  await expect(getText(page, '1 other file could not be added')).toBeVisible();
+});
+
 test('leaving an album during an upload asks for confirmation', async ({ server, openApp }) => {
   const { page } = await openAlbum({ server, openApp }, 'staff');
   await getButton(page, 'Add photos').click();

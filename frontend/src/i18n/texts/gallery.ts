@@ -3,7 +3,7 @@ export const en = {
     emptyTitle: 'No albums yet',
     emptyHint: 'Photos and videos from trips and activities will show here.',
     emptyAlbumTitle: 'This album is empty',
-    emptyAlbumHint: 'Photos and videos will show here when staff add them.',
+    emptyAlbumHint: 'Its photos and videos will show here.',
     newAlbum: 'New album',
     editAlbum: 'Edit album',
     deleteAlbumMessage: 'The album and all its photos and videos are deleted for everyone.',
@@ -23,6 +23,8 @@ export const en = {
     hideNewHint: 'Applies to what you add now',
     moreUploads_one: '{{count}} more file is waiting',
     moreUploads_other: '{{count}} more files are waiting',
+    otherFailures_one: '{{count}} other file could not be added',
+    otherFailures_other: '{{count}} other files could not be added',
   },
 };
 
@@ -31,7 +33,7 @@ export const da: typeof en = {
     emptyTitle: 'Ingen album endnu',
     emptyHint: 'Her kommer fotos og videoer fra ture og aktiviteter.',
     emptyAlbumTitle: 'Albummet er tomt',
-    emptyAlbumHint: 'Her kommer fotos og videoer, når personalet tilføjer dem.',
+    emptyAlbumHint: 'Her kommer albummets fotos og videoer.',
     newAlbum: 'Nyt album',
     editAlbum: 'Rediger album',
     deleteAlbumMessage: 'Albummet og alle dets fotos og videoer slettes for alle.',
@@ -51,5 +53,7 @@ export const da: typeof en = {
     hideNewHint: 'Gælder det, du tilføjer nu',
     moreUploads_one: '{{count}} fil mere venter',
     moreUploads_other: '{{count}} filer mere venter',
+    otherFailures_one: '{{count}} anden fil kunne ikke tilføjes',
+    otherFailures_other: '{{count}} andre filer kunne ikke tilføjes',
   },
 };

@@ -11,13 +11,21 @@ export function UploadQueueStatus({ uploads }: { uploads: Upload[] }) {
   const { t } = useTranslation();
   const upload = uploads.find(({ error }) => !error) ?? uploads[0];
   if (!upload) return null;
+  const otherUploads = uploads.filter(({ id }) => id !== upload.id);
+  const failedCount = otherUploads.filter(({ error }) => error).length;
+  const queuedCount = otherUploads.length - failedCount;
   const retryAll = () => uploads.filter(({ error }) => !isRefusal(error)).forEach(({ retry }) => retry());
   return (
     <View style={styles.queue}>
       <UploadStatus upload={{ ...upload, retry: retryAll }} />
-      {uploads.length > 1 && (
+      {queuedCount > 0 && (
         <Text variant="small" color="secondary" center>
-          {t('gallery.moreUploads', { count: uploads.length - 1 })}
+          {t('gallery.moreUploads', { count: queuedCount })}
+        </Text>
+      )}
+      {failedCount > 0 && (
+        <Text variant="small" color="secondary" center>
+          {t('gallery.otherFailures', { count: failedCount })}
         </Text>
       )}
     </View>
