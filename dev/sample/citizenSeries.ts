@@ -1,9 +1,9 @@
 // The repeating appointments and tasks of the sample citizens.
 import { WEEKDAYS, type PictureKey, type Weekday } from '@dagsro/contract';
-import type { PersonKey } from './people';
+import { WORKDAYS, type PersonKey, type SampleService } from './people';
 
 export interface SampleSeries {
-  service: 'home' | 'workshop';
+  service: SampleService;
   citizens: PersonKey[];
   weekdays: readonly Weekday[];
   title: string;
@@ -24,10 +24,9 @@ interface SampleTask extends SampleSeries {
   steps?: [title: string, picture: PictureKey][];
 }
 
-const WORKDAYS = WEEKDAYS.slice(0, 5);
 const COMMUTERS: PersonKey[] = ['jonas', 'lone', 'yasmin', 'freja'];
 
-function defineSeries(service: SampleSeries['service']) {
+function defineSeries(service: SampleService) {
   return (
     title: string,
     picture: PictureKey,

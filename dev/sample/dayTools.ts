@@ -1,8 +1,8 @@
 import { addDays, api, datesFrom, weekdayOf } from '@dagsro/contract';
 import { randomUUID } from 'node:crypto';
 import { instantAt } from '../../backend/src/services/localTime';
-import { ACTIVITIES, MENUS, RESOURCES, SHIFTS, type SampleService } from './dayToolsData';
-import { getSampleId, SAMPLE_ZONE, serviceIds } from './people';
+import { ACTIVITIES, MENUS, RESOURCES, SHIFTS } from './dayToolsData';
+import { getSampleId, SAMPLE_ZONE, serviceIds, type SampleService } from './people';
 import type { SeedContext } from './seedContext';
 
 /** From yesterday, whose night shift covers this morning, through the six days after today. */

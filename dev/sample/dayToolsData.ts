@@ -1,15 +1,6 @@
 // The weekly menus, activities, shifts and bookings of the sample services.
-import {
-  WEEKDAYS,
-  type Allergen,
-  type api,
-  type InputOf,
-  type PictureKey,
-  type Weekday,
-} from '@dagsro/contract';
-import type { DepartmentKey, PersonKey } from './people';
-
-export type SampleService = 'home' | 'workshop';
+import { type Allergen, type api, type InputOf, type PictureKey, type Weekday } from '@dagsro/contract';
+import { WORKDAYS, type DepartmentKey, type PersonKey, type SampleService } from './people';
 
 type Dish = [name: string, picture: PictureKey, description: string, allergens: Allergen[]];
 
@@ -142,8 +133,6 @@ interface SampleShift {
   /** Defaults to every day. */
   weekdays?: Weekday[];
 }
-
-const WORKDAYS = WEEKDAYS.slice(0, 5);
 
 export const SHIFTS: SampleShift[] = [
   { service: 'home', staff: 'mette', times: ['07:00', '15:00'], department: 'ground' },

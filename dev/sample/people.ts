@@ -1,10 +1,11 @@
 // The sample services and their people. All of them are invented.
-import type { Role } from '@dagsro/contract';
+import { WEEKDAYS, type Role } from '@dagsro/contract';
 import { createHash } from 'node:crypto';
 import type { Actor, World } from '../support/world';
 
 export const SAMPLE_PASSWORD = 'dagsro-sample';
 export const SAMPLE_ZONE = 'Europe/Copenhagen';
+export const WORKDAYS = WEEKDAYS.slice(0, 5);
 
 /** A deterministic UUID for `name`, so that a later seed run can refer to rows from an earlier one. */
 export function getSampleId(name: string): string {
@@ -23,6 +24,8 @@ const SERVICES = {
   school: { name: 'Meadow School', departments: {} },
 };
 type ServiceKey = keyof typeof SERVICES;
+/** The services that have content. */
+export type SampleService = Exclude<ServiceKey, 'school'>;
 export type DepartmentKey = 'ground' | 'first' | 'flats' | 'kitchen' | 'garden';
 
 export const serviceIds = {

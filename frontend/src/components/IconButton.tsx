@@ -15,27 +15,17 @@ interface Props {
   /** The side of the square. A small one keeps the full target around it. */
   size?: number;
   selected?: boolean;
-  expanded?: boolean;
   disabled?: boolean;
 }
 
-export function IconButton({
-  icon,
-  onPress,
-  tone,
-  color,
-  size = TARGET,
-  selected,
-  expanded,
-  ...rest
-}: Props) {
+export function IconButton({ icon, onPress, tone, color, size = TARGET, selected, ...rest }: Props) {
   const { colors } = useTheme();
   const backgroundColor = selected ? inkOf(colors, tone ?? 'primary') : tone && colors.tones[tone].tint;
   return (
     <Touchable
       {...rest}
       selected={selected}
-      aria-expanded={expanded}
+
       onPress={() => onPress()}
       style={roundedSquare(Math.max(size, TARGET))}
     >

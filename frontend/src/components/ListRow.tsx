@@ -63,7 +63,7 @@ export function ListRow(props: Props) {
       <View style={isStacked ? styles.stackedBody : styles.body}>
         {leading}
         {icon && !(cramped && beside) && <IconTile icon={icon} tone={danger ? 'error' : tone} size={40} />}
-        <View style={isStacked ? styles.stackedWords : styles.words}>
+        <View style={isStacked ? styles.stackedTextColumn : styles.textColumn}>
           <Text weight="semibold" color={danger ? 'error' : 'text'}>
             {title}
           </Text>
@@ -115,8 +115,8 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: space.xs },
-  words: { flex: 1 },
-  stackedWords: { alignSelf: 'stretch' },
+  textColumn: { flex: 1 },
+  stackedTextColumn: { alignSelf: 'stretch' },
   value: { maxWidth: '40%' },
   beside: { maxWidth: '100%', paddingVertical: space.xs },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '../theme/makeStyles';
 import { radius, space } from '../theme/metrics';
 
@@ -8,10 +8,9 @@ interface Props {
   total: number;
   /** The name for screen readers. */
   label: string;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ value, total, label, style }: Props) {
+export function ProgressBar({ value, total, label }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const percent = total > 0 ? Math.round(Math.min(1, Math.max(0, value / total)) * 100) : 0;
@@ -24,7 +23,7 @@ export function ProgressBar({ value, total, label, style }: Props) {
       aria-valuemax={100}
       aria-valuenow={percent}
       aria-valuetext={Number.isInteger(value) ? t('controls.progress', { value, total }) : undefined}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>

@@ -33,6 +33,15 @@ export function toQueryResult<Data>(
   return { data: isRefusal(error) ? undefined : data, error, updatedAt: dataUpdatedAt, isFetching, refetch };
 }
 
+/** Returns `query` with the data of `listCopy`, the same item in a list's reply, if that was fetched later. */
+export function preferNewerCopy<Data>(
+  query: QueryResult<Data>,
+  listCopy: { data: Data; updatedAt: number } | undefined,
+): QueryResult<Data> {
+  if (!listCopy || listCopy.updatedAt <= query.updatedAt || isRefusal(query.error)) return query;
+  return { ...query, ...listCopy };
+}
+
 /** Fetches `endpoint`, and refetches when one of its topics is invalidated. */
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../components/ConfirmProvider';
 import { SubmitButton } from '../components/form/SubmitButton';
 import { InvalidFieldsContext } from '../components/inputs/invalidFields';
-import { Notice } from '../components/Notice';
 import { InputScrollView } from '../components/InputScrollView';
+import { Notice } from '../components/Notice';
 import type { ApiForm } from '../hooks/useApiForm';
 import { useKeyboard } from '../hooks/useKeyboard';
 import { useOffline } from '../hooks/useOffline';
@@ -19,8 +19,6 @@ import { useScrollToError } from './useScrollToError';
 interface Props<Values extends FieldValues> extends ScreenProps {
   form: ApiForm<Values>;
   saveLabel?: string;
-  /** Disables Save, for example during an upload. */
-  saveDisabled?: boolean;
   /** Rendered above Save, where it cannot be scrolled out of view. */
   warning?: ReactNode;
   children: ReactNode;
@@ -30,7 +28,6 @@ interface Props<Values extends FieldValues> extends ScreenProps {
 export function FormScreen<Values extends FieldValues>({
   form,
   saveLabel,
-  saveDisabled,
   warning,
   children,
   ...screen
@@ -70,7 +67,7 @@ export function FormScreen<Values extends FieldValues>({
           hideError
           form={form}
           label={saveLabel ?? t('common.save')}
-          disabled={offline || saveDisabled || saved}
+          disabled={offline || saved}
         />
       </View>
     </Screen>

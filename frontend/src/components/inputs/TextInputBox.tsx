@@ -61,7 +61,7 @@ export function TextInputBox({
   const styles = useStyles();
   const { colors, textScale } = useTheme();
   const noteId = useId();
-  const heightOf = useHeightOfLines();
+  const getInputHeight = useHeightOfLines();
   const [echo, setEcho] = useEcho();
   const note = error || hint;
   const padding = multiline ? PADDING : 0;
@@ -86,12 +86,12 @@ export function TextInputBox({
           submitBehavior={input.returnKeyType === 'next' ? 'submit' : undefined}
           maxFontSizeMultiplier={systemScaleLimit(textScale)}
           placeholderTextColor={colors.hint}
-          style={[styles.input, !multiline && { height: heightOf(1) }]}
+          style={[styles.input, !multiline && { height: getInputHeight(1) }]}
           outlineStyle={styles.outline}
           contentStyle={[
             multiline && {
-              minHeight: heightOf(numberOfLines),
-              maxHeight: heightOf(Math.max(numberOfLines, maxLines)),
+              minHeight: getInputHeight(numberOfLines),
+              maxHeight: getInputHeight(Math.max(numberOfLines, maxLines)),
             },
             { paddingTop: padding, paddingBottom: padding },
             { paddingLeft: icon ? TARGET : space.lg, paddingRight: action ? TARGET : space.lg },

@@ -26,7 +26,6 @@ export const en = {
     summary_one: '{{name}} is busy then',
     summary_other: '{{count}} people are busy then',
     title: 'At the same time',
-    busy: 'Busy',
   },
   taskForm: {
     newTitle: 'New task',
@@ -119,7 +118,6 @@ export const en = {
     keep: 'Keep it',
     restore: 'Restore',
     restored: '{{title}} is on again',
-    deleteTitle: 'Delete “{{title}}”?',
     deleteMessage: 'Deleting is for mistakes, and cannot be undone.',
     deleteOrCancelMessage:
       'Deleting is for mistakes. If the plan has changed, cancel it instead: it then stays in the day, crossed out, with the reason.',
@@ -157,7 +155,6 @@ export const da: typeof en = {
     summary_one: '{{name}} er optaget imens',
     summary_other: '{{count}} personer er optaget imens',
     title: 'På samme tid',
-    busy: 'Optaget',
   },
   taskForm: {
     newTitle: 'Ny opgave',
@@ -250,7 +247,6 @@ export const da: typeof en = {
     keep: 'Behold',
     restore: 'Fortryd aflysning',
     restored: '{{title}} er ikke længere aflyst',
-    deleteTitle: 'Vil du slette “{{title}}”?',
     deleteMessage: 'Slet kun det, der er oprettet ved en fejl. Det kan ikke fortrydes.',
     deleteOrCancelMessage:
       'Slet kun det, der er oprettet ved en fejl. Er planen ændret, så aflys i stedet: den bliver stående i dagen, streget over og med begrundelsen.',

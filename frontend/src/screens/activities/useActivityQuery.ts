@@ -1,7 +1,6 @@
 import { api, type Activity, type ReplyOf } from '@dagsro/contract';
 import { useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
-import { useApiQuery, type QueryResult } from '../../hooks/useApiQuery';
-import { isRefusal } from '../../services/api/ApiError';
+import { preferNewerCopy, useApiQuery, type QueryResult } from '../../hooks/useApiQuery';
 import { buildQueryKey } from '../../services/api/queryKeys';
 
 type ListData = InfiniteData<ReplyOf<typeof api.activities.list>>;
@@ -14,13 +13,11 @@ function findInCachedLists(queryClient: QueryClient, id: string) {
     const data = activities?.find((activity) => activity.id === id);
     if (data) return { data, updatedAt: state.dataUpdatedAt };
   }
-  return null;
+  return undefined;
 }
 
 /** Uses the list's copy of the activity when that is newer, so the persisted list also serves details offline. */
 export function useActivityQuery(id: string): QueryResult<Activity> {
   const query = useApiQuery(api.activities.get, { id });
-  const listCopy = findInCachedLists(useQueryClient(), id);
-  if (!listCopy || listCopy.updatedAt <= query.updatedAt || isRefusal(query.error)) return query;
-  return { ...query, ...listCopy };
+  return preferNewerCopy(query, findInCachedLists(useQueryClient(), id));
 }

@@ -8,15 +8,7 @@ import { Text } from '../../components/Text';
 import { TOOL_ICONS } from '../../components/toolIcons';
 import { space } from '../../theme/metrics';
 
-export function ToolTile({
-  tool,
-  unread = 0,
-  onPress,
-}: {
-  tool: Tool;
-  unread?: number;
-  onPress: () => void;
-}) {
+export function ToolTile({ tool, unread, onPress }: { tool: Tool; unread: number; onPress: () => void }) {
   const { t } = useTranslation();
   const name = t(`tool.${tool}`);
   return (

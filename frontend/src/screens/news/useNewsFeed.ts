@@ -1,6 +1,5 @@
 import { api, type NewsPost } from '@dagsro/contract';
-import { useApiQuery, usePagedQuery, type QueryResult } from '../../hooks/useApiQuery';
-import { isRefusal } from '../../services/api/ApiError';
+import { preferNewerCopy, useApiQuery, usePagedQuery, type QueryResult } from '../../hooks/useApiQuery';
 
 /** Smaller than the default, since each post includes its body. */
 const PAGE_SIZE = 20;
@@ -13,8 +12,5 @@ export function useNewsPost(serviceId: string, postId: string): QueryResult<News
   const query = useApiQuery(api.news.get, { id: postId });
   const feed = useNewsFeed(serviceId);
   const feedPost = feed.data?.find(({ id }) => id === postId);
-  const isFeedNewer = feedPost !== undefined && feed.updatedAt > query.updatedAt;
-  return isFeedNewer && !isRefusal(query.error)
-    ? { ...query, data: feedPost, updatedAt: feed.updatedAt }
-    : query;
+  return preferNewerCopy(query, feedPost && { data: feedPost, updatedAt: feed.updatedAt });
 }

@@ -46,7 +46,7 @@ export function ClashWarning({ serviceId, clashes }: { serviceId: string; clashe
             <ListRow
               icon="calendar-alert"
               tone="warning"
-              title={`${getName(item.userId)}: ${item.title ?? t('clashWarning.busy')}`}
+              title={`${getName(item.userId)}: ${item.title ?? t('myDay.busy')}`}
               subtitle={formatPeriod(item)}
             />
           )}

@@ -18,7 +18,7 @@ export function DeletePlanDialog({ item, onDelete, onCancelInstead, onClose }: P
   return (
     <Dialog
       visible
-      title={t('planActions.deleteTitle', { title: item.title })}
+      title={t('controls.deleteTitle', { title: item.title })}
       message={t(onCancelInstead ? 'planActions.deleteOrCancelMessage' : 'planActions.deleteMessage')}
       onClose={onClose}
     >

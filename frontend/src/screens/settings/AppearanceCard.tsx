@@ -30,7 +30,7 @@ export function AppearanceCard() {
         label={t('settings.theme')}
         options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
         value={theme}
-        onChange={(chosen) => dispatch(appearanceChanged({ theme: chosen }))}
+        onChange={(selectedTheme) => dispatch(appearanceChanged({ theme: selectedTheme }))}
       />
       <ChoiceChips
         label={t('settings.textSize')}

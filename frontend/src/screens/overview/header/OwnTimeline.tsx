@@ -36,8 +36,8 @@ export const OwnTimeline = memo(function OwnTimeline({ date }: { date: string })
   }
 
   function getSubtitle({ cancelled, endsAt, serviceId, place }: TimelineItem): string {
-    if (cancelled) return t('overview.cancelled');
-    const end = endsAt && t('overview.untilTime', { time: clockTimeIn(endsAt, getTimeZone(serviceId)) });
+    if (cancelled) return t('myDay.cancelled');
+    const end = endsAt && t('myDay.until', { time: clockTimeIn(endsAt, getTimeZone(serviceId)) });
     return joinDetails([end, place]);
   }
 

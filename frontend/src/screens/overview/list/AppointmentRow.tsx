@@ -24,7 +24,7 @@ export function AppointmentRow({ appointment, listDate, serviceName, hideCitizen
     companionName && t('overview.withName', { name: companionName }),
   ]);
   const flags: Flag[] = [];
-  if (cancelled) flags.push({ label: t('overview.cancelled'), icon: 'close', tone: 'error' });
+  if (cancelled) flags.push({ label: t('myDay.cancelled'), icon: 'close', tone: 'error' });
   if (appointment.away) flags.push(getAwayFlag());
 
   return (

@@ -25,7 +25,7 @@ export function OverviewEmptyState({ date, isFiltering, hasCitizenPlans, onClear
       />
     );
   }
-  const nothingPlanned = t(date === today ? 'overview.emptyToday' : 'overview.emptyDate');
+  const nothingPlanned = t(date === today ? 'myDay.emptyToday' : 'overview.emptyDate');
   return (
     <EmptyState
       icon="calendar-blank-outline"

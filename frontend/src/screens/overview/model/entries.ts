@@ -50,9 +50,9 @@ const indexPeople = (people: Person[]) =>
 /** Maps each id to the first name, or to the full name where `people` share a first name. */
 export function getShortNames(people: Person[]): Map<string | null, string> {
   const shortNames = new Map<string | null, string>();
-  for (const [firstName, namesakes] of groupBy(people, ({ displayName }) => getFirstName(displayName))) {
-    const isUnique = new Set(namesakes.map(({ id }) => id)).size === 1;
-    for (const { id, displayName } of namesakes) shortNames.set(id, isUnique ? firstName : displayName);
+  for (const [firstName, peopleWithName] of groupBy(people, ({ displayName }) => getFirstName(displayName))) {
+    const isUnique = new Set(peopleWithName.map(({ id }) => id)).size === 1;
+    for (const { id, displayName } of peopleWithName) shortNames.set(id, isUnique ? firstName : displayName);
   }
   return shortNames;
 }

@@ -25,9 +25,9 @@ export type SetTaskStatus = ReturnType<typeof useTaskTicks>['setStatus'];
 
 interface TextProps {
   task: TaskEntry;
-  listDate?: string;
+  listDate: string;
   serviceName?: string;
-  hideCitizenName?: boolean;
+  hideCitizenName: boolean;
 }
 
 function useRowText({ task, listDate, serviceName, hideCitizenName }: TextProps): RowTextProps {
@@ -53,11 +53,11 @@ function useTaskLabel({ task, listDate, serviceName }: TextProps): string {
 
 interface Props extends TextProps {
   /** Marks the task that the tablet's detail pane shows. */
-  isHighlighted?: boolean;
+  isHighlighted: boolean;
   onSetStatus: SetTaskStatus;
   onOpen: (taskId: string) => void;
   /** Called on a long press. */
-  onSelect?: (taskId: string) => void;
+  onSelect: (taskId: string) => void;
 }
 
 const isAssignable = (task: TaskEntry) => task.status === 'open' && !isOwnTask(task);
@@ -94,7 +94,7 @@ export function TaskListRow({ isHighlighted, onSetStatus, onOpen, onSelect, ...p
         <Touchable
           label={getRowLabel(text)}
           onPress={() => onOpen(task.id)}
-          onLongPress={onSelect && isAssignable(task) ? () => onSelect(task.id) : undefined}
+          onLongPress={isAssignable(task) ? () => onSelect(task.id) : undefined}
           style={[rowStyles.textColumn, isStacked && styles.stackedTextColumn]}
         >
           <RowText {...text} />
