@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { toggleValue } from '../../../utils/collections';
 
 /** The ids of the selected tasks, or null outside selection mode. Android's back button ends the mode. */
@@ -13,7 +13,7 @@ export function useTaskSelection() {
 
   useFocusEffect(
     useCallback(() => {
-      if (!isSelecting) return;
+      if (!isSelecting || Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         endSelection();
         return true;
