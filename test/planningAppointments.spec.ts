@@ -66,6 +66,27 @@ test('8.30 is saved as 08:30', async ({ server, openApp }) => {
   expect(await listAppointments(home)).toMatchObject([{ startTime: '08:30', endTime: '09:30' }]);
 });
 
+test('"Check the marked fields" disappears when the last field is corrected', async ({ server, openApp }) => {
+  const page = await openSwimmingDraft(openApp, await addHome(server));
+  await getField(page, 'Date').fill('30.2.2027');
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Check the marked fields')).toBeVisible();
+
+  await getField(page, 'Date').fill('11.2.2027');
+
+  await expect(getText(page, 'Check the marked fields')).toHaveCount(0);
+});
+
+test('the list of who an appointment is for has citizens before staff', async ({ server, openApp }) => {
+  const home = await addHome(server);
+  await home.service.add('staff', { name: 'Ali Karim' });
+  const page = await openSwimmingDraft(openApp, home);
+
+  await getButton(page, /^For:/).click();
+
+  await expect(page.getByRole('dialog')).toContainText(new RegExp(`${home.citizen.name}.*Ali Karim`));
+});
+
 test('invalid input gets a message at its field, and the draft is kept', async ({ server, openApp }) => {
   const home = await addHome(server);
   const page = await openSwimmingDraft(openApp, home);

@@ -12,6 +12,11 @@ interface Options<Values> {
   save(values: Values, sendRequest: SendRequest): Promise<unknown>;
 }
 
+interface SubmitError {
+  cause: 'versionConflict' | 'invalidFields' | 'other';
+  text: string;
+}
+
 export type ApiForm<Values extends FieldValues> = ReturnType<typeof useApiForm<Values>>;
 
 /**
@@ -22,7 +27,7 @@ export function useApiForm<Values extends FieldValues>({ defaults, save }: Optio
   const { t } = useTranslation();
   const sendRequest = useSendRequest();
   const form = useForm<Values>({ defaultValues: defaults as DefaultValues<Values> });
-  const [submitError, setSubmitError] = useState<{ text: string; isStale: boolean } | null>(null);
+  const [submitError, setSubmitError] = useState<SubmitError | null>(null);
   const [status, setStatus] = useState<'editing' | 'saving' | 'saved'>('editing');
   const isSubmitting = useRef(false);
   const [blockerCount, setBlockerCount] = useState(0);
@@ -33,12 +38,12 @@ export function useApiForm<Values extends FieldValues>({ defaults, save }: Optio
     return () => setBlockerCount((count) => count - 1);
   }, []);
   // formState is a proxy that tracks only the properties read before a change. keepDirtyValues needs dirtyFields.
-  const { dirtyFields, isDirty: differsFromDefaults } = form.formState;
+  const { dirtyFields, errors, isDirty: differsFromDefaults } = form.formState;
   const isDirty = Object.keys(dirtyFields).length > 0 && differsFromDefaults;
 
   // After a version conflict, untouched fields and `version` take the latest server values.
   const mergeLatestDefaults = useEffectEvent(() => form.reset(defaults, { keepDirtyValues: true }));
-  const latestDefaultsJson = submitError?.isStale ? JSON.stringify(defaults) : null;
+  const latestDefaultsJson = submitError?.cause === 'versionConflict' ? JSON.stringify(defaults) : null;
   useEffect(() => {
     if (latestDefaultsJson) mergeLatestDefaults();
   }, [latestDefaultsJson]);
@@ -49,10 +54,10 @@ export function useApiForm<Values extends FieldValues>({ defaults, save }: Optio
     fieldErrors.forEach(([path, message], index) =>
       form.setError(path as FieldPath<Values>, { message }, { shouldFocus: index === 0 }),
     );
-    const isStale = error instanceof ApiError && error.code === 'STALE';
-    if (isStale) setSubmitError({ isStale, text: t('common.staleDraft') });
-    else
-      setSubmitError({ isStale, text: fieldErrors.length > 0 ? t('refusal.INVALID') : getErrorText(error) });
+    if (error instanceof ApiError && error.code === 'STALE')
+      setSubmitError({ cause: 'versionConflict', text: t('common.staleDraft') });
+    else if (fieldErrors.length > 0) setSubmitError({ cause: 'invalidFields', text: t('refusal.INVALID') });
+    else setSubmitError({ cause: 'other', text: getErrorText(error) });
   }
 
   async function submitForm(): Promise<void> {
@@ -71,13 +76,14 @@ export function useApiForm<Values extends FieldValues>({ defaults, save }: Optio
     isSubmitting.current = false;
   }
 
+  const isCorrected = submitError?.cause === 'invalidFields' && Object.keys(errors).length === 0;
   return {
     ...form,
     status,
     isDirty: isDirty || isBlocked,
     isBlocked,
     blockSubmit,
-    submitError,
+    submitError: isCorrected ? null : submitError,
     submit: () => void submitForm(),
   };
 }

@@ -14,6 +14,7 @@ import { Sheet } from '../Sheet';
 
 export interface PeopleFilterProps {
   serviceId: string;
+  /** The roles to list, in display order. */
   roles: Role[];
   /** Overrides a row's subtitle, which defaults to the job title or role. */
   getSubtitle?: (member: Member) => string | undefined;
@@ -49,8 +50,9 @@ export function PeopleSheet({
   const people = usePeople(serviceId);
   const [search, setSearch] = useState('');
   const matches = searchFor(search);
-  const matchingPeople = people.data?.filter(
-    ({ role, displayName }) => roles.includes(role) && matches(displayName),
+  const matchingPeople = people.data?.filter(({ displayName }) => matches(displayName));
+  const sortedPeople = roles.flatMap(
+    (role) => matchingPeople?.filter((person) => person.role === role) ?? [],
   );
 
   function selectPerson(id: string | null): void {
@@ -75,7 +77,7 @@ export function PeopleSheet({
         style={styles.search}
       />
       <FlatList
-        data={matchingPeople}
+        data={sortedPeople}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           noneLabel && !search ? (

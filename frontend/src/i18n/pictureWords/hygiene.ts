@@ -4,8 +4,8 @@ export const hygiene = {
   name: { en: 'Washing and care', da: 'Bad og pleje' },
   pictures: {
     shower: {
-      en: ['Shower', 'wash hair, hair wash, shampoo'],
-      da: ['Bad', 'brusebad, bruser, vask hår, hårvask, shampoo, morgenbad, aftenbad, badedag'],
+      en: ['Shower', 'wash hair, hair wash, shampoo', 'towel'],
+      da: ['Bad', 'brusebad, bruser, vask hår, hårvask, shampoo, morgenbad, aftenbad, badedag', 'håndklæde'],
     },
     bath: { en: ['Bath', 'bathtub, bathe, spa'], da: ['Karbad', 'badekar, spa, spabad, boblebad'] },
     brushTeeth: {
