@@ -48,6 +48,19 @@ test('"Invite by email" opens the invitation form', async ({ server, openApp }) 
   await expect(getHeading(page, 'New invitation')).toBeVisible();
 });
 
+test('the citizen picker of a service without citizens says where to add them', async ({
+  server,
+  openApp,
+}) => {
+  const service = await server.addService();
+  const page = await openApp(await service.add('staff'));
+  await getTab(page, 'Settings').click();
+  await getButton(page, /^Invitations/).click();
+  await getButton(page, 'Invite').click();
+  await getButton(page, /^Relative of/).click();
+  await expect(getText(page, 'An administrator adds members')).toBeVisible();
+});
+
 test('a citizen created from a name can have a device paired', async ({ server, openApp }) => {
   const page = await openApp((await addHomeWithAdmin(server)).admin);
   await openAdministration(page);

@@ -93,7 +93,11 @@ export function PeopleSheet({
         }
         ListEmptyComponent={
           matchingPeople ? (
-            <EmptyState icon="account-search-outline" title={t('common.nobodyFound')} />
+            <EmptyState
+              icon="account-search-outline"
+              title={t('common.nobodyFound')}
+              hint={search ? undefined : t('common.addMembersHint')}
+            />
           ) : (
             <QueryFallback query={people} />
           )
