@@ -42,6 +42,30 @@ test("a plan change's notification shows the item's picture", async ({ server, o
   await expect(getButton(page, /^New in your plan/).getByTestId('picture-haircut')).toBeVisible();
 });
 
+test("tapping a plan change's notification opens the item on its date", async ({ server, openApp }) => {
+  const { citizen, planAppointment } = await addHome(server);
+  await citizen.call(api.preferences.update, { userId: citizen.id, dayLayout: 'oneAtATime' });
+  await planAppointment({ date: '2027-02-12' });
+  const page = await openApp(citizen);
+  await getTab(page, 'Notifications').click();
+
+  await getButton(page, /^New in your plan/).click();
+
+  await expect(getHeading(page, 'Friday 12 February')).toBeVisible();
+  await expect(getHeading(page, 'Dentist')).toBeVisible();
+});
+
+test("tapping a new series' notification opens the day", async ({ server, openApp }) => {
+  const { citizen, planAppointment } = await addHome(server);
+  await planAppointment({ repeat: { freq: 'daily' } });
+  const page = await openApp(citizen);
+  await getTab(page, 'Notifications').click();
+
+  await getButton(page, /^New in your plan/).click();
+
+  await expect(getHeading(page, 'My day')).toBeVisible();
+});
+
 test('tapping a notification opens its task and marks it as read', async ({ server, openApp }) => {
   const { service, planTask } = await addHome(server);
   const colleague = await service.add('staff');

@@ -4,6 +4,7 @@ import type { AppNotification, NotificationKind } from '@dagsro/contract';
 export type NotificationLink = {
   kind: NotificationKind | 'itemReminder' | 'taskReminder';
   serviceId: string;
+  /** Empty if there is no single target to open. */
   targetId: string;
   date: string;
   /** The stored notification to mark as read. Empty for a reminder. */
@@ -17,5 +18,12 @@ export function toNotificationLink({
   targetId,
   params,
 }: AppNotification): NotificationLink {
-  return { kind, serviceId, targetId: targetId ?? '', date: String(params.date ?? ''), notificationId: id };
+  const isAboutWholeDay = kind === 'planChanged' && (params.change === 'removed' || Number(params.count) > 1);
+  return {
+    kind,
+    serviceId,
+    targetId: isAboutWholeDay ? '' : (targetId ?? ''),
+    date: String(params.date ?? ''),
+    notificationId: id,
+  };
 }

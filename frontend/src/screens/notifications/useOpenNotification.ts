@@ -23,13 +23,14 @@ function getDestination(
       return membership.role === 'staff' ? taskDetail : dayItem;
     case 'taskAssigned':
       return taskDetail;
-    // The day shows the change with its OK button, also when the item has been deleted.
     case 'planChanged':
     case 'activityDeleted':
     case 'bookingCancelled':
-      return toolsFor(membership).includes('myDay')
-        ? { screen: 'CitizenDay', params: { userId, date } }
-        : NOTIFICATION_LIST;
+      if (!toolsFor(membership).includes('myDay')) return NOTIFICATION_LIST;
+      // Both screens show the change with its OK button.
+      return kind === 'planChanged' && targetId
+        ? dayItem
+        : { screen: 'CitizenDay', params: { userId, date } };
     case 'message':
       return { screen: 'Chat', params: { groupId: targetId } };
     case 'missedCall':
