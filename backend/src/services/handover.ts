@@ -96,9 +96,11 @@ export async function readHandover(standing: Standing, departmentId: string | nu
       .flat()
       .map(({ task }) => task),
   ];
+  const notes = await findNotes(where, since);
   const people = await findPeople([
+    ...notes.map(({ authorId }) => authorId),
     ...tasks.flatMap((task) => [task.assigneeUserId, task.citizenId]),
     ...planChanges.map(({ citizenId }) => citizenId),
   ]);
-  return { since, ...unfinished, ...happenings, planChanges, notes: await findNotes(where, since), people };
+  return { since, ...unfinished, ...happenings, planChanges, notes, people };
 }

@@ -45,7 +45,8 @@ export const HandoverItemRow = memo(function HandoverItemRow({
   // Subscribes the memoised row to language changes.
   useTranslation();
   const today = useToday(timeZone);
-  if (item.kind === 'note') return <NoteRow note={item.note} timeZone={timeZone} />;
+  if (item.kind === 'note')
+    return <NoteRow note={item.note} authorPhotoPath={item.authorPhotoPath} timeZone={timeZone} />;
   if (item.kind === 'planChange')
     return (
       <PlanChangeRow change={item.change} citizenName={item.citizenName} today={today} timeZone={timeZone} />

@@ -2,11 +2,11 @@ import { api, type HandoverNote } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Aside } from '../../components/Aside';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { Initials } from '../../components/Initials';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useMe } from '../../contexts/me';
@@ -17,7 +17,13 @@ import { space } from '../../theme/metrics';
 import { formatInstant } from '../../utils/dateLabels';
 import { capitalised } from '../../utils/dateText';
 
-export function NoteRow({ note, timeZone }: { note: HandoverNote; timeZone: string }) {
+interface Props {
+  note: HandoverNote;
+  authorPhotoPath: string | null;
+  timeZone: string;
+}
+
+export function NoteRow({ note, authorPhotoPath, timeZone }: Props) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const isOffline = useOffline();
@@ -42,7 +48,7 @@ export function NoteRow({ note, timeZone }: { note: HandoverNote; timeZone: stri
     <View style={styles.note}>
       <ListRow
         flush
-        leading={<Initials name={note.authorName} size={40} />}
+        leading={<Avatar person={{ displayName: note.authorName, photoPath: authorPhotoPath }} size={40} />}
         title={note.authorName}
         subtitle={capitalised(formatInstant(note.createdAt, timeZone, now))}
         trailing={

@@ -2,7 +2,7 @@ import type { Handover, HandoverNote, PlanChange, TaskEvent, TaskRow } from '@da
 import { createTaskEntryMapper, getShortNames, type Clock, type TaskEntry } from '../overview/model/entries';
 
 export type HandoverItem =
-  | { kind: 'note'; id: string; note: HandoverNote }
+  | { kind: 'note'; id: string; note: HandoverNote; authorPhotoPath: string | null }
   | { kind: 'task'; id: string; task: TaskEntry; event?: TaskEvent }
   | { kind: 'planChange'; id: string; change: PlanChange; citizenName?: string };
 
@@ -21,6 +21,12 @@ export function buildHandoverSections(handover: Handover, clock: Clock): Handove
     task: toTaskEntry(task),
     event,
   });
+  const toNoteItem = (note: HandoverNote): HandoverItem => ({
+    kind: 'note',
+    id: note.id,
+    note,
+    authorPhotoPath: handover.people.find(({ id }) => id === note.authorId)?.photoPath ?? null,
+  });
   const toChangeItem = (change: PlanChange): HandoverItem => ({
     kind: 'planChange',
     id: change.id,
@@ -29,7 +35,7 @@ export function buildHandoverSections(handover: Handover, clock: Clock): Handove
   });
 
   const sections: HandoverSection[] = [
-    { key: 'notes', data: handover.notes.map((note) => ({ kind: 'note', id: note.id, note })) },
+    { key: 'notes', data: handover.notes.map(toNoteItem) },
     { key: 'overdue', data: handover.overdue.map((task) => toTaskItem(task)) },
     { key: 'missed', data: handover.missed.map((task) => toTaskItem(task)) },
     { key: 'skipped', data: handover.skipped.map(({ task, event }) => toTaskItem(task, event)) },
