@@ -83,6 +83,14 @@ test('a moved appointment shows both times on the open screen until OK', async (
   await expect(getButton(page, 'Dentist. From 13:30 to 14:30.')).toBeVisible();
 });
 
+test("Home's My day tile counts an unseen change to another day", async ({ server, openApp }) => {
+  const home = await addHome(server);
+  await home.planAppointment({ date: addDays(TODAY, 1) });
+  const page = await openApp(home.citizen);
+
+  await expect(getButton(page, 'My day, 1 new')).toBeVisible();
+});
+
 test('a cancelled appointment stays crossed out with its reason', async ({ server, openApp }) => {
   const home = await addHome(server);
   const { id } = await home.planAppointment();

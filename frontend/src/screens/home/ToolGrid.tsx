@@ -10,6 +10,7 @@ import { useSelectedServices } from '../../hooks/useServices';
 import { useUnreadCounts } from '../../hooks/useUnread';
 import { space } from '../../theme/metrics';
 import { sumCounts } from '../../utils/collections';
+import { useCitizenToday } from '../myDay/hooks/useCitizenToday';
 import { TOOL_ROUTES } from './toolRoutes';
 import { ToolTile } from './ToolTile';
 
@@ -20,6 +21,7 @@ export function ToolGrid() {
   const navigation = useNavigation();
   const { selected } = useSelectedServices();
   const unreadCounts = useUnreadCounts();
+  const unseenChangeCount = useCitizenToday()?.changes.length ?? 0;
   const { width } = useWindowDimensions();
   const columns = useCramped() ? 1 : width < THREE_COLUMN_MIN_WIDTH ? 2 : 3;
   const [pendingTool, setPendingTool] = useState<keyof typeof TOOL_ROUTES | null>(null);
@@ -29,6 +31,7 @@ export function ToolGrid() {
   const tools = TOOLS.filter((tool) => getServicesWithTool(tool).length > 0);
 
   function countUnread(tool: Tool): number {
+    if (tool === 'myDay') return unseenChangeCount;
     return sumCounts(
       unreadCounts.filter(
         (item) => item.tool === tool && selected.some(({ serviceId }) => serviceId === item.serviceId),
