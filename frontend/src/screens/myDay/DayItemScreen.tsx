@@ -61,7 +61,7 @@ export function DayItemScreen({ route }: RouteProps<'DayItem'>) {
   const { userId, date, id } = route.params;
   const { t } = useTranslation();
   const getTimeZone = useTimeZoneLookup();
-  const { isSelf, textScale } = useDayOwner(userId);
+  const { isSelf, preferences, textScale } = useDayOwner(userId);
   const closeScreen = useCloseScreen();
   const query = useDayQuery(userId, date);
   const entries = query.data ? buildDayEntries(query.data, getTimeZone) : [];
@@ -80,7 +80,11 @@ export function DayItemScreen({ route }: RouteProps<'DayItem'>) {
       >
         {(day) => (
           <>
-            <ChangeCard changes={day.changes.filter(({ itemId }) => itemId === id)} people={day.people} />
+            <ChangeCard
+              changes={day.changes.filter(({ itemId }) => itemId === id)}
+              people={day.people}
+              palette={preferences.weekdayColours}
+            />
             {entry ? (
               <EntryDetails day={day} entries={entries} entry={entry} />
             ) : (
