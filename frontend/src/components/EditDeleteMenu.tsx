@@ -1,9 +1,9 @@
 import type { Endpoint, field } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../hooks/useApiMutation';
+import { useConfirmDestructive } from '../hooks/useConfirmDestructive';
 import { useOffline } from '../hooks/useOffline';
 import type { Ink } from '../theme/colors';
-import { useConfirm } from './ConfirmProvider';
 import { MenuButton } from './MenuButton';
 import { showToast } from './Toasts';
 
@@ -29,15 +29,15 @@ export function EditDeleteMenu({
   color,
 }: Props) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDestructive = useConfirmDestructive();
   const isOffline = useOffline();
   const deletion = useApiMutation(deleteEndpoint);
 
   async function deleteRow(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDestructive({
       title: t('controls.deleteTitle', { title }),
       message: deleteMessage,
-      choices: [{ value: true, label: t('common.delete'), danger: true }],
+      confirmLabel: t('common.delete'),
     });
     if (!isConfirmed || !(await deletion.mutate({ id }))) return;
     showToast({ tone: 'success', text: t('controls.deleted', { title }) });

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../components/ConfirmProvider';
 import { useSessionManager } from '../contexts/session';
 import { useAppSelector } from '../store';
+import { useConfirmDestructive } from './useConfirmDestructive';
 
 /** Returns a function that asks for confirmation and then signs out. */
 export function useConfirmSignOut({ isPairedDevice }: { isPairedDevice: boolean }): () => Promise<void> {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDestructive = useConfirmDestructive();
   const sessionManager = useSessionManager();
   const unsentCount = useAppSelector(({ outbox }) => outbox.messages.length);
 
   return async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDestructive({
       title: t('auth.signOutTitle'),
       message: [
         t('auth.signOutMessage'),
@@ -20,7 +20,7 @@ export function useConfirmSignOut({ isPairedDevice }: { isPairedDevice: boolean 
       ]
         .filter(Boolean)
         .join(' '),
-      choices: [{ value: true, label: t('auth.signOut'), danger: true }],
+      confirmLabel: t('auth.signOut'),
     });
     if (isConfirmed) await sessionManager.signOut();
   };

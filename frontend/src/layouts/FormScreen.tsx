@@ -3,12 +3,12 @@ import { useEffect, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useConfirm } from '../components/ConfirmProvider';
 import { SubmitButton } from '../components/form/SubmitButton';
 import { InvalidFieldsContext } from '../components/inputs/invalidFields';
 import { InputScrollView } from '../components/InputScrollView';
 import { Notice } from '../components/Notice';
 import type { ApiForm } from '../hooks/useApiForm';
+import { useConfirmDestructive } from '../hooks/useConfirmDestructive';
 import { useKeyboard } from '../hooks/useKeyboard';
 import { useOffline } from '../hooks/useOffline';
 import { space } from '../theme/metrics';
@@ -34,16 +34,16 @@ export function FormScreen<Values extends FieldValues>({
 }: Props<Values>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDestructive = useConfirmDestructive();
   const offline = useOffline();
   const keyboard = useKeyboard();
   const { invalidFields, contentRef, scrollViewRef } = useScrollToError(form.submitError);
   const saved = form.status === 'saved';
 
   usePreventRemove(form.isDirty && !saved, async ({ data }) => {
-    const discard = await confirm({
+    const discard = await confirmDestructive({
       title: t('common.discardTitle'),
-      choices: [{ value: true, label: t('common.discard'), danger: true }],
+      confirmLabel: t('common.discard'),
       dismissLabel: t('common.keepEditing'),
     });
     if (discard) navigation.dispatch(data.action);

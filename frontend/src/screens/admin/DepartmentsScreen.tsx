@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Card } from '../../components/Card';
-import { useConfirm } from '../../components/ConfirmProvider';
 import { ListRow } from '../../components/ListRow';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useConfirmDestructive } from '../../hooks/useConfirmDestructive';
 import { useMeQuery } from '../../hooks/useMeQuery';
 import { useOffline } from '../../hooks/useOffline';
 import { useMembership } from '../../hooks/useServices';
@@ -17,7 +17,7 @@ export function DepartmentsScreen({ route }: RouteProps<'Departments'>) {
   const { serviceId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDestructive = useConfirmDestructive();
   const offline = useOffline();
   const meQuery = useMeQuery();
   const { serviceName, departments } = useMembership(serviceId);
@@ -25,10 +25,10 @@ export function DepartmentsScreen({ route }: RouteProps<'Departments'>) {
   const [selected, setSelected] = useState<Department | null>(null);
 
   async function confirmDelete({ id, name }: Department): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDestructive({
       title: t('admin.deleteDepartmentTitle', { name }),
       message: t('admin.deleteDepartmentMessage'),
-      choices: [{ value: true, label: t('admin.deleteDepartment'), danger: true }],
+      confirmLabel: t('admin.deleteDepartment'),
     });
     if (isConfirmed) await removeDepartment.mutate({ id });
   }

@@ -1,9 +1,9 @@
 import { api } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../components/ConfirmProvider';
 import { showToast } from '../../components/Toasts';
 import { useMe } from '../../contexts/me';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useConfirmDestructive } from '../../hooks/useConfirmDestructive';
 import { formatTimeRange } from '../../utils/timeRangeText';
 
 interface CancellableBooking {
@@ -16,15 +16,15 @@ interface CancellableBooking {
 /** `cancelBooking` asks for confirmation before it sends the request. */
 export function useCancelBooking(resourceName: string, timeZone: string) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDestructive = useConfirmDestructive();
   const { user } = useMe();
   const { mutate, isPending } = useApiMutation(api.bookings.cancel);
 
   async function cancelBooking(booking: CancellableBooking): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDestructive({
       title: t('booking.cancelTitle', { name: resourceName, time: formatTimeRange(booking, timeZone) }),
       message: t(booking.userId === user.id ? 'booking.cancelOwnMessage' : 'booking.cancelOtherMessage'),
-      choices: [{ value: true, label: t('booking.cancel'), danger: true }],
+      confirmLabel: t('booking.cancel'),
       dismissLabel: t('booking.keep'),
     });
     if (isConfirmed && (await mutate({ id: booking.id })))

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { useConfirm } from '../../components/ConfirmProvider';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useConfirmDestructive } from '../../hooks/useConfirmDestructive';
 import { useOffline } from '../../hooks/useOffline';
 import { useMembership } from '../../hooks/useServices';
 import { ListScreen } from '../../layouts/ListScreen';
@@ -22,15 +22,15 @@ function StaffActions({ group }: { group: GroupDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const closeScreen = useCloseScreen(GROUP_SCREEN_COUNT);
-  const confirm = useConfirm();
+  const confirmDestructive = useConfirmDestructive();
   const isOffline = useOffline();
   const removal = useApiMutation(api.groups.remove);
 
   async function deleteGroup(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDestructive({
       title: t('controls.deleteTitle', { title: group.name }),
       message: t('groups.deleteMessage'),
-      choices: [{ value: true, label: t('common.delete'), danger: true }],
+      confirmLabel: t('common.delete'),
     });
     if (isConfirmed && (await removal.mutate({ id: group.id }))) closeScreen();
   }

@@ -1,8 +1,8 @@
 import { api, type ChatMessage } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../components/ActionSheet';
-import { useConfirm } from '../../components/ConfirmProvider';
 import { showErrorToast, useSendRequest } from '../../hooks/useApiMutation';
+import { useConfirmDestructive } from '../../hooks/useConfirmDestructive';
 import { useOffline } from '../../hooks/useOffline';
 import { useSpeech } from '../../hooks/useSpeech';
 
@@ -12,15 +12,15 @@ export function useMessageActions(
 ): SheetAction[] {
   const { t } = useTranslation();
   const { speakText } = useSpeech();
-  const confirm = useConfirm();
+  const confirmDestructive = useConfirmDestructive();
   const sendRequest = useSendRequest();
   const isOffline = useOffline();
 
   async function deleteMessage(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDestructive({
       title: t('chat.deleteTitle'),
       message: t('chat.deleteMessage'),
-      choices: [{ value: true, label: t('common.delete'), danger: true }],
+      confirmLabel: t('common.delete'),
     });
     if (isConfirmed) await sendRequest(api.groups.removeMessage, { id }).catch(showErrorToast);
   }

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { Card } from '../../components/Card';
-import { useConfirm } from '../../components/ConfirmProvider';
 import { ListRow } from '../../components/ListRow';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useConfirmDestructive } from '../../hooks/useConfirmDestructive';
 import { useMemberSubtitle } from '../../hooks/useMemberSubtitle';
 import { useToday } from '../../hooks/useNow';
 import { useOffline } from '../../hooks/useOffline';
@@ -24,7 +24,7 @@ function getPhase({ from, to }: AwayPeriod, today: string) {
 function AwayPeriodCard({ period }: { period: AwayPeriod }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDestructive = useConfirmDestructive();
   const isOffline = useOffline();
   const updatePeriod = useApiMutation(api.away.update).mutate;
   const removePeriod = useApiMutation(api.away.remove).mutate;
@@ -36,10 +36,10 @@ function AwayPeriodCard({ period }: { period: AwayPeriod }) {
   const title = capitalised(dates.map((date) => dateText(date, 'short', i18n.language)).join(' – '));
 
   async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDestructive({
       title: t('away.removeTitle'),
       message: t('away.removeMessage'),
-      choices: [{ value: true, label: t('away.remove'), danger: true }],
+      confirmLabel: t('away.remove'),
     });
     if (isConfirmed) await removePeriod({ id });
   }

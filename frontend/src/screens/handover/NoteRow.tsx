@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Aside } from '../../components/Aside';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { useConfirm } from '../../components/ConfirmProvider';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useMe } from '../../contexts/me';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useConfirmDestructive } from '../../hooks/useConfirmDestructive';
 import { useNow } from '../../hooks/useNow';
 import { useOffline } from '../../hooks/useOffline';
 import { space } from '../../theme/metrics';
@@ -25,7 +25,7 @@ interface Props {
 
 export function NoteRow({ note, authorPhotoPath, timeZone }: Props) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDestructive = useConfirmDestructive();
   const isOffline = useOffline();
   const userId = useMe().user.id;
   const now = useNow();
@@ -36,10 +36,10 @@ export function NoteRow({ note, authorPhotoPath, timeZone }: Props) {
   const readerNames = note.readers.map(({ name }) => name).join(', ');
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDestructive({
       title: t('handover.deleteTitle'),
       message: t('handover.deleteMessage'),
-      choices: [{ value: true, label: t('common.delete'), danger: true }],
+      confirmLabel: t('common.delete'),
     });
     if (isConfirmed) await removeNote({ id: note.id });
   }

@@ -1,10 +1,10 @@
 import { api, dateIn, type PairedDevice } from '@dagsro/contract';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { useConfirm } from '../../components/ConfirmProvider';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useConfirmDestructive } from '../../hooks/useConfirmDestructive';
 import { useOffline } from '../../hooks/useOffline';
 import { useMembership } from '../../hooks/useServices';
 import { dateText } from '../../utils/dateText';
@@ -17,7 +17,7 @@ interface Props {
 
 export function DeviceCard({ device, serviceId, canRemove }: Props) {
   const { t, i18n } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDestructive = useConfirmDestructive();
   const offline = useOffline();
   const { timeZone } = useMembership(serviceId);
   const remove = useApiMutation(api.devices.remove);
@@ -25,10 +25,10 @@ export function DeviceCard({ device, serviceId, canRemove }: Props) {
   const date = dateText(dateIn(device.pairedAt, timeZone), 'numeric', i18n.language);
 
   async function removeDevice(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDestructive({
       title: t('devices.removeTitle', { deviceName }),
       message: t('devices.removeMessage'),
-      choices: [{ value: true, label: t('devices.remove'), danger: true }],
+      confirmLabel: t('devices.remove'),
     });
     if (isConfirmed) await remove.mutate({ id: device.id, serviceId });
   }

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Aside } from '../../components/Aside';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { useConfirm } from '../../components/ConfirmProvider';
 import { MenuButton } from '../../components/MenuButton';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useConfirmDestructive } from '../../hooks/useConfirmDestructive';
 import { useOffline } from '../../hooks/useOffline';
 import { space } from '../../theme/metrics';
 import { dateText } from '../../utils/dateText';
@@ -22,7 +22,7 @@ const STATUS_CHIPS = {
 
 function InvitationMenu({ invitation: { id, email } }: { invitation: Invitation }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDestructive = useConfirmDestructive();
   const disabled = useOffline();
   const resend = useApiMutation(api.invitations.resend);
   const revoke = useApiMutation(api.invitations.revoke);
@@ -32,10 +32,10 @@ function InvitationMenu({ invitation: { id, email } }: { invitation: Invitation 
   }
 
   async function revokeInvitation(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDestructive({
       title: t('invitations.revokeTitle'),
       message: t('invitations.revokeMessage', { email }),
-      choices: [{ value: true, label: t('invitations.revoke'), danger: true }],
+      confirmLabel: t('invitations.revoke'),
     });
     if (isConfirmed) await revoke.mutate({ id });
   }
