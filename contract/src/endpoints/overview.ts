@@ -20,8 +20,8 @@ const taskOverview = z.object({
    */
   tasks: z.array(taskRow),
   appointments: z.array(overviewAppointment),
-  /** Missed occurrences by series, over the last 30 days. `own` marks a citizen's own task. */
-  missed: z.array(z.object({ seriesId: id, serviceId: id, own: z.boolean(), count: z.number() })),
+  /** Missed occurrences by series, over the last 30 days. */
+  missed: z.array(z.object({ seriesId: id, count: z.number() })),
   /** Of the services that have the roster switched on. */
   shifts: z.array(dayShift),
   unseen: z.array(z.object({ citizenId: id, count: z.number() })),

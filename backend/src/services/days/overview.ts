@@ -68,12 +68,10 @@ const queryOverview = preparedRead(
         ${jsonRows('TABLE day_tasks')} AS tasks,
         ${jsonRows('TABLE day_appointments')} AS appointments,
         ${jsonRows(`
-          SELECT series_id AS "seriesId", service_id AS "serviceId",
-            bool_or(citizen_id = assignee_user_id) IS TRUE AS own, count(*)
-          FROM tasks
+          SELECT series_id AS "seriesId", count(*) FROM tasks
           WHERE ${ours} AND status = 'open' AND date <= (SELECT app.now()::date) AND carried_until <= ${NOW}
             AND carried_until > (SELECT app.now() - interval '${MISSED_DAYS} days')
-          GROUP BY 1, 2`)} AS missed,
+          GROUP BY 1`)} AS missed,
         ${jsonRows(`SELECT ${SHIFT} FROM day_shifts`)} AS shifts,
         ${jsonRows('TABLE unseen')} AS unseen,
         ${jsonRows('TABLE away')} AS away,

@@ -50,8 +50,13 @@ export function PeopleField<Values extends FieldValues>({
   ...props
 }: FieldBinding<Values, string[]> & LabelProps & PeopleFilterProps) {
   const { value, onChange, error } = useField<Values, string[]>({ form, name }).input;
+  const members = usePeople(props.serviceId).data ?? [];
   function togglePerson(id: string | null): void {
-    if (id) onChange(toggleValue(value, id));
+    // The sheet cannot deselect someone who has left the service, so a refused selection drops them here.
+    const selectedIds = error
+      ? value.filter((userId) => members.some((member) => member.id === userId))
+      : value;
+    if (id) onChange(toggleValue(selectedIds, id));
   }
   return <PeoplePicker {...props} multiple error={error} selectedIds={value} onSelect={togglePerson} />;
 }
