@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { FAMILY, MEMBERS, STAFF } from './cast';
 
 const getCitizenKey = ({ service, citizen }) => ({ serviceId: service.id, userId: citizen.id });
-const adminOnly = (input) => ({ input, allow: ['admin'] });
+const createAdminCase = (input) => ({ input, allow: ['admin'] });
 
 /** The input of an edit that changes nothing, at the current version. */
 const buildEditInput = (getEndpoint) => async (cast) => ({
@@ -12,25 +12,29 @@ const buildEditInput = (getEndpoint) => async (cast) => ({
 });
 
 export const endpoints = {
-  'services.setTool': adminOnly(({ service }) => ({ serviceId: service.id, tool: 'news', enabled: false })),
-  'services.createDepartment': adminOnly(({ service }) => ({
+  'services.setTool': createAdminCase(({ service }) => ({
+    serviceId: service.id,
+    tool: 'news',
+    enabled: false,
+  })),
+  'services.createDepartment': createAdminCase(({ service }) => ({
     id: randomUUID(),
     serviceId: service.id,
     name: 'Garden',
   })),
-  'services.renameDepartment': adminOnly(({ department }) => ({ id: department.id, name: 'Garden' })),
-  'services.removeDepartment': adminOnly(async ({ service }) => ({
+  'services.renameDepartment': createAdminCase(({ department }) => ({ id: department.id, name: 'Garden' })),
+  'services.removeDepartment': createAdminCase(async ({ service }) => ({
     id: (await service.addDepartment('Garden')).id,
   })),
-  'members.list': adminOnly(({ service }) => ({ serviceId: service.id })),
-  'members.get': adminOnly(getCitizenKey),
-  'members.createCitizen': adminOnly(({ service }) => ({
+  'members.list': createAdminCase(({ service }) => ({ serviceId: service.id })),
+  'members.get': createAdminCase(getCitizenKey),
+  'members.createCitizen': createAdminCase(({ service }) => ({
     id: randomUUID(),
     serviceId: service.id,
     displayName: 'Erik Dam',
   })),
-  'members.update': adminOnly(buildEditInput(api.members.get)),
-  'members.remove': adminOnly(async ({ service }) =>
+  'members.update': createAdminCase(buildEditInput(api.members.get)),
+  'members.remove': createAdminCase(async ({ service }) =>
     getCitizenKey({ service, citizen: await service.add('citizen') }),
   ),
   'profiles.list': {
