@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -29,7 +30,8 @@ export function showToast({ tone, text, onPress }: Message): void {
   });
 }
 
-export function Toasts() {
+/** `showToast` has no effect until the toast view is mounted. `children` mount with it, so they can call it at once. */
+export function Toasts({ children }: { children?: ReactNode }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
@@ -53,6 +55,7 @@ export function Toasts() {
         topOffset={insets.top + space.sm}
         animationConfig={{ type: 'timing', duration: still ? 0 : 180 }}
       />
+      {children}
     </Lifted>
   );
 }

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { ConfirmProvider } from '../components/ConfirmProvider';
+import { CorruptionToast } from '../components/CorruptionToast';
 import { Toasts } from '../components/Toasts';
 import { useMeQuery } from '../hooks/useMeQuery';
 import { useAccessRevocation } from '../hooks/useAccessRevocation';
@@ -28,7 +29,9 @@ function UserProviders({ children }: { children: ReactNode }) {
       >
         <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
         <ConfirmProvider>{children}</ConfirmProvider>
-        <Toasts />
+        <Toasts>
+          <CorruptionToast />
+        </Toasts>
       </ThemeProvider>
     </MeContext>
   );

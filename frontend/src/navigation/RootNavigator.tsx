@@ -1,7 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useContext, useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/Toasts';
 import { MeContext } from '../contexts/me';
 import { useSelectedServices } from '../hooks/useServices';
 import { signedOutScreens } from '../screens/auth';
@@ -12,7 +10,6 @@ import { CallOverlay } from '../screens/calls/CallOverlay';
 import { ServicePickerScreen } from '../screens/home/ServicePickerScreen';
 import { useAppDispatch, useAppSelector } from '../store';
 import { serviceSelected } from '../store/service';
-import { corruptionFlagChanged } from '../store/auth';
 import { useTheme } from '../theme/ThemeProvider';
 import { MainTabs } from './MainTabs';
 import { FORMS, Stack } from './stacks';
@@ -28,19 +25,6 @@ function SignedInNavigator() {
 
   if (selected.length === 0) return <Stack screens={{ FirstService: ServicePickerScreen }} />;
   return <Stack screens={{ Tabs: MainTabs }} forms={FORMS} />;
-}
-
-function useCorruptionToast(): void {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const shouldShowToast = useAppSelector(
-    ({ auth }) => auth.persistedDataWasCorrupt && auth.phase !== 'starting',
-  );
-  useEffect(() => {
-    if (!shouldShowToast) return;
-    showToast({ tone: 'warning', text: t('offline.damaged') });
-    dispatch(corruptionFlagChanged(false));
-  }, [shouldShowToast, dispatch, t]);
 }
 
 function PhaseNavigator() {
@@ -59,7 +43,6 @@ export function RootNavigator() {
     const base = dark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };
   }, [dark, colors]);
-  useCorruptionToast();
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <PhaseNavigator />
