@@ -3,6 +3,23 @@ import { delimiter, join } from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // The address bar's popups are web pages, which take about a second of CPU to load in each new window.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Chromium reads only the last --disable-features flag, so these repeat Playwright's defaults.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 /** Playwright launch options for the system's Chromium, at CHROMIUM_PATH or on the PATH. */
 export function getChromiumLaunchOptions() {
   const candidatePaths = (process.env.PATH ?? '')
@@ -13,6 +30,7 @@ export function getChromiumLaunchOptions() {
   return {
     executablePath,
     args: [
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       '--disable-gpu',
       '--disable-quic',
       '--no-first-run',
