@@ -1,11 +1,10 @@
 import { api, MINUTE_MS } from '@dagsro/contract';
 import { randomUUID } from 'node:crypto';
-import pg from 'pg';
 import { expect, test, vi } from 'vitest';
 import { onServer } from '../../dev/support/databases';
 import { addHomeWithGroup } from './support/community';
 import { buildBookingInput, createResource, toInstant } from './support/dayTools';
-import { connectTo, getFutureDate, prepareDeployment } from './support/deployment';
+import { connectTo, connectToDatabase, getFutureDate, prepareDeployment } from './support/deployment';
 import { listen } from './support/listen';
 
 const WRITES_PER_KIND = 40;
@@ -44,12 +43,10 @@ async function sendWritesWithFaults(client, writes, injectFault) {
 }
 
 async function expectEachWriteStoredOnce(database, writes) {
-  const client = new pg.Client(database.url);
-  await client.connect();
+  const client = await connectToDatabase(database);
   const { rows } = await client.query(`
     SELECT task_id AS id FROM task_events WHERE kind = 'done'
     UNION ALL SELECT id FROM bookings UNION ALL SELECT id FROM messages`);
-  await client.end();
   expect(rows.map(({ id }) => id).sort()).toEqual(writes.map(([, { id }]) => id).sort());
 }
 

@@ -1,18 +1,10 @@
 import { api } from '@dagsro/contract';
 import { spawnSync } from 'node:child_process';
-import pg from 'pg';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { uploadFile } from '../../dev/support/uploadFile';
 import { waitForCode } from './support/accounts';
-import { connectTo, getFutureDate, prepareDeployment } from './support/deployment';
+import { connectTo, connectToDatabase, getFutureDate, prepareDeployment } from './support/deployment';
 import { addHome } from './support/home';
-
-async function connectToDatabase(database) {
-  const client = new pg.Client(database.url);
-  await client.connect();
-  onTestFinished(() => client.end());
-  return client;
-}
 
 test('a missing setting stops the server with one line that names it', () => {
   const { status, stderr } = spawnSync(process.execPath, ['backend/dist/server.js'], {

@@ -1,4 +1,5 @@
 import { addDays, dateIn } from '@dagsro/contract';
+import pg from 'pg';
 import { onTestFinished } from 'vitest';
 import { apiClient } from '../../../dev/support/apiClient';
 import { startServerProcess } from '../../../dev/support/serverProcess';
@@ -12,6 +13,14 @@ export const connectTo = (serverProcess, person) => ({
   ...person,
   ...apiClient(serverProcess.url, person.token),
 });
+
+/** Connects as the database's owner until the current test ends. */
+export async function connectToDatabase(database) {
+  const client = new pg.Client(database.url);
+  await client.connect();
+  onTestFinished(() => client.end());
+  return client;
+}
 
 /**
  * Prepares a database and an SMTP server for production processes, until the current test ends.
